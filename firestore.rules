@@ -1,0 +1,129 @@
+rules_version = '2';
+
+// Whatever is not allowed here is denied. A client writes only its own read markers; all else is
+// written by the functions. docs/security.md has the table.
+service cloud.firestore {
+  match /databases/{database}/documents {
+
+    // A password alone shows one thing: how its own sign-in attempt stands.
+    match /challenges/{challengeId} {
+      allow get: if request.auth != null && resource.data.authUserId == request.auth.uid;
+    }
+
+    match /orgs/{orgId} {
+      function hasToken() {
+        return request.auth != null
+          && request.auth.token.get('org', '') == orgId
+          && request.auth.token.until > request.time.toMillis();
+      }
+
+      // An open stream outlives its token's expiry, so the token's generation must be recent too.
+      function sessionAllows(roles) {
+        let session = get(/databases/$(database)/documents/orgs/$(orgId)/sessions/$(request.auth.token.sid)).data;
+        return session.status == 'live' && request.auth.token.gen >= session.gen - 1 && session.role in roles;
+      }
+
+      function isStaff() {
+        return hasToken() && sessionAllows(['employee', 'manager', 'hr_admin']);
+      }
+
+      function isStaffOrLeaver() {
+        return hasToken() && sessionAllows(['employee', 'manager', 'hr_admin', 'leaver']);
+      }
+
+      function isHr() {
+        return hasToken() && sessionAllows(['hr_admin']);
+      }
+
+      function me() {
+        return request.auth.token.emp;
+      }
+
+      function employee(employeeId) {
+        return get(/databases/$(database)/documents/orgs/$(orgId)/employees/$(employeeId)).data;
+      }
+
+      allow get: if isStaff();
+
+      match /catalog/{name} {
+        allow get: if isStaff();
+      }
+
+      match /directory/{shard} {
+        allow read: if isStaff();
+      }
+
+      match /photos/{photoId} {
+        allow get: if isStaff();
+      }
+
+      // A device may see that its own session has ended.
+      match /sessions/{sessionId} {
+        allow get: if hasToken() && request.auth.token.sid == sessionId;
+        allow list: if isStaff() && resource.data.employeeId == me();
+      }
+
+      match /audit/{entryId} {
+        allow read: if isHr() || (isStaff() && resource.data.subjectId == me());
+      }
+
+      // `audience` holds 'everyone', or the chosen departments and all those under them.
+      match /announcements/{announcementId} {
+        allow read: if isHr() || (isStaff()
+          && resource.data.audience.hasAny(['everyone', employee(me()).departmentId]));
+      }
+
+      match /conversations/{conversationId} {
+        function isMember() {
+          return isStaff()
+            && me() in get(/databases/$(database)/documents/orgs/$(orgId)/conversations/$(conversationId)).data.memberIds;
+        }
+
+        allow read: if isStaff() && me() in resource.data.memberIds;
+
+        match /messages/{messageId} {
+          allow read: if isMember();
+        }
+      }
+
+      match /employees/{employeeId} {
+        function isOwner() {
+          return isStaff() && me() == employeeId;
+        }
+
+        function oversees() {
+          return isOwner() || isHr() || (isStaff() && employee(employeeId).managerId == me());
+        }
+
+        allow read: if isHr() || (isStaff() && resource.data.managerId == me()) || isOwner();
+
+        match /{records}/{recordId} {
+          allow read: if records in ['attendanceEvents', 'attendanceMonths', 'corrections', 'leaveRequests', 'leaveYears', 'timesheets']
+            && oversees();
+        }
+
+        match /payslips/{payslipId} {
+          allow read: if isStaffOrLeaver() && me() == employeeId;
+        }
+
+        match /security/{name} {
+          allow get: if isStaffOrLeaver() && me() == employeeId;
+        }
+
+        match /notifications/{notificationId} {
+          allow read: if isOwner();
+          allow update: if isOwner()
+            && request.resource.data.diff(resource.data).affectedKeys().hasOnly(['readAt'])
+            && request.resource.data.readAt is int;
+        }
+
+        match /markers/updates {
+          allow get: if isOwner();
+          allow create, update: if isOwner()
+            && request.resource.data.keys().hasOnly(['readAt'])
+            && request.resource.data.readAt is int;
+        }
+      }
+    }
+  }
+}

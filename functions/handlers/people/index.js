@@ -1,0 +1,1 @@
+export { createOrganization } from './createOrganization.js';

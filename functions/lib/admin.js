@@ -1,0 +1,9 @@
+// The Admin SDK's services, started once.
+import { getApps, initializeApp } from 'firebase-admin/app';
+import { getAuth } from 'firebase-admin/auth';
+import { getFirestore } from 'firebase-admin/firestore';
+
+const app = getApps()[0] ?? initializeApp();
+
+export const auth = getAuth(app);
+export const db = getFirestore(app);

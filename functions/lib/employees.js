@@ -1,0 +1,70 @@
+// Writing employees, with the directory and the headcount that are kept from them.
+import { isDeepStrictEqual } from 'node:util';
+import { FieldValue } from 'firebase-admin/firestore';
+
+const PEOPLE_PER_SHARD = 250;
+
+const DIRECTORY_FIELDS = ['fullName', 'title', 'departmentId', 'managerId', 'email', 'phone', 'photoUrl'];
+
+export const newEmployee = (fields) => ({
+    authUserId: null,
+    employeeNumber: null,
+    phone: null,
+    title: null,
+    departmentId: null,
+    managerId: null,
+    role: 'employee',
+    status: 'invited',
+    photoUrl: null,
+    startDate: null,
+    workWeek: null,
+    holidayCalendarId: null,
+    leftOn: null,
+    payslipAccessUntil: null,
+    ...fields,
+});
+
+const directoryEntryOf = (employee) =>
+    employee?.status === 'active'
+        ? Object.fromEntries(DIRECTORY_FIELDS.map((field) => [field, employee[field]]))
+        : null;
+
+const tally = (counts, employee, step) => {
+    counts.byStatus[employee.status] += step;
+    if (employee.status === 'active') {
+        const department = employee.departmentId ?? 'none';
+        counts.byDepartment[department] = (counts.byDepartment[department] ?? 0) + step;
+    }
+};
+
+/**
+ * Stores each `{ before, after }` in the context's transaction; `before` is null for someone new.
+ * Call it once per transaction, with the `headcount` catalog as read in it.
+ */
+export const writeEmployees = ({ tx, org, now }, headcount, changes) => {
+    const counts = {
+        everAdded: headcount?.everAdded ?? 0,
+        directoryVersion: (headcount?.directoryVersion ?? 0) + 1,
+        byStatus: { invited: 0, active: 0, disabled: 0, ...headcount?.byStatus },
+        byDepartment: { ...headcount?.byDepartment },
+    };
+    const shards = {};
+    for (const { before, after } of changes) {
+        const shard = before?.shard ?? Math.floor(counts.everAdded++ / PEOPLE_PER_SHARD);
+        tx.set(org.employee(after.id), { createdAt: now, ...after, orgId: org.id, shard });
+        if (before) {
+            tally(counts, before, -1);
+        }
+        tally(counts, after, 1);
+        const entry = directoryEntryOf(after);
+        if (!isDeepStrictEqual(entry, directoryEntryOf(before))) {
+            shards[shard] ??= {};
+            shards[shard][after.id] = entry ?? FieldValue.delete();
+        }
+    }
+    for (const [shard, people] of Object.entries(shards)) {
+        const change = { people, version: counts.directoryVersion };
+        tx.set(org.doc('directory', shard), change, { merge: true });
+    }
+    tx.set(org.catalog('headcount'), counts);
+};

@@ -1,0 +1,4 @@
+// Options for every function. They must be set before the first one is defined.
+import { setGlobalOptions } from 'firebase-functions/options';
+
+setGlobalOptions({ memory: '512MiB', timeoutSeconds: 120, region: process.env.REGION });

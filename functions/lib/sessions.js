@@ -1,0 +1,81 @@
+// Opening and ending sessions. Rules and callables both demand a live one.
+import { randomUUID } from 'node:crypto';
+import { refuse } from '../domain/refusal.js';
+import { LEAVER, sessionRoleOf } from '../domain/roles.js';
+import { ACCESS_LIFETIME, SESSION_LIFETIME } from '../domain/session.js';
+import { liveSessions } from '../domain/sources/sessions.js';
+import { auth, db } from './admin.js';
+import { passwordEpochOf } from './caller.js';
+import { hashSecret, newSecret } from './secrets.js';
+import { accountRef, orgRefs, readList, readNamed, readOne } from './store.js';
+import { utcOffsetAt } from './zone.js';
+
+/** Where an account may sign in now, as `{ org, organization, employee, role }`, or null. */
+export const readMembership = async (reader, authUserId, now) => {
+    const account = await readOne(reader, accountRef(authUserId));
+    if (!account?.orgId) {
+        return null;
+    }
+    const org = orgRefs(account.orgId);
+    const { organization, employee } = await readNamed(reader, {
+        organization: org.ref,
+        employee: org.employee(account.employeeId),
+    });
+    const role = sessionRoleOf(employee, now);
+    return role && employee.authUserId === authUserId ? { org, organization, employee, role } : null;
+};
+
+/** What a device gets for a session: 15 minutes of access, and the refresh token for the next. */
+export const grantFor = async ({ session, secret, organization, now }) => {
+    const { id: sessionId, authUserId, orgId, employeeId, role, gen } = session;
+    const until = Math.min(now + ACCESS_LIFETIME, session.expiresAt);
+    const claims = { sid: sessionId, org: orgId, emp: employeeId, gen, until };
+    return {
+        customToken: await auth.createCustomToken(authUserId, claims),
+        refreshToken: { orgId, sessionId, secret },
+        account: { authUserId, orgId, employeeId, sessionId, role },
+        utcOffset: utcOffsetAt(organization.timezone, now),
+        issuedAt: now,
+        until,
+    };
+};
+
+/** Call only once the user has passed their second factor, or has none. Gives the grant. */
+export const openSession = async ({ user, deviceName, now }) => {
+    const secret = newSecret();
+    const id = randomUUID();
+    const opened = await db.runTransaction(async (tx) => {
+        const { org, organization, employee, role } =
+            (await readMembership(tx, user.uid, now)) ?? refuse('noAccess');
+        const lastMoment = role === LEAVER ? employee.payslipAccessUntil : Infinity;
+        const session = {
+            authUserId: user.uid,
+            orgId: org.id,
+            employeeId: employee.id,
+            role,
+            status: 'live',
+            gen: 1,
+            deviceName,
+            passwordEpoch: passwordEpochOf(user),
+            createdAt: now,
+            lastUsedAt: now,
+            expiresAt: Math.min(now + SESSION_LIFETIME, lastMoment),
+        };
+        tx.create(org.doc('sessions', id), session);
+        tx.create(org.doc('refreshTokens', id), {
+            current: hashSecret(secret),
+            successors: [],
+            spent: [],
+        });
+        return { session: { id, ...session }, organization };
+    });
+    return grantFor({ ...opened, secret, now });
+};
+
+export const readLiveSessions = ({ tx, org }, employeeId) =>
+    readList(tx, liveSessions({ orgId: org.id, employeeId }));
+
+export const endSession = ({ tx, org, now }, sessionId) => {
+    tx.update(org.doc('sessions', sessionId), { status: 'ended', endedAt: now });
+    tx.delete(org.doc('refreshTokens', sessionId));
+};

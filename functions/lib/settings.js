@@ -1,0 +1,11 @@
+// The server's configuration. docs/deploying.md says how to set each value.
+import { defineSecret } from 'firebase-functions/params';
+
+/** Encrypts authenticator keys at rest: 32 random bytes in base64. */
+export const factorKey = defineSecret('FACTOR_KEY');
+
+/** Firebase Auth sends its mails only through its REST API, which takes the project's web API key. */
+export const authApi = () => ({
+    url: process.env.AUTH_API_URL ?? 'https://identitytoolkit.googleapis.com',
+    key: process.env.WEB_API_KEY,
+});

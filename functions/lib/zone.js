@@ -1,0 +1,23 @@
+// Time zones are resolved on the server only, because Hermes has rejected valid zone names.
+import { TZDate, tzOffset } from '@date-fns/tz';
+import { dayAt } from '../domain/days.js';
+
+export const isTimezone = (name) => {
+    try {
+        return Boolean(new Intl.DateTimeFormat('en', { timeZone: name }));
+    } catch {
+        return false;
+    }
+};
+
+/** Minutes by which the zone's clocks are ahead of UTC at that instant. */
+export const utcOffsetAt = (timezone, instant) => tzOffset(timezone, new Date(instant));
+
+export const dayIn = (timezone, instant) => dayAt(instant, utcOffsetAt(timezone, instant));
+
+/** The instant at which the zone's clocks show `time`, `HH:MM`, on that day. */
+export const instantIn = (timezone, day, time = '00:00') => {
+    const [year, month, date] = day.split('-').map(Number);
+    const [hours, minutes] = time.split(':').map(Number);
+    return new TZDate(year, month - 1, date, hours, minutes, timezone).getTime();
+};
