@@ -1,0 +1,46 @@
+import { actAs, createCompany, withNewSession } from '../../dev/company/index.mjs';
+import { callAction } from '../../dev/company/http.mjs';
+import { DAY, MINUTE } from '../../functions/domain/days';
+
+const SIGNED_OUT = { code: 'signedOut' };
+
+let founder;
+
+beforeAll(async () => {
+    founder = (await createCompany()).hr;
+});
+
+const newToken = async () => (await withNewSession(founder)).grant.refreshToken;
+const refresh = async (token, options) => (await actAs(null, 'refreshSession', token, options)).refreshToken;
+
+test('a refresh needs no access token, and grants 15 minutes', async () => {
+    const grant = await callAction('refreshSession', await newToken());
+    expect(grant.until - grant.issuedAt).toBe(15 * MINUTE);
+    expect(grant.account).toMatchObject({ employeeId: founder.id, role: 'hr_admin' });
+});
+
+test('a lost reply signs nobody out', async () => {
+    const first = await newToken();
+    await refresh(first);
+    const second = await refresh(first);
+    await expect(refresh(second)).resolves.toMatchObject({ sessionId: first.sessionId });
+});
+
+test('a token that comes back after its successor was used ends the session', async () => {
+    const first = await newToken();
+    const third = await refresh(await refresh(first));
+    await expect(refresh(first)).rejects.toMatchObject(SIGNED_OUT);
+    await expect(refresh(third)).rejects.toMatchObject(SIGNED_OUT);
+});
+
+test('a guessed token is refused and harms nothing', async () => {
+    const token = await newToken();
+    await expect(refresh({ ...token, secret: 'guess' })).rejects.toMatchObject(SIGNED_OUT);
+    await actAs(null, 'signOut', { ...token, secret: 'guess' });
+    await expect(refresh(token)).resolves.toMatchObject({ sessionId: token.sessionId });
+});
+
+test('a session lasts 30 days from sign-in, however often it is refreshed', async () => {
+    const late = await refresh(await newToken(), { now: Date.now() + 30 * DAY - MINUTE });
+    await expect(refresh(late, { now: Date.now() + 30 * DAY })).rejects.toMatchObject(SIGNED_OUT);
+});

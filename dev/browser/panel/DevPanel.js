@@ -1,0 +1,3 @@
+const DevPanel = () => null;
+
+export default DevPanel;

@@ -1,0 +1,14 @@
+// What a browser hands the app in place of the adapters in src/device.
+export * from './DatePicker';
+export * from './QrScanner';
+export * from './alerts';
+export * from './clipboard';
+export * from './deviceLock';
+export * from './files';
+export * from './identity';
+export * from './imagePicker';
+export * from './keystore';
+export * from './location';
+export * from './network';
+export * from './pushGateway';
+export * from './storage';

@@ -1,0 +1,126 @@
+// Sets up companies and people on the emulators, for the seed, the tests and the benchmarks.
+import '../stack/attach.mjs';
+import { randomUUID } from 'node:crypto';
+import { actions } from '../../functions/handlers/actions.js';
+import * as named from '../../functions/handlers/security/named.js';
+import { auth, db } from '../../functions/lib/admin.js';
+import { newEmployee, writeEmployees } from '../../functions/lib/employees.js';
+import { perform } from '../../functions/lib/perform.js';
+import { openSession } from '../../functions/lib/sessions.js';
+import { accountRef, orgRefs, readNamed } from '../../functions/lib/store.js';
+import { callAction, callAuth } from './http.mjs';
+
+const DEFAULT_PASSWORD = 'quiet harbour lantern';
+
+export const allActions = { ...actions, ...named };
+
+/** Runs an action in this process, where the caller may say what time it is. */
+export const actAs = (token, name, data, { now = Date.now() } = {}) =>
+    perform(allActions[name], { name, token, data, now, address: '127.0.0.1' });
+
+export const newEmail = () => `${randomUUID().slice(0, 13)}@example.com`;
+
+/** The claims of a token that proves only a password. */
+export const passwordTokenOf = (authUserId) => ({
+    uid: authUserId,
+    auth_time: Math.ceil(Date.now() / 1000),
+    firebase: { sign_in_provider: 'password' },
+});
+
+/** The same person in a new session. `act` runs an action in this process, and `call` over HTTP. */
+export const withNewSession = async (person, { deviceName = 'Set-up script' } = {}) => {
+    const user = await auth.getUser(person.authUserId);
+    const grant = await openSession({ user, deviceName, now: Date.now() });
+    const { orgId, employeeId, sessionId } = grant.account;
+    const token = {
+        uid: user.uid,
+        org: orgId,
+        emp: employeeId,
+        sid: sessionId,
+        gen: 1,
+        until: Number.MAX_SAFE_INTEGER,
+    };
+    let signedIn;
+    const idToken = async () => {
+        signedIn ??= callAuth('signInWithCustomToken', { token: grant.customToken });
+        return (await signedIn).idToken;
+    };
+    return {
+        ...person,
+        id: employeeId,
+        orgId,
+        grant,
+        token,
+        idToken,
+        act: (name, input, options) => actAs(token, name, input, options),
+        call: async (name, input) => callAction(name, input, await idToken()),
+    };
+};
+
+const createLogin = async ({ email = newEmail(), password = DEFAULT_PASSWORD }) => {
+    const { uid } = await auth.createUser({ email, password, emailVerified: true });
+    return { authUserId: uid, email, password };
+};
+
+const storeEmployee = (org, id, change) =>
+    db.runTransaction(async (tx) => {
+        const { headcount, before } = await readNamed(tx, {
+            headcount: org.catalog('headcount'),
+            before: org.employee(id),
+        });
+        const after = newEmployee({ ...before, ...change, id });
+        writeEmployees({ tx, org, now: Date.now() }, headcount, [{ before, after }]);
+        tx.set(accountRef(after.authUserId), { orgId: org.id, employeeId: id }, { merge: true });
+        return after;
+    });
+
+/** Gives `{ org, hr, addPerson, changePerson }`. People are stored directly, as if they had accepted an invite. */
+export const createCompany = async ({ founder = {}, now, ...settings } = {}) => {
+    const org = orgRefs(randomUUID());
+    const login = await createLogin(founder);
+    const fullName = founder.fullName ?? 'Hana Reyes';
+    const input = {
+        id: org.id,
+        name: 'Alder Works',
+        timezone: 'Europe/London',
+        workWeek: [1, 2, 3, 4, 5],
+        fullName,
+        ...settings,
+    };
+    await actAs(passwordTokenOf(login.authUserId), 'createOrganization', input, { now });
+
+    // The emulator resolves transactions that meet on the headcount by timing out, so they take turns.
+    let last = Promise.resolve();
+    const store = (id, change) => (last = last.then(() => storeEmployee(org, id, change)));
+
+    return {
+        org,
+        hr: await withNewSession({ ...login, fullName }),
+        addPerson: async ({ email, password: chosen, ...fields } = {}) => {
+            const { password, ...identity } = await createLogin({ email, password: chosen });
+            const employee = await store(randomUUID(), {
+                fullName: 'Emil Novak',
+                status: 'active',
+                ...identity,
+                ...fields,
+            });
+            return withNewSession({ ...employee, password });
+        },
+        changePerson: (person, fields) => store(person.id, fields),
+    };
+};
+
+/** A company with its `hr` admin, a `manager`, the manager's report `employee`, and a `colleague` with no manager. */
+export const createTeam = async (settings) => {
+    const company = await createCompany(settings);
+    const manager = await company.addPerson({
+        fullName: 'Mara Lindgren',
+        title: 'Team Lead',
+        role: 'manager',
+    });
+    const [employee, colleague] = await Promise.all([
+        company.addPerson({ fullName: 'Emil Novak', title: 'Technician', managerId: manager.id }),
+        company.addPerson({ fullName: 'Cleo Abara', title: 'Analyst' }),
+    ]);
+    return { ...company, manager, employee, colleague };
+};

@@ -1,0 +1,62 @@
+// The demo company, its departments and its people. The first person of a department heads it.
+import { readFileSync } from 'node:fs';
+import { addDays, midnightOf } from '../../functions/domain/days.js';
+import { foldText } from '../../functions/domain/search.js';
+import { db } from '../../functions/lib/admin.js';
+import { putCatalogItem } from '../../functions/lib/catalog.js';
+import { createCompany } from '../company/index.mjs';
+
+const logins = JSON.parse(readFileSync('dev/logins.json'));
+const roster = JSON.parse(readFileSync('dev/seed/roster.json'));
+
+const FOUNDER = 'Priya Raman';
+const HR_ADMINS = [FOUNDER, 'Niamh Gallagher'];
+
+const loginOf = (fullName) => ({
+    email: `${foldText(fullName).replaceAll(' ', '.')}@fernhill.example`,
+    password: logins[0].password,
+});
+
+export const seedPeople = async ({ timezone, today }) => {
+    const company = await createCompany({
+        name: 'Fernhill Cycles',
+        timezone,
+        founder: { fullName: FOUNDER, ...loginOf(FOUNDER) },
+        now: midnightOf(addDays(today, -400)),
+    });
+    const people = [];
+    const heads = {};
+    const departments = db.batch();
+    for (const { people: members, ...department } of roster) {
+        for (const [fullName, title] of members) {
+            const number = people.length + 1;
+            const head = heads[department.id];
+            const fields = {
+                title,
+                departmentId: department.id,
+                managerId: head ?? heads[department.parentId] ?? null,
+                role: (HR_ADMINS.includes(fullName) && 'hr_admin') || (head ? 'employee' : 'manager'),
+                employeeNumber: String(100 + number).padStart(4, '0'),
+                phone: `+44 117 496 0${100 + number}`,
+                startDate: addDays(today, -420 - ((number * 137) % 1800)),
+                createdAt: midnightOf(addDays(today, -400)),
+            };
+            people.push(
+                fullName === FOUNDER
+                    ? { ...(await company.changePerson(company.hr, fields)), ...company.hr }
+                    : await company.addPerson({ fullName, ...loginOf(fullName), ...fields }),
+            );
+            heads[department.id] ??= people.at(-1).id;
+        }
+        putCatalogItem({ tx: departments, org: company.org }, 'departments', {
+            ...department,
+            headEmployeeId: heads[department.id],
+        });
+    }
+    await departments.commit();
+
+    const [employee, manager, hr] = logins.map(({ email }) =>
+        people.find((person) => person.email === email),
+    );
+    return { ...company, people, employee, manager, hr };
+};

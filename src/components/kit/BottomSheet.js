@@ -1,0 +1,68 @@
+// A sheet over the screen. Its content scrolls, unless it is `tall` and brings a list of its own.
+import { useTranslation } from 'react-i18next';
+import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { column, corners, spacing, usePalette } from '../../theme';
+import IconButton from './IconButton';
+import KeyboardRoom from './KeyboardRoom';
+import Text from './Text';
+
+const BottomSheet = ({ visible = true, title, footer, tall, onClose, children }) => {
+    const { t } = useTranslation();
+    const palette = usePalette();
+    const insets = useSafeAreaInsets();
+    if (!visible) {
+        return null;
+    }
+    const surface = { backgroundColor: palette.surface, paddingBottom: insets.bottom };
+    return (
+        <Modal
+            transparent
+            statusBarTranslucent
+            navigationBarTranslucent
+            animationType="fade"
+            aria-label={title}
+            onRequestClose={onClose}
+        >
+            <KeyboardRoom style={{ backgroundColor: palette.scrim }}>
+                <Pressable
+                    aria-hidden
+                    tabIndex={-1}
+                    onPress={onClose}
+                    style={[styles.scrim, { minHeight: insets.top + spacing.xxl }]}
+                />
+                <View style={[styles.sheet, tall && styles.tall, surface]}>
+                    <View style={styles.heading}>
+                        <Text role="heading" aria-level={2} variant="title" style={styles.title}>
+                            {title}
+                        </Text>
+                        <IconButton icon="close" tone="muted" label={t('common.close')} onPress={onClose} />
+                    </View>
+                    {tall ? (
+                        children
+                    ) : (
+                        <ScrollView
+                            keyboardShouldPersistTaps="handled"
+                            contentContainerStyle={styles.content}
+                        >
+                            {children}
+                        </ScrollView>
+                    )}
+                    {footer ? <View style={styles.footer}>{footer}</View> : null}
+                </View>
+            </KeyboardRoom>
+        </Modal>
+    );
+};
+
+const styles = StyleSheet.create({
+    scrim: { flexGrow: 1 },
+    sheet: { ...column, flexShrink: 1, borderTopLeftRadius: corners.xl, borderTopRightRadius: corners.xl },
+    tall: { flexGrow: 20 },
+    heading: { flexDirection: 'row', alignItems: 'center', padding: spacing.sm, paddingLeft: spacing.lg },
+    title: { flex: 1 },
+    content: { gap: spacing.lg, paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
+    footer: { gap: spacing.sm, padding: spacing.lg, paddingTop: spacing.sm },
+});
+
+export default BottomSheet;

@@ -1,0 +1,88 @@
+// A list of any length, drawn as panels. An item `{ id, heading }` starts a new panel under that heading.
+import { FlashList } from '@shopify/flash-list';
+import { StyleSheet, View } from 'react-native';
+import { column, corners, spacing, usePalette } from '../../theme';
+import Hairline from './Hairline';
+import Placeholder from './Placeholder';
+import PullToRefresh from './PullToRefresh';
+import QueryState, { hasData } from './QueryState';
+import SectionHeading from './SectionHeading';
+import Spinner from './Spinner';
+
+// By default the list would hold its place when items arrive above, hiding the newest.
+const STAY_AT_TOP = { disabled: true };
+
+const isRow = (item) => Boolean(item) && !item.heading;
+const keyOf = (item) => item.id;
+const typeOf = (item) => (isRow(item) ? 'row' : 'heading');
+
+/** `items` defaults to the first query's data, and that query's next page loads on scrolling. */
+const PanelList = ({ query, items, renderRow, header, empty }) => {
+    const palette = usePalette();
+    const [main] = [query].flat();
+    const data = hasData(query) ? (items ?? main.data) : [];
+    const colors = { backgroundColor: palette.surface, borderColor: palette.border };
+
+    const renderItem = ({ item, index }) => {
+        if (!isRow(item)) {
+            return (
+                <SectionHeading title={item.heading} style={[styles.heading, index > 0 && styles.later]} />
+            );
+        }
+        const isFirst = !isRow(data[index - 1]);
+        return (
+            <View
+                style={[styles.row, colors, isFirst && styles.first, !isRow(data[index + 1]) && styles.last]}
+            >
+                {isFirst ? null : <Hairline />}
+                {renderRow(item)}
+            </View>
+        );
+    };
+
+    return (
+        <View style={styles.column}>
+            <FlashList
+                tabIndex={0}
+                data={data}
+                renderItem={renderItem}
+                keyExtractor={keyOf}
+                getItemType={typeOf}
+                keyboardShouldPersistTaps="handled"
+                maintainVisibleContentPosition={STAY_AT_TOP}
+                contentContainerStyle={styles.content}
+                refreshControl={<PullToRefresh query={query} />}
+                onEndReached={() => main.hasNextPage && !main.isFetching && main.fetchNextPage()}
+                ListHeaderComponent={header ? <View style={styles.header}>{header}</View> : null}
+                ListEmptyComponent={<QueryState query={query}>{() => <Placeholder {...empty} />}</QueryState>}
+                ListFooterComponent={main.isFetchingNextPage ? <Spinner style={styles.more} /> : null}
+            />
+        </View>
+    );
+};
+
+const styles = StyleSheet.create({
+    column: { ...column, flex: 1 },
+    content: { padding: spacing.lg, paddingBottom: spacing.xxl },
+    header: { gap: spacing.xl, paddingBottom: spacing.xl },
+    heading: { paddingBottom: spacing.sm },
+    later: { paddingTop: spacing.xl },
+    row: {
+        borderLeftWidth: StyleSheet.hairlineWidth,
+        borderRightWidth: StyleSheet.hairlineWidth,
+        overflow: 'hidden',
+    },
+    first: {
+        borderTopWidth: StyleSheet.hairlineWidth,
+        borderTopLeftRadius: corners.lg,
+        borderTopRightRadius: corners.lg,
+    },
+    last: {
+        borderBottomWidth: StyleSheet.hairlineWidth,
+        borderBottomLeftRadius: corners.lg,
+        borderBottomRightRadius: corners.lg,
+    },
+    more: { padding: spacing.lg },
+});
+
+export default PanelList;

@@ -1,0 +1,29 @@
+// A scroll view's refresh control, which fetches its queries again.
+import { useState } from 'react';
+import { RefreshControl } from 'react-native';
+import { useIsOnline } from '../../context/connection';
+import { usePalette } from '../../theme';
+
+// Android hands the control the scroll view as its child, so the other props pass through.
+const PullToRefresh = ({ query, ...props }) => {
+    const palette = usePalette();
+    const isOnline = useIsOnline();
+    const [isPulled, setIsPulled] = useState(false);
+    const refresh = async () => {
+        setIsPulled(true);
+        await Promise.all([query].flat().map((each) => each.refetch()));
+        setIsPulled(false);
+    };
+    return (
+        <RefreshControl
+            refreshing={isPulled && isOnline}
+            onRefresh={refresh}
+            colors={[palette.accent]}
+            tintColor={palette.accent}
+            progressBackgroundColor={palette.surface}
+            {...props}
+        />
+    );
+};
+
+export default PullToRefresh;

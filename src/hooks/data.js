@@ -1,0 +1,85 @@
+// The four ways in which screens read, and the one in which they write.
+import { keepPreviousData, useInfiniteQuery, useMutation, useQuery } from '@tanstack/react-query';
+import { useState } from 'react';
+import { queryClient } from '../context/queryClient';
+import { useSessionStore } from '../context/sessionStore';
+import { act } from '../services/action.service';
+import { listen } from '../services/listener.service';
+import { readSource } from '../services/store.service';
+import { showToast } from '../utils/toast';
+
+/** Query options that allow, or forbid, a copy on the phone. */
+export const mirrored = (mirror) => (mirror ? { meta: { mirror }, gcTime: Infinity } : {});
+
+// A source gets the account's `orgId`, `employeeId` and so on, unless `params` names others.
+const useSource = (declare, params) => declare({ ...useSessionStore((state) => state.account), ...params });
+
+const liveQuery = (source) => ({
+    queryKey: ['live', source],
+    queryFn: ({ queryKey }) => listen(queryKey, source),
+    ...mirrored(source.mirror),
+});
+
+/** A document (null when missing) or a bounded list, kept up to date by a listener. */
+export const useLive = (declare, params, options) =>
+    useQuery({ ...liveQuery(useSource(declare, params)), ...options });
+
+/** A live list whose window grows by the source's `limit` with each `fetchNextPage`. */
+export const useLivePages = (declare, params, options) => {
+    const source = useSource(declare, params);
+    const name = JSON.stringify(source);
+    const [grown, setGrown] = useState({});
+    const limit = grown.name === name ? grown.limit : source.limit;
+    const query = useQuery({
+        ...liveQuery({ ...source, limit }),
+        placeholderData: limit > source.limit ? keepPreviousData : undefined,
+        ...options,
+    });
+    return {
+        ...query,
+        hasNextPage: query.data?.length === limit,
+        isFetchingNextPage: query.isPlaceholderData && query.isFetching,
+        fetchNextPage: () => setGrown({ name, limit: limit + source.limit }),
+    };
+};
+
+const flatten = ({ pages }) => pages.flat();
+
+/** A long list, read a page at a time. End its `orderBy` with `__name__`, so that ties are not skipped. */
+export const usePages = (declare, params, options) => {
+    const source = useSource(declare, params);
+    const cursorOf = (record) => source.orderBy.map(([field]) => record[field === '__name__' ? 'id' : field]);
+    return useInfiniteQuery({
+        queryKey: ['pages', source],
+        queryFn: ({ pageParam }) => readSource({ ...source, after: pageParam }),
+        initialPageParam: null,
+        getNextPageParam: (page) => (page.length < source.limit ? null : cursorOf(page.at(-1))),
+        select: flatten,
+        ...mirrored(source.mirror),
+        ...options,
+    });
+};
+
+/** What a read-only server action answers. */
+export const useAnswer = (action, input = {}, { mirror, ...options } = {}) =>
+    useQuery({
+        queryKey: ['answer', action, input],
+        queryFn: () => act(action, input),
+        ...mirrored(mirror),
+        ...options,
+    });
+
+/**
+ * A change. `success` is its toast. `outdates` lists the query keys to fetch again, such as `['pages']`
+ * or `['answer', action]`; live queries follow by themselves.
+ */
+export const useAction = (send, { success, outdates = [] } = {}) =>
+    useMutation({
+        mutationFn: (input) => send(input),
+        onSuccess: () => {
+            outdates.forEach((queryKey) => queryClient.invalidateQueries({ queryKey }));
+            if (success) {
+                showToast(success);
+            }
+        },
+    });

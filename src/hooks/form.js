@@ -1,0 +1,88 @@
+// A form that checks its values with the server's own schema, and shows each refusal beside its field.
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { checkInput } from '@staffroom/functions/domain/input';
+import { useRef, useState } from 'react';
+import { set, useForm } from 'react-hook-form';
+import { refusalText } from '../i18n/refusalText';
+import { useAction } from './data';
+
+const useLeaveQuestion = (isAtRisk, wasSaved) => {
+    const navigation = useNavigation();
+    const [waiting, setWaiting] = useState(null);
+    usePreventRemove(isAtRisk, ({ data }) =>
+        wasSaved() ? navigation.dispatch(data.action) : setWaiting(data.action),
+    );
+    return {
+        isAsked: Boolean(waiting),
+        stay: () => setWaiting(null),
+        leave: () => {
+            setWaiting(null);
+            navigation.dispatch(waiting);
+        },
+    };
+};
+
+/**
+ * Gives react-hook-form's methods with `submit`, `isSaving` and `failure`, for `FormPage` and the `Form…`
+ * fields. `send` gets the schema's output; `success` and `outdates` are as in `useAction`.
+ */
+export const useActionForm = ({ schema, defaults, send, onDone, asksBeforeLeaving = true, ...effects }) => {
+    const action = useAction(send, effects);
+    const [shownFields] = useState(() => new Set());
+    const [failure, setFailure] = useState(null);
+    const savedValues = useRef(null);
+    const isSending = useRef(false);
+
+    const form = useForm({
+        defaultValues: defaults,
+        resolver: (values) => {
+            const { value, problems } = checkInput(schema, values);
+            const errors = {};
+            for (const problem of problems.reverse()) {
+                set(errors, problem.field ?? 'form', { type: problem.code, message: refusalText(problem) });
+            }
+            return { values: problems.length > 0 ? {} : value, errors };
+        },
+    });
+
+    const save = async (values) => {
+        let answer;
+        try {
+            answer = await action.mutateAsync(values);
+        } catch (refusal) {
+            if (shownFields.has(refusal.field)) {
+                form.setError(refusal.field, { message: refusalText(refusal) }, { shouldFocus: true });
+            } else {
+                setFailure(refusal);
+            }
+            return;
+        }
+        savedValues.current = JSON.stringify(form.getValues());
+        onDone?.(answer);
+    };
+
+    const showHiddenProblem = () =>
+        setFailure(
+            checkInput(schema, form.getValues()).problems.find(({ field }) => !shownFields.has(field)),
+        );
+
+    const submit = async () => {
+        if (isSending.current) {
+            return;
+        }
+        isSending.current = true;
+        setFailure(null);
+        try {
+            await form.handleSubmit(save, showHiddenProblem)();
+        } finally {
+            isSending.current = false;
+        }
+    };
+
+    const leaveQuestion = useLeaveQuestion(
+        asksBeforeLeaving && form.formState.isDirty,
+        () => savedValues.current === JSON.stringify(form.getValues()),
+    );
+
+    return { ...form, submit, isSaving: action.isPending, failure, shownFields, leaveQuestion };
+};

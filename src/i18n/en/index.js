@@ -1,0 +1,19 @@
+// English, one file for each topic.
+export { default as admin } from './admin.json';
+export { default as approvals } from './approvals.json';
+export { default as attendance } from './attendance.json';
+export { default as audit } from './audit.json';
+export { default as chat } from './chat.json';
+export { default as common } from './common.json';
+export { default as directory } from './directory.json';
+export { default as home } from './home.json';
+export { default as imports } from './imports.json';
+export { default as leave } from './leave.json';
+export { default as monthEnd } from './monthEnd.json';
+export { default as notifications } from './notifications.json';
+export { default as payslips } from './payslips.json';
+export { default as people } from './people.json';
+export { default as profile } from './profile.json';
+export { default as security } from './security.json';
+export { default as timesheets } from './timesheets.json';
+export { default as updates } from './updates.json';

@@ -1,0 +1,3 @@
+const AttendanceCard = () => null;
+
+export default AttendanceCard;

@@ -1,0 +1,3 @@
+const FirstStepsCard = () => null;
+
+export default FirstStepsCard;

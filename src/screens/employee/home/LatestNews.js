@@ -1,0 +1,3 @@
+const LatestNews = () => null;
+
+export default LatestNews;

@@ -1,0 +1,3 @@
+const LeaveCard = () => null;
+
+export default LeaveCard;

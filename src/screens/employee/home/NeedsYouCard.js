@@ -1,0 +1,3 @@
+const NeedsYouCard = () => null;
+
+export default NeedsYouCard;
