@@ -6,7 +6,7 @@ import HomeScreen from '../screens/employee/home/HomeScreen';
 import ProfileScreen from '../screens/employee/profile/ProfileScreen';
 
 export const tabs = [
-    { name: 'Home', path: '', icon: 'home-variant', screen: () => HomeScreen },
+    { name: 'Home', path: '', icon: 'home', screen: () => HomeScreen },
     { name: 'Attendance', path: 'attendance', icon: 'clock', screen: () => AttendanceScreen },
     { name: 'Directory', path: 'directory', icon: 'account-group', screen: () => DirectoryScreen },
     { name: 'Chat', path: 'chat', icon: 'message-text', screen: () => ConversationsScreen },
