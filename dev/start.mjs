@@ -3,13 +3,13 @@ import { existsSync, rmSync, writeFileSync } from 'node:fs';
 import { resolve } from 'node:path';
 import { parseArgs } from 'node:util';
 import { withStack } from './stack/index.mjs';
-import { portsFrom, urlOf } from './stack/settings.mjs';
+import { DEFAULT_PORT, portsFrom, urlOf } from './stack/settings.mjs';
 
 const { values: options } = parseArgs({
     options: {
         reset: { type: 'boolean' },
         empty: { type: 'boolean' },
-        port: { type: 'string', default: '3000' },
+        port: { type: 'string', default: DEFAULT_PORT },
     },
 });
 

@@ -4,7 +4,8 @@ import { once } from 'node:events';
 import { createWriteStream, existsSync, mkdirSync, rmSync, readFileSync, writeFileSync } from 'node:fs';
 import { join, resolve } from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
-import { HOST, PROJECT_ID, busyPortOf, serverSettings } from './settings.mjs';
+import { busyPortOf } from './freePorts.mjs';
+import { HOST, PROJECT_ID, serverSettings } from './settings.mjs';
 
 const PREREQUISITES = [
     ['java', '-version', 'Java 11 or later is needed for the Firestore emulator, and `java` was not found.'],

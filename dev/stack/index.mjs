@@ -2,7 +2,8 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { startEmulators } from './emulators.mjs';
-import { PROJECT_ID, freePorts, serverSettings, urlOf } from './settings.mjs';
+import { freePorts } from './freePorts.mjs';
+import { PROJECT_ID, serverSettings, urlOf } from './settings.mjs';
 import { startWeb } from './web.mjs';
 
 // The emulator starts a function's process on its first call, which takes seconds.

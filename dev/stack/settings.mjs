@@ -1,10 +1,10 @@
 // Where a local Staffroom listens, and the settings that point the server's code at it.
-import { createServer } from 'node:net';
 
 // A `demo-` project exists only in the emulators.
 export const PROJECT_ID = 'demo-staffroom';
 export const API_KEY = 'demo-api-key';
 export const HOST = '127.0.0.1';
+export const DEFAULT_PORT = '3000';
 
 const SERVICES = [
     'web',
@@ -34,21 +34,3 @@ export const serverSettings = (ports) => ({
     FACTOR_KEY: Buffer.from('a key for local emulators only..').toString('base64'),
     METADATA_SERVER_DETECTION: 'none',
 });
-
-const isFree = (port) =>
-    new Promise((resolve) => {
-        const probe = createServer()
-            .once('error', () => resolve(false))
-            .listen(port, HOST, () => probe.close(() => resolve(true)));
-    });
-
-export const busyPortOf = async (ports) => {
-    const numbers = Object.values(ports);
-    const free = await Promise.all(numbers.map(isFree));
-    return numbers.find((_, index) => !free[index]);
-};
-
-export const freePorts = async () => {
-    const ports = portsFrom(20_000 + 10 * Math.floor(Math.random() * 1200));
-    return (await busyPortOf(ports)) ? freePorts() : ports;
-};
