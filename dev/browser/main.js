@@ -9,4 +9,9 @@ import * as standIns from './standIns';
 const firebase = openEmulatedFirebase(process.env.EMULATORS);
 
 createRoot(document.getElementById('phone')).render(<App firebase={firebase} device={standIns} />);
-createRoot(document.getElementById('panel')).render(<DevPanel />);
+
+const panel = createRoot(document.getElementById('panel'));
+const wideWindow = matchMedia('(min-width: 900px)');
+const drawPanel = () => panel.render(wideWindow.matches ? <DevPanel /> : null);
+wideWindow.addEventListener('change', drawPanel);
+drawPanel();
