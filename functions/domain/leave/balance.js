@@ -1,0 +1,65 @@
+// Balances. A person's ledger stores only what happened: days used and pending, opening balances and
+// adjustments. What they are entitled to is worked out from it, so a new year needs no scheduled job.
+import { itemsOf } from '../catalog.js';
+import { dayAt, daysApart, yearOf } from '../days.js';
+import { sumDays } from './days.js';
+import { adjustmentsOf, totalsOf } from './ledger.js';
+import { termsOf } from './types.js';
+
+/** A first year is prorated by calendar days, to the nearest half day. */
+const proratedDays = (annualDays, startDate, year) => {
+    const daysToYearEnd = (day) => Math.max(0, daysApart(day, `${year}-12-31`) + 1);
+    const share = daysToYearEnd(startDate) / daysToYearEnd(`${year}-01-01`);
+    return Math.min(annualDays, Math.round(annualDays * share * 2) / 2);
+};
+
+// Of a year before the type or the person was on record, nobody knows how much was taken.
+const firstYearOnRecord = ({ type, employee }) => Math.max(type.firstYear, yearOf(dayAt(employee.createdAt)));
+
+const carriedInto = ({ year, ...account }) => {
+    const { carryOverCap } = termsOf(account.type, year - 1);
+    if (carryOverCap === 0 || year <= firstYearOnRecord(account)) {
+        return [];
+    }
+    const unused = balanceOf({ ...account, year: year - 1 }).left;
+    return unused > 0 ? [{ kind: 'carriedOver', days: Math.min(unused, carryOverCap), unused }] : [];
+};
+
+const grantedLines = (account) => {
+    const { employee, type, year } = account;
+    const { annualDays } = termsOf(type, year);
+    const lines = [{ kind: 'allowance', days: annualDays }];
+    if (employee.startDate > `${year}-01-01`) {
+        const days = sumDays([proratedDays(annualDays, employee.startDate, year), -annualDays]);
+        lines.push({ kind: 'prorated', days, startDate: employee.startDate });
+    }
+    return [...lines, ...carriedInto(account)];
+};
+
+/**
+ * One person's balance of one type in one year; `ledger` is null until something is booked.
+ * `lines`, each `{ kind, days }`, add up to `entitled`. An uncapped type has no `entitled` or `left`.
+ */
+export const balanceOf = (account) => {
+    const { ledger, employee, type, year } = account;
+    const { used, pending, opening } = totalsOf(ledger, type.id, year);
+    const booked = { employeeId: employee.id, leaveTypeId: type.id, year, used, pending };
+    if (termsOf(type, year).uncapped) {
+        return { ...booked, uncapped: true, entitled: null, left: null, lines: [] };
+    }
+    const lines = [
+        ...(opening === null ? grantedLines(account) : [{ kind: 'opening', days: opening }]),
+        ...adjustmentsOf(ledger, type.id, year).map((adjustment) => ({ kind: 'adjustment', ...adjustment })),
+    ];
+    const entitled = sumDays(lines.map(({ days }) => days));
+    return { ...booked, uncapped: false, entitled, left: sumDays([entitled, -used, -pending]), lines };
+};
+
+/** The year's balances, each with its type's `name`. A retired type counts only where it has bookings. */
+export const balancesOf = ({ leaveTypes, ledger, employee, year }) =>
+    itemsOf(leaveTypes)
+        .flatMap((type) => {
+            const balance = { ...balanceOf({ ledger, employee, type, year }), name: type.name };
+            return type.retired && balance.used + balance.pending === 0 ? [] : [balance];
+        })
+        .sort((a, b) => a.uncapped - b.uncapped);

@@ -1,0 +1,17 @@
+// A person's booked days. Their `leaveYears/{year}` document maps each date to its bookings,
+// `{ requestId, leaveTypeId, status, portion, half }`. A rest day or holiday inside a request has portion 0.
+
+/** Days have at most two decimals, so rounding to hundredths keeps a sum exact. */
+export const sumDays = (amounts) => amounts.reduce((sum, days) => sum + Math.round(days * 100), 0) / 100;
+
+export const bookingsOn = (leaveYear, day) => leaveYear?.days[day] ?? [];
+
+/** Gives `[{ leaveTypeId, portion }]`: two entries when the morning and the afternoon were booked apart. */
+export const approvedLeaveOn = (leaveYear, day) =>
+    bookingsOn(leaveYear, day)
+        .filter(({ status, portion }) => status === 'approved' && portion > 0)
+        .map(({ leaveTypeId, portion }) => ({ leaveTypeId, portion }));
+
+/** How much of the day is approved leave: 0, 0.5 or 1. */
+export const approvedPortionOn = (leaveYear, day) =>
+    sumDays(approvedLeaveOn(leaveYear, day).map(({ portion }) => portion));

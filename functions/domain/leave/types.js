@@ -1,0 +1,57 @@
+// Leave types. A change of terms applies from the year in which it is made, and earlier years keep theirs.
+import * as v from 'valibot';
+import { flag, id, optional, text } from '../input.js';
+
+export const MOST_LEAVE_TYPES = 40;
+
+const TYPED_DAYS = /^[+-]?(\d{1,6}([.,]\d{0,2})?|[.,]\d{1,2})$/;
+
+/** A number of days, as a number or as typed: `2.5` or `2,5`. */
+export const dayAmount = v.pipe(
+    v.union([v.number(), v.string()]),
+    v.transform((amount) => String(amount).trim()),
+    v.nonEmpty(),
+    v.regex(TYPED_DAYS, 'leave.dayAmount'),
+    v.transform((typed) => Number(typed.replace(',', '.'))),
+    v.minValue(0),
+    v.maxValue(366),
+);
+
+export const leaveTypeInput = v.pipe(
+    v.object({
+        id,
+        name: text(60),
+        annualDays: optional(dayAmount),
+        carryOverCap: optional(dayAmount),
+        uncapped: flag,
+        requiresReason: flag,
+        retired: flag,
+    }),
+    v.forward(
+        v.check((type) => type.uncapped || type.annualDays !== null, 'required'),
+        ['annualDays'],
+    ),
+    v.transform((type) =>
+        type.uncapped
+            ? { ...type, annualDays: 0, carryOverCap: 0 }
+            : { ...type, carryOverCap: type.carryOverCap ?? 0 },
+    ),
+);
+
+const TERMS = ['annualDays', 'carryOverCap', 'uncapped'];
+
+/** The `annualDays`, `carryOverCap` and `uncapped` that held in that year. */
+export const termsOf = (type, year) => type.pastTerms.find(({ lastYear }) => year <= lastYear) ?? type;
+
+/** The type to store when `fields` are saved in `year`. `before` is null for a new one. */
+export const revisedType = (before, fields, year) => {
+    if (!before) {
+        return { ...fields, firstYear: year, pastTerms: [] };
+    }
+    const endsPastTerms =
+        year > before.firstYear &&
+        termsOf(before, year - 1) === before &&
+        TERMS.some((term) => before[term] !== fields[term]);
+    const ended = { ...Object.fromEntries(TERMS.map((term) => [term, before[term]])), lastYear: year - 1 };
+    return { ...before, ...fields, pastTerms: [...before.pastTerms, ...(endsPastTerms ? [ended] : [])] };
+};

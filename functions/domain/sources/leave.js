@@ -1,0 +1,41 @@
+// Reads of leave.
+
+const recordsOf = ({ orgId, employeeId }) => `orgs/${orgId}/employees/${employeeId}`;
+
+export const leaveLedger = (person) => ({ doc: `${recordsOf(person)}/leaveBalances/ledger`, mirror: true });
+
+export const leaveYear = ({ orgId, employeeId, year }) => ({
+    doc: `${recordsOf({ orgId, employeeId })}/leaveYears/${year}`,
+    mirror: true,
+});
+
+export const leaveRequest = ({ orgId, employeeId, id }) => ({
+    doc: `${recordsOf({ orgId, employeeId })}/leaveRequests/${id}`,
+    mirror: true,
+});
+
+export const leaveRequests = (person) => ({
+    collection: `${recordsOf(person)}/leaveRequests`,
+    orderBy: [['startDate', 'desc']],
+    limit: 20,
+    mirror: true,
+});
+
+/** Everyone's pending and approved requests that are charged for any of up to 30 `dates`. */
+export const leaveChargedOn = ({ orgId, dates }) => ({
+    group: 'leaveRequests',
+    where: [
+        ['orgId', '==', orgId],
+        ['chargedDates', 'array-contains-any', dates],
+    ],
+});
+
+/** The active people of a department or, without one, those under a manager. */
+export const leaveTeam = ({ orgId, managerId = null, departmentId }) => ({
+    collection: `orgs/${orgId}/employees`,
+    where: [
+        departmentId ? ['departmentId', '==', departmentId] : ['managerId', '==', managerId],
+        ['status', '==', 'active'],
+    ],
+    limit: 60,
+});
