@@ -1,6 +1,7 @@
 // Writing employees, with the directory and the headcount that are kept from them.
 import { isDeepStrictEqual } from 'node:util';
 import { FieldValue } from 'firebase-admin/firestore';
+import { searchFieldsOf } from '../domain/employeeSearch.js';
 
 const PEOPLE_PER_SHARD = 250;
 
@@ -19,6 +20,7 @@ export const newEmployee = (fields) => ({
     startDate: null,
     workWeek: null,
     holidayCalendarId: null,
+    invitedAt: null,
     leftOn: null,
     payslipAccessUntil: null,
     ...fields,
@@ -51,7 +53,13 @@ export const writeEmployees = ({ tx, org, now }, headcount, changes) => {
     const shards = {};
     for (const { before, after } of changes) {
         const shard = before?.shard ?? Math.floor(counts.everAdded++ / PEOPLE_PER_SHARD);
-        tx.set(org.employee(after.id), { createdAt: now, ...after, orgId: org.id, shard });
+        tx.set(org.employee(after.id), {
+            createdAt: now,
+            ...after,
+            ...searchFieldsOf(after),
+            orgId: org.id,
+            shard,
+        });
         if (before) {
             tally(counts, before, -1);
         }

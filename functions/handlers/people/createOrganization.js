@@ -49,7 +49,7 @@ export const createOrganization = {
             });
             tx.set(accountRef(user.uid), { orgId: id, employeeId: me.id }, { merge: true });
             writeEmployees(context, null, [{ before: null, after: me }]);
-            audit(context, { kind: 'organization.created', label: settings.name, after: settings });
+            audit(context, { kind: 'people.organizationCreated', label: settings.name, after: settings });
         });
     },
 };

@@ -1,0 +1,44 @@
+// Mailing an invitation. It is Firebase Auth's set-password link, which also verifies the address.
+import { auth } from './admin.js';
+import { authApi } from './settings.js';
+
+const MAIL_TIMEOUT = 15_000;
+
+// Two invitations to one address may run at once, and either one's result will do.
+const unlessDoneMeanwhile = (error) =>
+    ['auth/user-not-found', 'auth/email-already-exists'].includes(error.code) || Promise.reject(error);
+
+// Anyone can sign up with an address that is not theirs, so an unverified account is replaced.
+const prepareAccount = async (email) => {
+    const [user] = (await auth.getUsers([{ email }])).users;
+    if (user?.emailVerified) {
+        return;
+    }
+    if (user) {
+        await auth.deleteUser(user.uid).catch(unlessDoneMeanwhile);
+    }
+    await auth.createUser({ email }).catch(unlessDoneMeanwhile);
+};
+
+const mailPasswordLink = async (email) => {
+    const { url, key } = authApi();
+    const response = await fetch(`${url}/v1/accounts:sendOobCode?key=${key}`, {
+        method: 'POST',
+        headers: { 'content-type': 'application/json' },
+        body: JSON.stringify({ requestType: 'PASSWORD_RESET', email }),
+        signal: AbortSignal.timeout(MAIL_TIMEOUT),
+    });
+    const answer = await response.text();
+    if (!response.ok) {
+        throw new Error(`Firebase Auth sent no invitation: ${answer}`);
+    }
+};
+
+export const awaitsMail = (employee) => employee.status === 'invited' && !employee.invitedAt;
+
+/** Call outside a transaction. It throws when the mail did not go out, and `awaitsMail` then stays true. */
+export const sendInvitation = async ({ org, now }, { id, email }) => {
+    await prepareAccount(email);
+    await mailPasswordLink(email);
+    await org.employee(id).update({ invitedAt: now });
+};
