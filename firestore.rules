@@ -73,6 +73,19 @@ service cloud.firestore {
           && resource.data.audience.hasAny(['everyone', employee(me()).departmentId]));
       }
 
+      // HR sees a payslip's figures while it is a draft. `issued` holds only person, period and status.
+      match /payroll/{period} {
+        allow get: if isHr();
+
+        match /{list}/{employeeId} {
+          allow read: if list in ['drafts', 'issued'] && isHr();
+        }
+      }
+
+      match /imports/{kind} {
+        allow get: if isHr();
+      }
+
       match /conversations/{conversationId} {
         function isMember() {
           return isStaff()

@@ -5,10 +5,13 @@
 const UNINDEXED = {
     attendanceMonths: ['days'],
     audit: ['before', 'after'],
+    batches: ['rows'],
     catalog: ['items'],
     directory: ['people'],
+    drafts: ['lines'],
     leaveYears: ['days'],
     messages: ['body'],
+    payslips: ['lines'],
     photos: ['data'],
     refreshTokens: ['spent'],
 };
