@@ -71,6 +71,7 @@ service cloud.firestore {
       match /announcements/{announcementId} {
         allow read: if isHr() || (isStaff()
           && resource.data.audience.hasAny(['everyone', employee(me()).departmentId]));
+        allow get: if resource == null && isStaff();
       }
 
       // HR sees a payslip's figures while it is a draft. `issued` holds only person, period and status.
@@ -84,6 +85,11 @@ service cloud.firestore {
 
       match /imports/{kind} {
         allow get: if isHr();
+      }
+
+      // Only counts and stand-in dates. The requests themselves are read through the server.
+      match /approvalQueues/{queueId} {
+        allow list: if isHr() || (isStaff() && resource.data.watcherIds.hasAny([me()]));
       }
 
       match /conversations/{conversationId} {
@@ -111,8 +117,8 @@ service cloud.firestore {
         allow read: if isHr() || (isStaff() && resource.data.managerId == me()) || isOwner();
 
         match /{records}/{recordId} {
-          allow read: if records in ['attendanceEvents', 'attendanceMonths', 'corrections', 'leaveRequests', 'leaveYears', 'timesheets']
-            && oversees();
+          allow read: if records in ['attendanceEvents', 'attendanceMonths', 'corrections',
+            'leaveBalances', 'leaveRequests', 'leaveYears', 'timesheets'] && oversees();
         }
 
         match /payslips/{payslipId} {

@@ -3,17 +3,23 @@
 // Large maps and texts that no query filters on. Indexing them would slow every write, and a document
 // may have only 40,000 index entries.
 const UNINDEXED = {
+    announcements: ['body'],
+    approvalQueues: ['asked'],
+    approvals: ['summary'],
     attendanceMonths: ['days'],
     audit: ['before', 'after'],
     batches: ['rows'],
     catalog: ['items'],
     directory: ['people'],
     drafts: ['lines'],
+    leaveBalances: ['years', 'adjustments'],
+    leaveRequests: ['portions', 'history'],
     leaveYears: ['days'],
     messages: ['body'],
     payslips: ['lines'],
     photos: ['data'],
     refreshTokens: ['spent'],
+    timesheets: ['rows', 'entries', 'dayTotals'],
 };
 
 const EQUALITIES = ['==', 'in', 'array-contains', 'array-contains-any'];
