@@ -1,1 +1,4 @@
-export {};
+// The phone's clipboard.
+import Clipboard from '@react-native-clipboard/clipboard';
+
+export const clipboard = { copy: async (text) => Clipboard.setString(text) };

@@ -1,16 +1,33 @@
-// Signing in.
+// The password step of signing in.
+import { useNavigation } from '@react-navigation/native';
 import { email } from '@staffroom/functions/domain/input';
+import { knownPassword } from '@staffroom/functions/domain/password';
 import * as v from 'valibot';
+import { useSessionStore } from '../context/sessionStore';
 import { signIn } from '../services/signIn.service';
 import { useActionForm } from './form';
 
-const credentials = v.object({ email, password: v.pipe(v.string(), v.nonEmpty()) });
+const credentials = v.object({ email, password: knownPassword });
 
-export const useSignInForm = (onDone) =>
+const ROUTE_OF_STEP = { join: 'Join', secondFactor: 'SecondFactor' };
+
+/** Gives a function that opens whatever `continueSignIn` answered with, leaving only Sign-in under it. */
+export const useFollowSignIn = () => {
+    const navigation = useNavigation();
+    return ({ step }) => {
+        if (step !== 'done') {
+            navigation.reset({ index: 1, routes: [{ name: 'SignIn' }, { name: ROUTE_OF_STEP[step] }] });
+        }
+    };
+};
+
+export const useSignInForm = () =>
     useActionForm({
         schema: credentials,
         defaults: { email: '', password: '' },
         send: signIn,
         asksBeforeLeaving: false,
-        onDone,
+        onDone: useFollowSignIn(),
     });
+
+export const useWasRevoked = () => useSessionStore((state) => state.wasRevoked);

@@ -1,1 +1,3 @@
-export {};
+// The browser's clipboard.
+
+export const clipboard = { copy: (text) => navigator.clipboard.writeText(text) };

@@ -1,11 +1,12 @@
 // The password step.
 import { useTranslation } from 'react-i18next';
-import { Button, FormEmail, FormText, SubmitButton, WelcomePage } from '../../components/kit';
-import { useSignInForm } from '../../hooks/signIn';
+import { Button, Callout, FormEmail, FormText, SubmitButton, WelcomePage } from '../../components/kit';
+import { useSignInForm, useWasRevoked } from '../../hooks/signIn';
 
 const SignInScreen = ({ navigation }) => {
     const { t } = useTranslation();
-    const form = useSignInForm(({ step }) => step === 'join' && navigation.navigate('Join'));
+    const form = useSignInForm();
+    const wasRevoked = useWasRevoked();
     return (
         <WelcomePage
             title={t('security.signIn.title')}
@@ -18,6 +19,9 @@ const SignInScreen = ({ navigation }) => {
                 />
             }
         >
+            {wasRevoked ? (
+                <Callout title={t('security.signIn.revoked')} message={t('security.signIn.revokedHint')} />
+            ) : null}
             <FormEmail
                 form={form}
                 label={t('security.signIn.email')}
