@@ -1,1 +1,3 @@
-export {};
+// Attendance's actions.
+export { recordClockEvent } from './clock.js';
+export { deleteSite, saveSite } from './sites.js';

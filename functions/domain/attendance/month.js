@@ -1,0 +1,46 @@
+// A person's month. The stored document has `days`, a map from each day attended to its `{ shifts }`.
+import { dayAt, daysOfMonth } from '../days.js';
+import { flagsOf, timeWorked } from './shifts.js';
+
+/** `attendanceMonth` is null for a month with no events. */
+export const shiftsOn = (attendanceMonth, day) => attendanceMonth?.days[day]?.shifts ?? [];
+
+/** Milliseconds credited to that day. */
+export const workedOn = (attendanceMonth, day) => timeWorked(shiftsOn(attendanceMonth, day));
+
+const isEmployedOn = ({ startDate, createdAt, leftOn }, day) =>
+    day >= (startDate ?? dayAt(createdAt)) && !(leftOn && day > leftOn);
+
+/**
+ * Gives each day of `month`, and its totals. `calendar` maps a day to `{ kind, holiday, leave }`, where
+ * `leave` is the approved portion. Today counts towards the rate once it is attended, and the rate is null
+ * until a day counts.
+ */
+export const summarizeMonth = ({ month, attendanceMonth, calendar, employee, today, now }) => {
+    const days = daysOfMonth(month).map((day) => {
+        const { kind, holiday, leave } = calendar[day];
+        const shifts = shiftsOn(attendanceMonth, day);
+        const isExpected = kind === 'working' && leave < 1 && isEmployedOn(employee, day);
+        return {
+            day,
+            kind,
+            holiday,
+            leave,
+            shifts,
+            worked: timeWorked(shifts),
+            flags: flagsOf({ day, shifts }, { today, now }),
+            isExpected,
+            isAbsent: isExpected && day < today && shifts.length === 0,
+        };
+    });
+    const attended = days.filter(({ shifts }) => shifts.length > 0);
+    const daysKept = attended.filter(({ isExpected }) => isExpected).length;
+    const daysAbsent = days.filter(({ isAbsent }) => isAbsent).length;
+    return {
+        days,
+        worked: days.reduce((sum, { worked }) => sum + worked, 0),
+        daysAttended: attended.length,
+        daysAbsent,
+        rate: daysKept + daysAbsent > 0 ? daysKept / (daysKept + daysAbsent) : null,
+    };
+};
