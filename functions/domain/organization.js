@@ -11,10 +11,9 @@ export const workWeek = v.pipe(
     v.transform((days) => [...new Set(days)].sort()),
 );
 
-export const newOrganizationInput = v.object({
-    id,
-    name: text(120),
-    timezone: text(64),
-    workWeek,
-    fullName: text(120),
-});
+export const settingsInput = v.object({ name: text(120), timezone: text(64), workWeek });
+
+export const newOrganizationInput = v.object({ id, fullName: text(120), ...settingsInput.entries });
+
+export const settingsOf = (organization) =>
+    Object.fromEntries(Object.keys(settingsInput.entries).map((field) => [field, organization[field]]));

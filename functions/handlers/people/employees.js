@@ -1,0 +1,36 @@
+// Adding an employee, and editing one.
+import { employeeChangeInput, employeeInput } from '../../domain/employee.js';
+import { found } from '../../domain/refusal.js';
+import { newEmployee } from '../../lib/employees.js';
+import { changeEmployees } from './changeEmployees.js';
+import { demandFit } from './checks.js';
+import { employeeAction } from './employeeAction.js';
+import { inviteIfDue } from './invitations.js';
+
+const save = async (context, change) => {
+    await demandFit(context, change);
+    await changeEmployees(context, context.docs.headcount, [change]);
+    inviteIfDue(context, change.after);
+};
+
+export const addEmployee = employeeAction({
+    input: employeeInput,
+    catalogs: ['departments', 'holidays'],
+    run: (context) => {
+        const before = context.docs.employee;
+        return save(context, { before, after: before ?? newEmployee(context.input) });
+    },
+});
+
+export const updateEmployee = employeeAction({
+    input: employeeChangeInput,
+    catalogs: ['departments', 'holidays'],
+    run: (context) => {
+        const before = found(context.docs.employee);
+        const after = { ...before, ...context.input };
+        return save(context, {
+            before,
+            after: after.email === before.email ? after : { ...after, invitedAt: null },
+        });
+    },
+});

@@ -1,0 +1,78 @@
+// What an account without a session may do about its invitations: see them, and accept one.
+import { acceptanceInput } from '../../domain/employee.js';
+import { noInput } from '../../domain/input.js';
+import { refuse } from '../../domain/refusal.js';
+import { invitationsTo } from '../../domain/sources/people.js';
+import { db } from '../../lib/admin.js';
+import { PASSWORD } from '../../lib/perform.js';
+import { readMembership } from '../../lib/sessions.js';
+import { accountRef, orgRefs, readEach, readList, readNamed, readOne } from '../../lib/store.js';
+import { changeEmployees } from './changeEmployees.js';
+
+/** Nothing is told to someone who has not shown that the address is theirs. */
+export const listInvitations = {
+    access: PASSWORD,
+    input: noInput,
+    run: async ({ user: { uid, email, emailVerified } }) => {
+        const [account, invited] = await Promise.all([
+            readOne(db, accountRef(uid)),
+            emailVerified ? readList(db, invitationsTo({ email })) : [],
+        ]);
+        const organizations = await readEach(
+            db,
+            invited.map(({ orgId }) => orgRefs(orgId).ref),
+        );
+        return {
+            email,
+            isVerified: emailVerified,
+            wasMember: Boolean(account?.orgId),
+            invitations: invited.map(({ orgId, id, fullName }, index) => ({
+                orgId,
+                employeeId: id,
+                fullName,
+                organizationName: organizations[index].name,
+            })),
+        };
+    },
+};
+
+/**
+ * Binds a verified account to the employee whose id `enter` gives, all in one transaction.
+ * An account is active in one organization at a time.
+ */
+export const joinOrganization = async ({ user, now }, orgId, enter) => {
+    if (!user.emailVerified) {
+        refuse('people.unverified');
+    }
+    await db.runTransaction(async (tx) => {
+        const membership = await readMembership(tx, user.uid, now);
+        if (membership?.employee.status !== 'active') {
+            const employeeId = await enter({ tx, org: orgRefs(orgId), now });
+            tx.set(accountRef(user.uid), { orgId, employeeId }, { merge: true });
+        } else if (membership.org.id !== orgId) {
+            refuse('people.alreadyMember');
+        }
+    });
+};
+
+export const acceptInvitation = {
+    access: PASSWORD,
+    input: acceptanceInput,
+    run: ({ user, input, now }) =>
+        joinOrganization({ user, now }, input.orgId, async (context) => {
+            const { tx, org } = context;
+            const { before, organization, headcount } = await readNamed(tx, {
+                before: org.employee(input.employeeId),
+                organization: org.ref,
+                headcount: org.catalog('headcount'),
+            });
+            if (before?.status !== 'invited' || before.email !== user.email) {
+                refuse('people.invitationGone');
+            }
+            const me = { ...before, authUserId: user.uid, status: 'active' };
+            await changeEmployees({ ...context, organization, me }, headcount, [
+                { before, after: me, kind: 'people.accepted' },
+            ]);
+            return me.id;
+        }),
+};

@@ -1,0 +1,71 @@
+// Someone leaves: their access ends, and a successor takes over their reports, departments and approvals.
+import { itemsOf } from '../../domain/catalog.js';
+import { asLeaver, leaverInput, standingOf } from '../../domain/employee.js';
+import { found, refuse } from '../../domain/refusal.js';
+import { currentReports } from '../../domain/sources/people.js';
+import { readList } from '../../lib/store.js';
+import { notify } from '../../lib/notify.js';
+import { dayIn } from '../../lib/zone.js';
+import { changeEmployees } from './changeEmployees.js';
+import { readChainFrom } from './checks.js';
+import { storeDepartment } from './departments.js';
+import { employeeAction } from './employeeAction.js';
+
+const demandLastDay = ({ input: { leftOn }, organization, now }, leaver) => {
+    if (leftOn > dayIn(organization.timezone, now)) {
+        refuse('people.leavesLater', 'leftOn');
+    }
+    if (leaver.startDate && leftOn < leaver.startDate) {
+        refuse('people.leftBeforeStart', 'leftOn', { day: leaver.startDate });
+    }
+};
+
+/** A successor from below the leaver steps up into the leaver's place, or they would end up under themselves. */
+const handOver = ({ leaver, reports, successorChain: [successor, ...above] }) => {
+    const moved = (before, managerId) => ({ before, after: { ...before, managerId } });
+    return [
+        ...reports.filter(({ id }) => id !== successor.id).map((report) => moved(report, successor.id)),
+        ...(above.some(({ id }) => id === leaver.id) ? [moved(successor, leaver.managerId)] : []),
+    ];
+};
+
+export const markLeaver = employeeAction({
+    input: leaverInput,
+    catalogs: ['departments'],
+    run: async (context) => {
+        const { tx, org, docs, input, now } = context;
+        const { successorId } = input;
+        const leaver = found(docs.employee);
+        if (standingOf(leaver) === 'left') {
+            return;
+        }
+        demandLastDay(context, leaver);
+        const [reports, successorChain] = await Promise.all([
+            readList(tx, currentReports({ orgId: org.id, managerId: leaver.id })),
+            readChainFrom(context, successorId),
+        ]);
+        if (!successorId && reports.length > 0) {
+            refuse('people.successorNeeded', 'successorId', { count: reports.length });
+        }
+        if (successorId && (successorId === leaver.id || successorChain[0]?.status !== 'active')) {
+            refuse('people.successorNotActive', 'successorId');
+        }
+
+        await changeEmployees(context, docs.headcount, [
+            { before: leaver, after: asLeaver(leaver, input, now), kind: 'people.left', successorId },
+            ...handOver({ leaver, reports, successorChain }),
+        ]);
+        itemsOf(docs.departments)
+            .filter(({ headEmployeeId }) => headEmployeeId === leaver.id)
+            .forEach((department) =>
+                storeDepartment(context, { ...department, headEmployeeId: successorId }),
+            );
+        if (successorId) {
+            notify(context, successorId, {
+                kind: 'people.tookOver',
+                title: `You take over from ${leaver.fullName}`,
+                targetRoute: 'Approvals',
+            });
+        }
+    },
+});

@@ -1,0 +1,37 @@
+// Taking an employee's access away, and giving it back. Their records stay either way.
+import { hasAccepted } from '../../domain/employee.js';
+import { idInput } from '../../domain/input.js';
+import { found } from '../../domain/refusal.js';
+import { accountRef, readOne } from '../../lib/store.js';
+import { changeEmployees } from './changeEmployees.js';
+import { employeeAction } from './employeeAction.js';
+import { hasAccount, inviteIfDue } from './invitations.js';
+
+export const disableEmployee = employeeAction({
+    input: idInput,
+    run: (context) => {
+        const before = found(context.docs.employee);
+        const after = { ...before, status: 'disabled', payslipAccessUntil: null };
+        return changeEmployees(context, context.docs.headcount, [{ before, after, kind: 'people.disabled' }]);
+    },
+});
+
+// An account that has joined another organization since is never pulled back without its owner's consent.
+const isStillBound = async ({ tx, org }, employee) => {
+    const account = hasAccepted(employee) && (await readOne(tx, accountRef(employee.authUserId)));
+    return account?.orgId === org.id && account.employeeId === employee.id && hasAccount(employee);
+};
+
+export const enableEmployee = employeeAction({
+    input: idInput,
+    run: async (context) => {
+        const before = found(context.docs.employee);
+        if (before.status !== 'disabled') {
+            return;
+        }
+        const status = (await isStillBound(context, before)) ? 'active' : 'invited';
+        const after = { ...before, status, invitedAt: null, leftOn: null, payslipAccessUntil: null };
+        await changeEmployees(context, context.docs.headcount, [{ before, after, kind: 'people.enabled' }]);
+        inviteIfDue(context, after);
+    },
+});
