@@ -18,9 +18,11 @@ const UNINDEXED = {
     messages: ['body'],
     payslips: ['lines'],
     photos: ['data'],
-    refreshTokens: ['spent'],
     timesheets: ['rows', 'entries', 'dayTotals'],
 };
+
+// Firestore deletes these documents by itself, some time after their `purgeAt`.
+const PURGED = ['challenges', 'challengeSecrets'];
 
 const EQUALITIES = ['==', 'in', 'array-contains', 'array-contains-any'];
 
@@ -86,6 +88,12 @@ export const indexesFor = (modules) => {
             ...all
                 .filter(({ fields, queryScope }) => fields.length === 1 && queryScope === 'COLLECTION_GROUP')
                 .map(groupOverrideOf),
+            ...PURGED.map((collectionGroup) => ({
+                collectionGroup,
+                fieldPath: 'purgeAt',
+                ttl: true,
+                indexes: [],
+            })),
             ...Object.entries(UNINDEXED).flatMap(([collectionGroup, fields]) =>
                 fields.map((fieldPath) => ({ collectionGroup, fieldPath, indexes: [] })),
             ),
