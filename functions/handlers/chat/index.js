@@ -1,1 +1,3 @@
-export {};
+// Chat's actions. None is audited.
+export * from './groups.js';
+export * from './sendMessage.js';

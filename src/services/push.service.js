@@ -1,0 +1,76 @@
+// A PushGateway that needs no vendor: Firestore listeners stand in for pushes while the app is running.
+//
+// A push is `{ id, kind, title, body, targetRoute, targetId }`. Its `kind` is `approval`, `notification`
+// or `message`, and its `id` is that of the challenge, notification or message.
+import { newestConversations } from '@staffroom/functions/domain/sources/chat';
+import { newestUnreadNotifications } from '@staffroom/functions/domain/sources/notifications';
+import { QueryObserver } from '@tanstack/react-query';
+import { device } from '../context/handedIn';
+import { queryClient } from '../context/queryClient';
+import { serverNow, useSessionStore } from '../context/sessionStore';
+import { previewOf } from '../utils/chatText';
+import { newId } from '../utils/newId';
+import { listen } from './listener.service';
+
+const TOKEN_ENTRY = 'pushToken';
+
+const notificationPushes = (notifications, { since }) =>
+    notifications
+        .filter(({ createdAt }) => createdAt >= since)
+        .map(({ id, title, targetRoute, targetId }) => ({
+            id,
+            kind: 'notification',
+            title,
+            targetRoute,
+            targetId,
+        }));
+
+const messagePushes = (conversations, { since, employeeId }) =>
+    conversations
+        .filter(
+            ({ lastMessage: last }) => last.sentAt >= since && last.senderId !== employeeId && !last.event,
+        )
+        .map((conversation) => ({
+            id: conversation.lastMessage.id,
+            kind: 'message',
+            title: conversation.title ?? conversation.lastMessage.senderName,
+            body: previewOf(conversation, employeeId),
+            targetRoute: 'Conversation',
+            targetId: conversation.id,
+        }));
+
+/** Each source, with what turns its data into pushes. A screen that shows the same source shares its reads. */
+const FEEDS = [
+    [newestUnreadNotifications, notificationPushes],
+    [newestConversations, messagePushes],
+];
+
+const watch = (source, onData) =>
+    new QueryObserver(queryClient, {
+        queryKey: ['push', source],
+        queryFn: ({ queryKey }) => listen(queryKey, source),
+    }).subscribe(({ data }) => data && onData(data));
+
+const register = async () => {
+    const token = (await device.storage.getItem(TOKEN_ENTRY)) ?? newId();
+    await device.storage.setItem(TOKEN_ENTRY, token);
+    return token;
+};
+
+const onMessage = (handler) => {
+    const receiver = { ...useSessionStore.getState().account, since: serverNow() };
+    const delivered = new Set();
+    const deliver = (push) => {
+        if (!delivered.has(push.id)) {
+            delivered.add(push.id);
+            handler(push);
+        }
+    };
+    const stops = FEEDS.map(([declare, pushesOf]) =>
+        watch(declare(receiver), (data) => pushesOf(data, receiver).forEach(deliver)),
+    );
+    return () => stops.forEach((stop) => stop());
+};
+
+/** `register` gives this installation's token. The other two give the function that stops their handler. */
+export const listenerGateway = { register, onMessage, onOpen: (handler) => device.alerts.onPress(handler) };

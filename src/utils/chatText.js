@@ -1,0 +1,19 @@
+// The lines of a conversation, in words.
+import { t } from 'i18next';
+
+const authorOf = ({ senderId, senderName }, myId) => (senderId === myId ? t('chat.you') : senderName);
+
+/** A change to a group, such as "You added Cleo Abara". */
+export const eventText = (line, myId) =>
+    t(`chat.events.${line.event}`, { author: authorOf(line, myId), subject: line.body });
+
+/** The last message on one line, after its author unless that is plain from the title. */
+export const previewOf = ({ kind, lastMessage }, myId) => {
+    if (lastMessage.event) {
+        return eventText(lastMessage, myId);
+    }
+    const body = lastMessage.body.replace(/\s+/g, ' ');
+    return kind === 'direct' && lastMessage.senderId !== myId
+        ? body
+        : t('chat.preview', { author: authorOf(lastMessage, myId), body });
+};
