@@ -63,3 +63,12 @@ export const balancesOf = ({ leaveTypes, ledger, employee, year }) =>
             return type.retired && balance.used + balance.pending === 0 ? [] : [balance];
         })
         .sort((a, b) => a.uncapped - b.uncapped);
+
+/** Leave can be booked, and balances adjusted, in last year, this year and next. */
+export const openYears = (today) => [-1, 0, 1].map((step) => yearOf(today) + step);
+
+/** The first balance, as it stood `before`, that the ledger `after` takes below zero or further below. */
+export const firstOverdraft = ({ employee, type, today }, before, after) =>
+    openYears(today)
+        .map((year) => balanceOf({ ledger: before, employee, type, year }))
+        .find(({ year, left, uncapped }) => !uncapped && balanceOf({ ledger: after, employee, type, year }).left < Math.min(0, left));

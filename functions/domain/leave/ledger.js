@@ -4,8 +4,6 @@ import { sumDays } from './days.js';
 
 const EMPTY = { years: {}, adjustments: [] };
 
-export const MOST_ADJUSTMENTS = 500;
-
 export const totalsOf = (ledger, leaveTypeId, year) =>
     ledger?.years[year]?.[leaveTypeId] ?? { used: 0, pending: 0, opening: null };
 

@@ -1,21 +1,11 @@
 // Leave types. A change of terms applies from the year in which it is made, and earlier years keep theirs.
 import * as v from 'valibot';
 import { flag, id, optional, text } from '../input.js';
+import { dayAmount } from './amounts.js';
+
+export { dayAmount };
 
 export const MOST_LEAVE_TYPES = 40;
-
-const TYPED_DAYS = /^[+-]?(\d{1,6}([.,]\d{0,2})?|[.,]\d{1,2})$/;
-
-/** A number of days, as a number or as typed: `2.5` or `2,5`. */
-export const dayAmount = v.pipe(
-    v.union([v.number(), v.string()]),
-    v.transform((amount) => String(amount).trim()),
-    v.nonEmpty(),
-    v.regex(TYPED_DAYS, 'leave.dayAmount'),
-    v.transform((typed) => Number(typed.replace(',', '.'))),
-    v.minValue(0),
-    v.maxValue(366),
-);
 
 export const leaveTypeInput = v.pipe(
     v.object({

@@ -1,0 +1,60 @@
+// Holiday calendars, and what a new holiday gives back to leave that was booked over it.
+import * as v from 'valibot';
+import { itemsOf } from '../catalog.js';
+import { closedMonthIn } from '../closedMonths.js';
+import { yearOf } from '../days.js';
+import { day, flag, id, list, optional, text } from '../input.js';
+import { scheduleOf } from '../workdays.js';
+import { year } from './amounts.js';
+import { holdsDays } from './books.js';
+import { sumDays } from './days.js';
+
+// All calendars share one document.
+export const MOST_CALENDARS = 30;
+export const MOST_HOLIDAYS = 3000;
+
+export const LONGEST_HOLIDAY_NAME = 80;
+
+export const calendarInput = v.object({ id, name: text(60), isDefault: flag });
+
+export const holidayInput = v.object({ date: day, name: text(LONGEST_HOLIDAY_NAME) });
+
+/** `replaces` is the old date of a holiday that moves. */
+export const holidaysInput = v.object({
+    calendarId: id,
+    holidays: v.pipe(list(holidayInput, 90), v.nonEmpty()),
+    replaces: optional(day),
+    confirmed: flag,
+});
+
+export const holidayKeyInput = v.object({ calendarId: id, date: day });
+
+export const publicHolidaysInput = v.object({ region: text(40), year });
+
+/** A year's `{ date, name }` out of a calendar's `days`, in order. */
+export const holidaysIn = (days, wantedYear) =>
+    Object.keys(days)
+        .filter((date) => yearOf(date) === wantedYear)
+        .sort()
+        .map((date) => ({ date, name: days[date] }));
+
+/**
+ * What the request gets back for those `dates` that are now holidays of its employee, or null for nothing.
+ * Gives `{ dates, days, change }`, where `change` holds the request's new fields. Closed months stay as they are.
+ */
+export const refundOf = (request, { dates: added, ...records }) => {
+    const { holidays } = scheduleOf(records);
+    const isRefunded = (date) =>
+        added.includes(date) && date in holidays && !closedMonthIn(records.organization, date);
+    const dates = Object.keys(request.portions).filter(isRefunded).sort();
+    if (!holdsDays(request) || dates.length === 0) {
+        return null;
+    }
+    const portions = Object.fromEntries(Object.entries(request.portions).filter(([date]) => !isRefunded(date)));
+    const days = sumDays(Object.values(portions));
+    return {
+        dates,
+        days: request.days - days,
+        change: { portions, days, status: days > 0 ? request.status : 'cancelled' },
+    };
+};

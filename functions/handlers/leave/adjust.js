@@ -1,0 +1,51 @@
+// Adding days to someone's balance, or taking days from it.
+import { itemOf } from '../../domain/catalog.js';
+import { adjustedLedger, adjustmentInput } from '../../domain/leave/adjustment.js';
+import { balanceOf } from '../../domain/leave/balance.js';
+import { found } from '../../domain/refusal.js';
+import { HR } from '../../domain/roles.js';
+import { audit } from '../../lib/audit.js';
+import { ledgerRef, writeLedger } from '../../lib/leaveLedger.js';
+import { notify } from '../../lib/notify.js';
+import { dayIn } from '../../lib/zone.js';
+import { daysInWords } from './words.js';
+
+export const adjustLeaveBalance = {
+    access: HR,
+    input: adjustmentInput,
+    reads: ({ org, input }) => ({
+        employee: org.employee(input.employeeId),
+        ledger: ledgerRef(org, input.employeeId),
+        leaveTypes: org.catalog('leaveTypes'),
+    }),
+    run: (context) => {
+        const { docs, organization, me, now } = context;
+        const { employeeId, ...adjustment } = context.input;
+        const { year, days, reason } = adjustment;
+        if (docs.ledger?.adjustments.some(({ id }) => id === adjustment.id)) {
+            return;
+        }
+        const employee = found(docs.employee, 'employeeId');
+        const type = found(itemOf(docs.leaveTypes, adjustment.leaveTypeId), 'leaveTypeId');
+        const adjusted = adjustedLedger(
+            { ledger: docs.ledger, employee, type, today: dayIn(organization.timezone, now) },
+            { ...adjustment, at: now, byName: me.fullName },
+        );
+        writeLedger(context, employeeId, adjusted);
+
+        const entitlementIn = (ledger) => ({ entitled: balanceOf({ ledger, employee, type, year }).entitled });
+        audit(context, {
+            kind: 'leave.adjusted',
+            subject: employee,
+            label: `${type.name} ${year}`,
+            before: entitlementIn(docs.ledger),
+            after: entitlementIn(adjusted),
+            reason,
+        });
+        notify(context, employeeId, {
+            kind: 'leave.adjusted',
+            title: `Your ${year} leave balance went ${days > 0 ? 'up' : 'down'} by ${daysInWords(Math.abs(days))}`,
+            targetRoute: 'Leave',
+        });
+    },
+};

@@ -1,0 +1,65 @@
+// Who is away. It says when, and never the type or the reason; only those who oversee a person see their
+// pending leave. At most a page of each group is read, however large the organization.
+import * as v from 'valibot';
+import { HOUR, eachDay, firstDayOf, lastDayOf, yearOf } from '../../domain/days.js';
+import { id, month, optional } from '../../domain/input.js';
+import { yearsOf } from '../../domain/leave/books.js';
+import { absenceOn } from '../../domain/leave/absences.js';
+import { HR_ADMIN, STAFF } from '../../domain/roles.js';
+import { leaveTeam } from '../../domain/sources/leave.js';
+import { db } from '../../lib/admin.js';
+import { readEach, readList } from '../../lib/store.js';
+import { leaveYearRef } from './books.js';
+
+const readGroup = async (org, filter) => {
+    const source = leaveTeam({ orgId: org.id, ...filter });
+    const people = await readList(db, source);
+    return { people, isPartial: people.length === source.limit };
+};
+
+/** A person's team: their manager, those who share that manager, and their own reports. */
+export const readTeam = async (org, person) => {
+    const [managers, peers, reports] = await Promise.all([
+        readEach(db, person.managerId ? [org.employee(person.managerId)] : []),
+        readGroup(org, { managerId: person.managerId }),
+        readGroup(org, { managerId: person.id }),
+    ]);
+    const others = [...managers, ...peers.people, ...reports.people].filter(
+        (other) => other?.status === 'active' && other.id !== person.id,
+    );
+    return { people: [person, ...others], isPartial: peers.isPartial || reports.isPartial };
+};
+
+/** Those of `people` who are away in the range, each with their `absences` in order of date. */
+export const readAbsences = async (org, { people, range, showsPending }) => {
+    const years = yearsOf(range);
+    const dates = eachDay(range.startDate, range.endDate);
+    const leaveYears = await readEach(
+        db,
+        people.flatMap((person) => years.map((year) => leaveYearRef(org, person.id, year))),
+    );
+    return people
+        .map((person, index) => {
+            const yearWith = (date) => leaveYears[index * years.length + years.indexOf(yearOf(date))];
+            const absences = dates.flatMap((date) => absenceOn(yearWith(date), date, showsPending(person)) ?? []);
+            return { id: person.id, fullName: person.fullName, photoUrl: person.photoUrl, absences };
+        })
+        .filter(({ absences }) => absences.length > 0)
+        .sort((a, b) => a.absences[0].date.localeCompare(b.absences[0].date));
+};
+
+export const listWhoIsOut = {
+    access: STAFF,
+    input: v.object({ month, departmentId: optional(id) }),
+    limit: { count: 600, per: HOUR },
+    transaction: false,
+    run: async ({ org, me, caller, input: { month: shown, departmentId } }) => {
+        const { people, isPartial } = await (departmentId ? readGroup(org, { departmentId }) : readTeam(org, me));
+        const away = await readAbsences(org, {
+            people,
+            range: { startDate: firstDayOf(shown), endDate: lastDayOf(shown) },
+            showsPending: (person) => caller.role === HR_ADMIN || [person.id, person.managerId].includes(me.id),
+        });
+        return { away, size: people.length, isPartial };
+    },
+};
