@@ -43,6 +43,10 @@ service cloud.firestore {
         return get(/databases/$(database)/documents/orgs/$(orgId)/employees/$(employeeId)).data;
       }
 
+      function isReadMarker() {
+        return request.resource.data.keys().hasOnly(['readAt']) && request.resource.data.readAt is int;
+      }
+
       allow get: if isStaff();
 
       match /catalog/{name} {
@@ -103,6 +107,12 @@ service cloud.firestore {
         match /messages/{messageId} {
           allow read: if isMember();
         }
+
+        // How far each member has read, for read receipts.
+        match /readers/{employeeId} {
+          allow read: if isMember();
+          allow create, update: if isMember() && me() == employeeId && isReadMarker();
+        }
       }
 
       match /employees/{employeeId} {
@@ -138,9 +148,15 @@ service cloud.firestore {
 
         match /markers/updates {
           allow get: if isOwner();
+          allow create, update: if isOwner() && isReadMarker();
+        }
+
+        match /markers/chat {
+          allow get: if isOwner();
           allow create, update: if isOwner()
-            && request.resource.data.keys().hasOnly(['readAt'])
-            && request.resource.data.readAt is int;
+            && request.resource.data.keys().hasOnly(['read', 'muted'])
+            && request.resource.data.get('read', {}) is map
+            && request.resource.data.get('muted', {}) is map;
         }
       }
     }

@@ -18,16 +18,21 @@ const draw = (size, corner) =>
 await draw(1024, 0).removeAlpha().toFile(`${ASSETS}/AppIcon.appiconset/icon.png`);
 await draw(288, 12).toFile(`${ASSETS}/LaunchMark.imageset/mark.png`);
 
-// A launcher shows the middle two thirds of an adaptive icon.
-writeFileSync(
-    'android/app/src/main/res/drawable/mark.xml',
-    `<vector xmlns:android="http://schemas.android.com/apk/res/android"
-    android:width="108dp" android:height="108dp" android:viewportWidth="72" android:viewportHeight="72">
-    <group android:translateX="12" android:translateY="12">
+const writeDrawable = (name, size, margin) =>
+    writeFileSync(
+        `android/app/src/main/res/drawable/${name}.xml`,
+        `<vector xmlns:android="http://schemas.android.com/apk/res/android"
+    android:width="${size}dp" android:height="${size}dp"
+    android:viewportWidth="${48 + 2 * margin}" android:viewportHeight="${48 + 2 * margin}">
+    <group android:translateX="${margin}" android:translateY="${margin}">
         <path android:fillColor="#FFFFFF" android:pathData="${filled}" />
         <path android:strokeColor="#FFFFFF" android:strokeWidth="${strokeWidth}" android:strokeLineCap="round"
             android:pathData="${stroked}" />
     </group>
 </vector>
 `,
-);
+    );
+
+// A launcher shows the middle two thirds of an adaptive icon.
+writeDrawable('mark', 108, 12);
+writeDrawable('ic_notification', 24, -7);
