@@ -1,1 +1,3 @@
-export {};
+export { approveSeveral, decideApproval } from './decide.js';
+export { nameStandIn, reassignApproval, removeStandIn } from './handOver.js';
+export { findApprovers, listApprovals, showApproval } from './inbox.js';

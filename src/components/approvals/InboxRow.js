@@ -1,0 +1,32 @@
+// The way to the inbox, with what waits in it. Draws nothing for someone who approves nothing.
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { useWaiting } from '../../hooks/approvals';
+import { joinFacts } from '../../utils/format';
+import { CountBadge, ListRow, Panel } from '../kit';
+
+/** `heading` stands over it while something waits. */
+const InboxRow = ({ heading }) => {
+    const { t } = useTranslation();
+    const navigation = useNavigation();
+    const { hasInbox, counts, total } = useWaiting();
+    if (!hasInbox) {
+        return null;
+    }
+    const facts = Object.entries(counts)
+        .sort()
+        .map(([kind, count]) => count > 0 && t(`approvals.kinds.${kind}.count`, { count }));
+    return (
+        <Panel title={total > 0 ? heading : null}>
+            <ListRow
+                icon="checkbox-marked-circle-outline"
+                title={t('approvals.title')}
+                subtitle={joinFacts(...facts) || t('approvals.empty.pending.title')}
+                trailing={<CountBadge count={total} />}
+                onPress={() => navigation.navigate('Approvals')}
+            />
+        </Panel>
+    );
+};
+
+export default InboxRow;

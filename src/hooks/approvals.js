@@ -1,0 +1,130 @@
+// The approvals inbox, its decisions and stand-ins.
+import { decisionInput, reassignmentInput, standInInput } from '@staffroom/functions/domain/approvalInputs';
+import { countWaiting, isApprover } from '@staffroom/functions/domain/approvers';
+import { MINUTE } from '@staffroom/functions/domain/days';
+import { watchedQueues } from '@staffroom/functions/domain/sources/approvals';
+import { useInfiniteQuery } from '@tanstack/react-query';
+import { t } from 'i18next';
+import { useEffect, useRef } from 'react';
+import { queryClient } from '../context/queryClient';
+import { act } from '../services/action.service';
+import { mirrored, useAction, useAnswer, useLive } from './data';
+import { useActionForm } from './form';
+import { useAccount, useToday } from './session';
+
+const INBOX = ['approvals'];
+const ANSWERS = [INBOX, ['answer', 'showApproval'], ['answer', 'findApprovers']];
+
+// Approving several changes a queue once for each.
+const SETTLING_TIME = 300;
+
+/** What waits for the signed-in person, as `counts` by kind and their `total`, kept up to date. */
+export const useWaiting = () => {
+    const { employeeId: id, role } = useAccount();
+    const today = useToday();
+    const queues = useLive(watchedQueues).data ?? [];
+    const counts = countWaiting({ id, role }, queues, today);
+    return {
+        hasInbox: isApprover({ id, role }, queues, today),
+        counts,
+        total: Object.values(counts).reduce((sum, count) => sum + count, 0),
+    };
+};
+
+// Only the server reads approvals, so a change to a queue is the sign to ask it again.
+const useFollowQueues = () => {
+    const { data } = useLive(watchedQueues);
+    const seen = useRef(data);
+    useEffect(() => {
+        const hasChanged = seen.current && seen.current !== data;
+        seen.current = data;
+        const refresh = () => ANSWERS.forEach((queryKey) => queryClient.invalidateQueries({ queryKey }));
+        const timer = hasChanged ? setTimeout(refresh, SETTLING_TIME) : undefined;
+        return () => clearTimeout(timer);
+    }, [data]);
+};
+
+const allItems = ({ pages }) => pages.flatMap(({ items }) => items);
+
+/** `view` is `pending`, `history` or, for HR, `everyone`. */
+export const useInbox = (view, kind) => {
+    useFollowQueues();
+    return useInfiniteQuery({
+        queryKey: [...INBOX, view, kind],
+        queryFn: ({ pageParam }) => act('listApprovals', { view, kind, after: pageParam }),
+        initialPageParam: null,
+        getNextPageParam: ({ next }) => next,
+        select: allItems,
+        ...mirrored(true),
+    });
+};
+
+export const useApproval = (id) => {
+    useFollowQueues();
+    return useAnswer('showApproval', { id });
+};
+
+export const useApprovers = (id) => useAnswer('findApprovers', { id });
+
+const decide = (decision) => act('decideApproval', decision);
+
+export const useApprove = () =>
+    useAction((id) => decide({ id, status: 'approved' }), {
+        success: t('approvals.approved', { count: 1 }),
+        outdates: ANSWERS,
+    });
+
+/** Answers `{ refused }`: the id and the refusal of each request that could not be approved. */
+export const useApproveSeveral = () =>
+    useAction((ids) => act('approveSeveral', { ids }, { timeout: MINUTE }), { outdates: ANSWERS });
+
+export const useRejectionForm = (id, onDone) =>
+    useActionForm({
+        schema: decisionInput,
+        defaults: { id, status: 'rejected', comment: '' },
+        send: decide,
+        success: t('approvals.rejection.done'),
+        outdates: ANSWERS,
+        asksBeforeLeaving: false,
+        onDone,
+    });
+
+export const useReassignmentForm = ({ id, assigneeId }, onDone) =>
+    useActionForm({
+        schema: reassignmentInput,
+        defaults: { id, assigneeId },
+        send: (input) => act('reassignApproval', input),
+        success: t('approvals.reassignment.done'),
+        outdates: ANSWERS,
+        asksBeforeLeaving: false,
+        onDone,
+    });
+
+/** Its data is `{ named, covering }`: one's own stand-in, and those for whom one stands in, until they end. */
+export const useStandIns = () => {
+    const { employeeId } = useAccount();
+    const today = useToday();
+    const select = (queues) => {
+        const current = queues.filter(({ standIn }) => standIn?.to >= today);
+        return {
+            named: current.find(({ id }) => id === employeeId)?.standIn ?? null,
+            covering: current.filter(({ id }) => id !== employeeId),
+        };
+    };
+    return useLive(watchedQueues, {}, { select });
+};
+
+export const useStandInForm = (named, onDone) => {
+    const today = useToday();
+    return useActionForm({
+        schema: standInInput,
+        defaults: { standInId: named?.id ?? null, from: named?.from ?? today, to: named?.to ?? null },
+        send: (input) => act('nameStandIn', input),
+        success: t('approvals.standIn.saved'),
+        asksBeforeLeaving: false,
+        onDone,
+    });
+};
+
+export const useRemoveStandIn = () =>
+    useAction(() => act('removeStandIn'), { success: t('approvals.standIn.removed') });
