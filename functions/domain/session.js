@@ -1,11 +1,11 @@
-// How long tokens last, and what a device says about itself.
+// How long tokens last, and what a refresh token is made of.
 import * as v from 'valibot';
 import { DAY, MINUTE } from './days.js';
-import { id, optional, text } from './input.js';
+import { id, text } from './input.js';
 
 export const ACCESS_LIFETIME = 15 * MINUTE;
 export const SESSION_LIFETIME = 30 * DAY;
 
-export const deviceInput = v.object({ deviceName: text(80), timezone: optional(text(64)) });
-
 export const refreshTokenInput = v.object({ orgId: id, sessionId: id, secret: text(128) });
+
+export const revocationInput = v.union([v.object({ id }), v.object({ allOthers: v.literal(true) })]);

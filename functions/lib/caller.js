@@ -30,7 +30,8 @@ export const demandAccessToken = (token, now) => {
 /** Gives the caller's role. The previous generation still passes, for calls in flight during a refresh. */
 export const demandRole = ({ token, session, me, now }, roles) => {
     const role = sessionRoleOf(me, now);
-    if (session?.status !== 'live' || token.gen < session.gen - 1 || !role) {
+    const isLive = session?.status === 'live' && token.gen >= session.gen - 1;
+    if (!isLive || !role || me.authUserId !== token.uid) {
         demandSignIn();
     }
     return roles.includes(role) ? role : forbid();

@@ -6,7 +6,7 @@ import { ACCESS_LIFETIME, SESSION_LIFETIME } from '../domain/session.js';
 import { liveSessions } from '../domain/sources/sessions.js';
 import { auth, db } from './admin.js';
 import { passwordEpochOf } from './caller.js';
-import { hashSecret, newSecret } from './secrets.js';
+import { firstToken } from './refreshTokens.js';
 import { accountRef, orgRefs, readList, readNamed, readOne } from './store.js';
 import { utcOffsetAt } from './zone.js';
 
@@ -40,38 +40,6 @@ export const grantFor = async ({ session, secret, organization, now }) => {
     };
 };
 
-/** Call only once the user has passed their second factor, or has none. Gives the grant. */
-export const openSession = async ({ user, deviceName, now }) => {
-    const secret = newSecret();
-    const id = randomUUID();
-    const opened = await db.runTransaction(async (tx) => {
-        const { org, organization, employee, role } =
-            (await readMembership(tx, user.uid, now)) ?? refuse('noAccess');
-        const lastMoment = role === LEAVER ? employee.payslipAccessUntil : Infinity;
-        const session = {
-            authUserId: user.uid,
-            orgId: org.id,
-            employeeId: employee.id,
-            role,
-            status: 'live',
-            gen: 1,
-            deviceName,
-            passwordEpoch: passwordEpochOf(user),
-            createdAt: now,
-            lastUsedAt: now,
-            expiresAt: Math.min(now + SESSION_LIFETIME, lastMoment),
-        };
-        tx.create(org.doc('sessions', id), session);
-        tx.create(org.doc('refreshTokens', id), {
-            current: hashSecret(secret),
-            successors: [],
-            spent: [],
-        });
-        return { session: { id, ...session }, organization };
-    });
-    return grantFor({ ...opened, secret, now });
-};
-
 export const readLiveSessions = ({ tx, org }, employeeId) =>
     readList(tx, liveSessions({ orgId: org.id, employeeId }));
 
@@ -79,3 +47,42 @@ export const endSession = ({ tx, org, now }, sessionId) => {
     tx.update(org.doc('sessions', sessionId), { status: 'ended', endedAt: now });
     tx.delete(org.doc('refreshTokens', sessionId));
 };
+
+/**
+ * Opens a session in the context's transaction, ends those that have run out, and gives the grant.
+ * Call only once the user has passed their second factor, or has none.
+ */
+export const addSession = async ({ tx, user, now }, membership, deviceName) => {
+    const { org, organization, employee, role } = membership ?? refuse('security.noAccess');
+    const context = { tx, org, now };
+    const passwordEpoch = passwordEpochOf(user);
+    (await readLiveSessions(context, employee.id))
+        .filter((older) => older.expiresAt <= now || older.passwordEpoch < passwordEpoch)
+        .forEach((older) => endSession(context, older.id));
+
+    const id = randomUUID();
+    const { secret, tokens } = firstToken();
+    const lastMoment = role === LEAVER ? employee.payslipAccessUntil : Infinity;
+    const session = {
+        authUserId: user.uid,
+        orgId: org.id,
+        employeeId: employee.id,
+        role,
+        status: 'live',
+        gen: 1,
+        deviceName,
+        passwordEpoch,
+        createdAt: now,
+        lastUsedAt: now,
+        expiresAt: Math.min(now + SESSION_LIFETIME, lastMoment),
+    };
+    tx.create(org.doc('sessions', id), session);
+    tx.create(org.doc('refreshTokens', id), tokens);
+    return grantFor({ session: { id, ...session }, secret, organization, now });
+};
+
+/** `addSession` in a transaction of its own. */
+export const openSession = ({ user, deviceName, now }) =>
+    db.runTransaction(async (tx) =>
+        addSession({ tx, user, now }, await readMembership(tx, user.uid, now), deviceName),
+    );

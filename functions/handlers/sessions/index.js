@@ -5,52 +5,47 @@ import { refreshTokenInput } from '../../domain/session.js';
 import { db } from '../../lib/admin.js';
 import { findAuthUser, passwordEpochOf } from '../../lib/caller.js';
 import { ANYONE } from '../../lib/perform.js';
-import { hashSecret, newSecret } from '../../lib/secrets.js';
+import { isOfFamily, isUnspent, nextToken } from '../../lib/refreshTokens.js';
 import { endSession, grantFor } from '../../lib/sessions.js';
 import { orgRefs, readNamed } from '../../lib/store.js';
-import { isGood, rotate, wasIssued } from './rotation.js';
 
-const withSession = ({ input, now }, work) =>
+const withSession = ({ input: { orgId, sessionId, secret }, now }, work) =>
     db.runTransaction(async (tx) => {
-        const org = orgRefs(input.orgId);
+        const org = orgRefs(orgId);
         const docs = await readNamed(tx, {
-            session: org.doc('sessions', input.sessionId),
-            tokens: org.doc('refreshTokens', input.sessionId),
+            session: org.doc('sessions', sessionId),
+            tokens: org.doc('refreshTokens', sessionId),
             organization: org.ref,
         });
-        const presented = hashSecret(input.secret);
-        return docs.tokens && wasIssued(docs.tokens, presented)
-            ? work({ tx, org, now, presented, ...docs })
-            : null;
+        return isOfFamily(docs.tokens, secret) ? work({ tx, org, now, presented: secret, ...docs }) : null;
     });
 
 const mayContinue = async ({ session, tokens, presented, now }) => {
-    if (!isGood(tokens, presented) || session.expiresAt <= now) {
+    if (!isUnspent(tokens, presented) || session.expiresAt <= now) {
         return false;
     }
     const user = await findAuthUser(session.authUserId);
     return Boolean(user) && !user.disabled && passwordEpochOf(user) <= session.passwordEpoch;
 };
 
+const renew = async (context) => {
+    const { tx, org, session, presented, organization, now } = context;
+    if (!(await mayContinue(context))) {
+        endSession(context, session.id);
+        return null;
+    }
+    const { secret, tokens } = nextToken(context.tokens, presented);
+    const change = { gen: session.gen + 1, lastUsedAt: now };
+    tx.update(org.doc('sessions', session.id), change);
+    tx.set(org.doc('refreshTokens', session.id), tokens);
+    return { session: { ...session, ...change }, secret, organization, now };
+};
+
 export const refreshSession = {
     access: ANYONE,
     input: refreshTokenInput,
-    run: async (request) => {
-        const secret = newSecret();
-        const renewed = await withSession(request, async (context) => {
-            const { tx, org, session, tokens, presented, organization, now } = context;
-            if (!(await mayContinue(context))) {
-                endSession(context, session.id);
-                return null;
-            }
-            const change = { gen: session.gen + 1, lastUsedAt: now };
-            tx.update(org.doc('sessions', session.id), change);
-            tx.set(org.doc('refreshTokens', session.id), rotate(tokens, presented, hashSecret(secret)));
-            return { session: { ...session, ...change }, organization, now };
-        });
-        // Refusing inside the transaction would roll back the session's end.
-        return renewed ? grantFor({ ...renewed, secret }) : demandSignIn();
-    },
+    // Refusing inside the transaction would roll back the session's end.
+    run: async (request) => grantFor((await withSession(request, renew)) ?? demandSignIn()),
 };
 
 export const signOut = {

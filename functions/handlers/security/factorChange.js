@@ -1,0 +1,56 @@
+// What every change of one's own factors has in common: fresh proof before it, a record and a notice after.
+import { HOUR } from '../../domain/days.js';
+import { hasSecondFactor, provenUntil, recoveryCodesLeft, withProof } from '../../domain/factors.js';
+import { refuse } from '../../domain/refusal.js';
+import { STAFF_AND_LEAVERS } from '../../domain/roles.js';
+import { audit } from '../../lib/audit.js';
+import { saveFactors } from '../../lib/factors.js';
+import { notify } from '../../lib/notify.js';
+import { newRecovery } from './codes.js';
+import { withFactors } from './withFactors.js';
+
+const NOTICES = {
+    authenticatorAdded: 'An authenticator was set up for your account',
+    authenticatorRemoved: 'The authenticator was removed from your account',
+    phoneAdded: 'An approval phone was registered for your account',
+    phoneRemoved: 'An approval phone was removed from your account',
+    recoveryRenewed: 'Your recovery codes were replaced',
+    factorReset: 'HR reset your second factor. Set up a new one.',
+    passwordChanged: 'Your password was changed',
+    passwordReset: 'Your password was reset by e-mail',
+};
+
+export const announce = (context, verb, { subject = context.me, label } = {}) => {
+    const kind = `security.${verb}`;
+    audit(context, { kind, subject, label });
+    notify(context, subject.id, { kind, title: NOTICES[verb], targetRoute: 'Security' });
+};
+
+export const factorAction = (input, work) => ({
+    access: STAFF_AND_LEAVERS,
+    input,
+    limit: { count: 30, per: HOUR },
+    transaction: false,
+    run: withFactors(work),
+});
+
+export const demandFreshProof = ({ factors, session, now }) => {
+    if (provenUntil(factors, session) < now) {
+        refuse('security.proofNeeded');
+    }
+};
+
+/** Recovery codes go with the last factor. */
+export const saveChange = (context, changed) => {
+    const recovery = hasSecondFactor(changed) ? changed.recovery : null;
+    saveFactors(context, { ...changed, recovery });
+};
+
+/** Gives `{ recoveryCodes }`: new ones, unless codes that were issued with another factor are still left. */
+export const saveAddition = async (context, changed) => {
+    const { factors, session, now } = context;
+    const isCovered = hasSecondFactor(factors) && recoveryCodesLeft(factors) > 0;
+    const { recoveryCodes = null, ...issued } = isCovered ? {} : await newRecovery();
+    saveFactors(context, withProof({ ...changed, ...issued }, session.id, now));
+    return { recoveryCodes };
+};
