@@ -80,7 +80,7 @@ service cloud.firestore {
 
       // HR sees a payslip's figures while it is a draft. `issued` holds only person, period and status.
       match /payroll/{period} {
-        allow get: if isHr();
+        allow read: if isHr();
 
         match /{list}/{employeeId} {
           allow read: if list in ['drafts', 'issued'] && isHr();
