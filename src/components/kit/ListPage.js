@@ -2,9 +2,9 @@
 import PageFrame from './PageFrame';
 import PanelList from './PanelList';
 
-const ListPage = ({ query, items, renderRow, header, empty, ...frame }) => (
+const ListPage = ({ query, items, renderRow, header, empty, scrollsToTopOn, ...frame }) => (
     <PageFrame {...frame}>
-        <PanelList query={query} items={items} renderRow={renderRow} header={header} empty={empty} />
+        <PanelList {...{ query, items, renderRow, header, empty, scrollsToTopOn }} />
     </PageFrame>
 );
 

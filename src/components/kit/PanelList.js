@@ -1,5 +1,6 @@
 // A list of any length, drawn as panels. An item `{ id, heading }` starts a new panel under that heading.
 import { FlashList } from '@shopify/flash-list';
+import { useEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { column, corners, spacing, usePalette } from '../../theme';
 import Hairline from './Hairline';
@@ -16,12 +17,20 @@ const isRow = (item) => Boolean(item) && !item.heading;
 const keyOf = (item) => item.id;
 const typeOf = (item) => (isRow(item) ? 'row' : 'heading');
 
-/** `items` defaults to the first query's data, and that query's next page loads on scrolling. */
-const PanelList = ({ query, items, renderRow, header, empty }) => {
+/**
+ * `items` defaults to the first query's data, and that query's next page loads on scrolling.
+ * The list returns to its top whenever `scrollsToTopOn`, such as a search, changes.
+ */
+const PanelList = ({ query, items, renderRow, header, empty, scrollsToTopOn }) => {
     const palette = usePalette();
     const [main] = [query].flat();
     const data = hasData(query) ? (items ?? main.data) : [];
     const colors = { backgroundColor: palette.surface, borderColor: palette.border };
+
+    const list = useRef(null);
+    useEffect(() => {
+        list.current.scrollToOffset({ offset: 0, animated: false });
+    }, [scrollsToTopOn]);
 
     const renderItem = ({ item, index }) => {
         if (!isRow(item)) {
@@ -43,6 +52,7 @@ const PanelList = ({ query, items, renderRow, header, empty }) => {
     return (
         <View style={styles.column}>
             <FlashList
+                ref={list}
                 tabIndex={0}
                 data={data}
                 renderItem={renderItem}

@@ -10,7 +10,6 @@ import leave from './leave';
 import notifications from './notifications';
 import payslips from './payslips';
 import people from './people';
-import profile from './profile';
 import security from './security';
 import timesheets from './timesheets';
 import updates from './updates';
@@ -26,7 +25,6 @@ const routes = [
     notifications,
     payslips,
     people,
-    profile,
     security,
     timesheets,
     updates,
