@@ -26,6 +26,8 @@ export const employeeInput = v.object({ id, ...employeeFields });
 /** Only the fields given change, so two admins who edit one person do not undo each other. */
 export const employeeChangeInput = v.object({ id, ...v.partial(v.object(employeeFields)).entries });
 
+export const addressInput = v.object({ email });
+
 export const acceptanceInput = v.object({ orgId: id, employeeId: id });
 
 export const leaverInput = v.object({ id, leftOn: day, successorId: optional(id), keepsPayslips: flag });

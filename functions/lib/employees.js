@@ -46,7 +46,7 @@ const tally = (counts, employee, step) => {
 export const writeEmployees = ({ tx, org, now }, headcount, changes) => {
     const counts = {
         everAdded: headcount?.everAdded ?? 0,
-        directoryVersion: (headcount?.directoryVersion ?? 0) + 1,
+        directoryVersion: headcount?.directoryVersion ?? 0,
         byStatus: { invited: 0, active: 0, disabled: 0, ...headcount?.byStatus },
         byDepartment: { ...headcount?.byDepartment },
     };
@@ -69,6 +69,9 @@ export const writeEmployees = ({ tx, org, now }, headcount, changes) => {
             shards[shard] ??= {};
             shards[shard][after.id] = entry ?? FieldValue.delete();
         }
+    }
+    if (Object.keys(shards).length > 0) {
+        counts.directoryVersion += 1;
     }
     for (const [shard, people] of Object.entries(shards)) {
         const change = { people, version: counts.directoryVersion };

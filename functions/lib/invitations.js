@@ -20,7 +20,8 @@ const prepareAccount = async (email) => {
     await auth.createUser({ email }).catch(unlessDoneMeanwhile);
 };
 
-const mailPasswordLink = async (email) => {
+export const sendPasswordLink = async (email) => {
+    await prepareAccount(email);
     const { url, key } = authApi();
     const response = await fetch(`${url}/v1/accounts:sendOobCode?key=${key}`, {
         method: 'POST',
@@ -30,7 +31,7 @@ const mailPasswordLink = async (email) => {
     });
     const answer = await response.text();
     if (!response.ok) {
-        throw new Error(`Firebase Auth sent no invitation: ${answer}`);
+        throw new Error(`Firebase Auth sent no mail: ${answer}`);
     }
 };
 
@@ -38,7 +39,6 @@ export const awaitsMail = (employee) => employee.status === 'invited' && !employ
 
 /** Call outside a transaction. It throws when the mail did not go out, and `awaitsMail` then stays true. */
 export const sendInvitation = async ({ org, now }, { id, email }) => {
-    await prepareAccount(email);
-    await mailPasswordLink(email);
+    await sendPasswordLink(email);
     await org.employee(id).update({ invitedAt: now });
 };

@@ -4,6 +4,7 @@ import { employeeFields, hasAccepted, isActiveAdmin } from '../../domain/employe
 import { refuse } from '../../domain/refusal.js';
 import { sessionRoleOf } from '../../domain/roles.js';
 import { activeAdmins } from '../../domain/sources/people.js';
+import { prepareRerouting } from '../../lib/approvals/index.js';
 import { audit } from '../../lib/audit.js';
 import { writeEmployees } from '../../lib/employees.js';
 import { notify } from '../../lib/notify.js';
@@ -74,11 +75,13 @@ export const changeEmployees = async (context, headcount, proposed) => {
     if (changes.length === 0) {
         return;
     }
-    const [sessions] = await Promise.all([
+    const [sessions, reroute] = await Promise.all([
         Promise.all(changes.map((change) => readOutdatedSessions(context, change))),
+        prepareRerouting(context, changes),
         demandAnAdminStays(context, changes),
     ]);
     writeEmployees(context, headcount, changes);
+    reroute();
     changes.forEach((change, index) => {
         applyToSessions(context, change, sessions[index]);
         record(context, change);

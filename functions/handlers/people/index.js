@@ -5,4 +5,5 @@ export { resendInvitation } from './invitations.js';
 export { acceptInvitation, listInvitations } from './join.js';
 export { markLeaver } from './leaver.js';
 export { listTimezones, updateOrganization } from './settings.js';
+export { signUp } from './signUp.js';
 export { disableEmployee, enableEmployee } from './status.js';

@@ -10,6 +10,11 @@ import { changeEmployees } from './changeEmployees.js';
 import { demandNotDisabled } from './checks.js';
 import { employeeAction } from './employeeAction.js';
 
+export const refuseFailedMail = (error) => {
+    logError(error);
+    refuse('people.mailFailed');
+};
+
 /** A mail that fails does not undo the change: the employee's page shows it as not sent. */
 export const inviteIfDue = (context, employee) => {
     if (awaitsMail(employee)) {
@@ -37,11 +42,6 @@ export const resendInvitation = employeeAction({
         } else {
             audit(context, { kind: 'people.reinvited', subject: employee });
         }
-        context.afterCommit(() =>
-            sendInvitation(context, employee).catch((error) => {
-                logError(error);
-                refuse('people.mailFailed');
-            }),
-        );
+        context.afterCommit(() => sendInvitation(context, employee).catch(refuseFailedMail));
     },
 });
