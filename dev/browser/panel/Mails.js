@@ -5,18 +5,12 @@ const { host, ports, projectId } = process.env.EMULATORS;
 const INBOX = `http://${host}:${ports.auth}/emulator/v1/projects/${projectId}/oobCodes`;
 const SHOWN = 20;
 
-const Mail = ({ requestType, email, oobCode, oobLink }) =>
-    requestType === 'PASSWORD_RESET' ? (
-        <a className="entry" href={`/action?mode=resetPassword&oobCode=${oobCode}`} target={email}>
-            <strong>Set your password</strong>
-            <span>{email}</span>
-        </a>
-    ) : (
-        <button className="entry" onClick={() => fetch(oobLink)}>
-            <strong>Verify your address</strong>
-            <span>{email}</span>
-        </button>
-    );
+const Mail = ({ email, oobCode }) => (
+    <a className="entry" href={`/action?mode=resetPassword&oobCode=${oobCode}`} target={email}>
+        <strong>Set your password</strong>
+        <span>{email}</span>
+    </a>
+);
 
 const Mails = () => {
     const [mails, setMails] = useState([]);
