@@ -12,6 +12,11 @@ body {
     background: light-dark(#e9ebf0, #05070d);
 }
 
+/* A multiline input grows with its text, as on a phone. */
+textarea {
+    field-sizing: content;
+}
+
 #phone {
     position: fixed;
     inset: 0;
