@@ -20,7 +20,17 @@ export const POSITIONS = {
 
 export const chosenPositionName = () => localStorage.getItem(SETTING) ?? Object.keys(POSITIONS)[0];
 
-export const choosePosition = (name) => localStorage.setItem(SETTING, name);
+export const choosePosition = (name) => {
+    localStorage.setItem(SETTING, name);
+    // The browser tells only the other windows.
+    window.dispatchEvent(new StorageEvent('storage', { key: SETTING }));
+};
+
+export const onPositionChosen = (onChosen) => {
+    const report = ({ key }) => key === SETTING && onChosen();
+    window.addEventListener('storage', report);
+    return () => window.removeEventListener('storage', report);
+};
 
 /** `{ lat, lng, accuracyM }`, `denied`, or null for the browser's own. */
 export const chosenPosition = () => POSITIONS[chosenPositionName()];
