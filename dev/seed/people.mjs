@@ -1,32 +1,43 @@
 // The demo company, its departments and its people. The first person of a department heads it.
 import { readFileSync } from 'node:fs';
-import { addDays, midnightOf } from '../../functions/domain/days.js';
+import { DAY, addDays, midnightOf } from '../../functions/domain/days.js';
 import { foldText } from '../../functions/domain/search.js';
-import { db } from '../../functions/lib/admin.js';
-import { putCatalogItem } from '../../functions/lib/catalog.js';
 import { createCompany } from '../company/index.mjs';
+import { invite } from '../company/invitations.mjs';
 
 const logins = JSON.parse(readFileSync('dev/logins.json'));
 const roster = JSON.parse(readFileSync('dev/seed/roster.json'));
 
 const FOUNDER = 'Priya Raman';
 const HR_ADMINS = [FOUNDER, 'Niamh Gallagher'];
+const NEWCOMERS = [
+    { fullName: 'Isla Thornton', title: 'Graduate Engineer', departmentId: 'engineering' },
+    { fullName: 'Kofi Mensah', title: 'Picker', departmentId: 'warehouse' },
+];
 
 const loginOf = (fullName) => ({
     email: `${foldText(fullName).replaceAll(' ', '.')}@fernhill.example`,
     password: logins[0].password,
 });
 
+const inviteNewcomers = async (hr, heads, today) => {
+    for (const newcomer of NEWCOMERS) {
+        const { email } = loginOf(newcomer.fullName);
+        const placement = { managerId: heads[newcomer.departmentId], startDate: addDays(today, 14) };
+        await invite(hr, { ...newcomer, email, ...placement }, { now: Date.now() - 2 * DAY });
+    }
+};
+
 export const seedPeople = async ({ timezone, today }) => {
+    const foundedAt = midnightOf(addDays(today, -400));
     const company = await createCompany({
         name: 'Fernhill Cycles',
         timezone,
         founder: { fullName: FOUNDER, ...loginOf(FOUNDER) },
-        now: midnightOf(addDays(today, -400)),
+        now: foundedAt,
     });
     const people = [];
     const heads = {};
-    const departments = db.batch();
     for (const { people: members, ...department } of roster) {
         for (const [fullName, title] of members) {
             const number = people.length + 1;
@@ -39,7 +50,7 @@ export const seedPeople = async ({ timezone, today }) => {
                 employeeNumber: String(100 + number).padStart(4, '0'),
                 phone: `+44 117 496 0${100 + number}`,
                 startDate: addDays(today, -420 - ((number * 137) % 1800)),
-                createdAt: midnightOf(addDays(today, -400)),
+                createdAt: foundedAt,
             };
             people.push(
                 fullName === FOUNDER
@@ -48,12 +59,13 @@ export const seedPeople = async ({ timezone, today }) => {
             );
             heads[department.id] ??= people.at(-1).id;
         }
-        putCatalogItem({ tx: departments, org: company.org }, 'departments', {
-            ...department,
-            headEmployeeId: heads[department.id],
-        });
+        await company.hr.act(
+            'saveDepartment',
+            { ...department, headEmployeeId: heads[department.id] },
+            { now: foundedAt },
+        );
     }
-    await departments.commit();
+    await inviteNewcomers(company.hr, heads, today);
 
     const [employee, manager, hr] = logins.map(({ email }) =>
         people.find((person) => person.email === email),

@@ -9,7 +9,7 @@ const unlessDoneMeanwhile = (error) =>
     ['auth/user-not-found', 'auth/email-already-exists'].includes(error.code) || Promise.reject(error);
 
 // Anyone can sign up with an address that is not theirs, so an unverified account is replaced.
-const prepareAccount = async (email) => {
+export const prepareAccount = async (email) => {
     const [user] = (await auth.getUsers([{ email }])).users;
     if (user?.emailVerified) {
         return;
@@ -20,8 +20,7 @@ const prepareAccount = async (email) => {
     await auth.createUser({ email }).catch(unlessDoneMeanwhile);
 };
 
-export const sendPasswordLink = async (email) => {
-    await prepareAccount(email);
+export const mailPasswordLink = async (email) => {
     const { url, key } = authApi();
     const response = await fetch(`${url}/v1/accounts:sendOobCode?key=${key}`, {
         method: 'POST',
@@ -34,6 +33,8 @@ export const sendPasswordLink = async (email) => {
         throw new Error(`Firebase Auth sent no mail: ${answer}`);
     }
 };
+
+export const sendPasswordLink = (email) => prepareAccount(email).then(() => mailPasswordLink(email));
 
 export const awaitsMail = (employee) => employee.status === 'invited' && !employee.invitedAt;
 

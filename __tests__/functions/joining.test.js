@@ -1,0 +1,162 @@
+import { randomUUID } from 'node:crypto';
+import { callAuth, mailsTo } from '../../dev/company/http.mjs';
+import { actAs, createCompany, newEmail, passwordTokenOf, withNewSession } from '../../dev/company/index.mjs';
+import { accept, followPasswordLink, invite } from '../../dev/company/invitations.mjs';
+import { MINUTE } from '../../functions/domain/days';
+import { signUp } from '../../functions/handlers/people';
+import { auth, db } from '../../functions/lib/admin';
+import { perform } from '../../functions/lib/perform';
+import { readOne } from '../../functions/lib/store';
+
+const GONE = { code: 'people.invitationGone' };
+
+let company, hr, rival;
+
+beforeAll(async () => {
+    [company, rival] = await Promise.all([createCompany(), createCompany({ name: 'Birch & Co' })]);
+    hr = company.hr;
+});
+
+const stored = ({ id }) => readOne(db, company.org.employee(id));
+const invitersOf = async (token) =>
+    (await actAs(token, 'listInvitations')).invitations.map(({ organizationName }) => organizationName);
+const found = (token, settings) =>
+    actAs(token, 'createOrganization', {
+        id: randomUUID(),
+        name: 'Cedar Mill',
+        fullName: 'Fay Moss',
+        timezone: 'Asia/Kolkata',
+        workWeek: [1],
+        ...settings,
+    });
+
+describe('an invitation', () => {
+    test('is mailed once, and binds the account only when it is accepted', async () => {
+        const ivy = await invite(hr);
+        await hr.act('addEmployee', ivy);
+        expect(await mailsTo(ivy.email)).toHaveLength(1);
+
+        const token = await followPasswordLink(ivy.email);
+        expect(await invitersOf(token)).toEqual(['Alder Works']);
+        expect(await stored(ivy)).toMatchObject({ status: 'invited', authUserId: null });
+
+        await accept(token, ivy);
+        await accept(token, ivy);
+        expect(await stored(ivy)).toMatchObject({ status: 'active', authUserId: token.uid });
+        expect((await withNewSession({ authUserId: token.uid })).id).toBe(ivy.id);
+    });
+
+    test('replaces an unverified account that someone else made on the address', async () => {
+        const squatter = { email: newEmail(), password: 'got here first' };
+        await callAuth('signUp', squatter);
+        await invite(hr, { email: squatter.email });
+        await expect(callAuth('signInWithPassword', squatter)).rejects.toThrow('INVALID_PASSWORD');
+    });
+
+    test('is hidden from an unverified account, which can neither accept nor found', async () => {
+        const ivy = await invite(hr);
+        const token = passwordTokenOf((await auth.getUserByEmail(ivy.email)).uid);
+        expect(await invitersOf(token)).toEqual([]);
+        await expect(accept(token, ivy)).rejects.toMatchObject({ code: 'people.unverified' });
+        await expect(found(token)).rejects.toMatchObject({ code: 'people.unverified' });
+    });
+
+    test("to another organization's member leaves their account alone, and waits until they are free", async () => {
+        const member = await rival.addPerson();
+        const token = passwordTokenOf(member.authUserId);
+        const invited = await invite(hr, { email: member.email });
+        const { email, password } = member;
+        expect((await callAuth('signInWithPassword', { email, password })).localId).toBe(member.authUserId);
+        await expect(accept(token, invited)).rejects.toMatchObject({ code: 'people.alreadyMember' });
+
+        await rival.hr.act('disableEmployee', { id: member.id });
+        await accept(token, invited);
+        await rival.hr.act('enableEmployee', { id: member.id });
+        expect((await withNewSession(member)).orgId).toBe(company.org.id);
+        expect(await invitersOf(token)).toEqual(['Birch & Co']);
+    });
+
+    test('follows a corrected address, and is void at the old one', async () => {
+        const ivy = await invite(hr);
+        const email = newEmail();
+        await hr.act('updateEmployee', { id: ivy.id, email });
+        await expect(accept(await followPasswordLink(ivy.email), ivy)).rejects.toMatchObject(GONE);
+        await accept(await followPasswordLink(email), ivy);
+        expect(await stored(ivy)).toMatchObject({ status: 'active', email });
+    });
+
+    test('can be withdrawn, and then made again', async () => {
+        const ivy = await invite(hr);
+        const token = await followPasswordLink(ivy.email);
+        await hr.act('disableEmployee', ivy);
+        await expect(accept(token, ivy)).rejects.toMatchObject(GONE);
+        await expect(hr.act('resendInvitation', ivy)).rejects.toMatchObject({ code: 'people.isDisabled' });
+        await hr.act('enableEmployee', ivy);
+        expect(await mailsTo(ivy.email)).toHaveLength(1);
+        expect(await invitersOf(token)).toEqual(['Alder Works']);
+    });
+
+    test('can be resent, but not twice in a minute', async () => {
+        const now = Date.now();
+        const ivy = await invite(hr, {}, { now });
+        await expect(hr.act('resendInvitation', ivy, { now })).rejects.toMatchObject({
+            code: 'people.justInvited',
+        });
+        await hr.act('resendInvitation', ivy, { now: now + MINUTE });
+        expect(await mailsTo(ivy.email)).toHaveLength(2);
+    });
+});
+
+describe('a re-invite', () => {
+    test('gives a lost account its records back, at the accepted address only', async () => {
+        const person = await company.addPerson({ role: 'hr_admin' });
+        const elsewhere = { id: person.id, email: newEmail() };
+        await auth.deleteUser(person.authUserId);
+
+        await hr.act('resendInvitation', elsewhere);
+        await expect(hr.act('updateEmployee', elsewhere)).rejects.toMatchObject({
+            code: 'people.addressFixed',
+        });
+        expect(await mailsTo(elsewhere.email)).toEqual([]);
+
+        const token = await followPasswordLink(person.email);
+        await accept(token, person);
+        expect((await withNewSession({ authUserId: token.uid })).id).toBe(person.id);
+        await expect(invite(person)).rejects.toMatchObject({ code: 'signedOut' });
+    });
+
+    test('only mails a link to someone whose account is intact', async () => {
+        const person = await company.addPerson();
+        await hr.act('resendInvitation', { id: person.id });
+        expect(await stored(person)).toMatchObject({ status: 'active' });
+        expect((await followPasswordLink(person.email)).uid).toBe(person.authUserId);
+    });
+});
+
+describe('founding', () => {
+    // A network of its own for each call, so that repeated runs never reach that limit.
+    const signUpWith = (email) =>
+        perform(signUp, { data: { email }, now: Date.now(), address: randomUUID() });
+
+    test('makes one organization for a verified account, however often it is sent', async () => {
+        const [email, id] = [newEmail(), randomUUID()];
+        await signUpWith(email);
+        const token = await followPasswordLink(email);
+        await expect(found(token, { timezone: 'Mars/Olympus' })).rejects.toMatchObject({ field: 'timezone' });
+        await expect(found(token, { id: rival.org.id })).rejects.toMatchObject({ field: 'id' });
+
+        await found(token, { id });
+        await found(token, { id });
+        await expect(found(token)).rejects.toMatchObject({ code: 'people.alreadyMember' });
+        const { grant } = await withNewSession({ authUserId: token.uid });
+        expect(grant.account).toMatchObject({ orgId: id, role: 'hr_admin' });
+    });
+
+    test('mails one address at most five times an hour', async () => {
+        const email = newEmail();
+        for (let sent = 0; sent < 5; sent++) {
+            await signUpWith(email);
+        }
+        await expect(signUpWith(email)).rejects.toMatchObject({ code: 'rateLimited' });
+    });
+});
