@@ -68,8 +68,8 @@ export const useApprovers = (id) => useAnswer('findApprovers', { id });
 
 const decide = (decision) => act('decideApproval', decision);
 
-export const useApprove = () =>
-    useAction((id) => decide({ id, status: 'approved' }), {
+export const useApprove = (id, onDone) =>
+    useAction(() => decide({ id, status: 'approved' }).then(onDone), {
         success: t('approvals.approved', { count: 1 }),
         outdates: ANSWERS,
     });

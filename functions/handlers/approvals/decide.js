@@ -16,7 +16,7 @@ export const readCase = async (context, approval) => {
     const kind = kinds[approval.kind];
     const [routing, docs] = await Promise.all([
         readRoutingOf(context, approval),
-        readNamed(context.tx ?? db, kind.reads({ org: context.org, approval })),
+        readNamed(context.tx ?? db, kind.reads?.({ org: context.org, approval }) ?? {}),
     ]);
     return { kind, routing, docs };
 };

@@ -1,6 +1,6 @@
 // The kinds of request that the inbox decides. src/components/approvals/kinds.js draws them. A kind has:
 //   reads({ org, approval })
-//       gives `{ name: ref }`, read in one round trip and handed over as `docs`
+//       optional; gives `{ name: ref }`, read in one round trip and handed over as `docs`
 //   decide(context, { approval, requester, docs, status, comment })
 //       applies the decision, audits it and tells the requester
 //   describe(context, { approval, requester, docs })

@@ -1,1 +1,1 @@
-export {};
+export { saveTimesheet, submitTimesheet } from './fillIn.js';

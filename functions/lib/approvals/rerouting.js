@@ -20,20 +20,23 @@ const readForEach = async ({ tx, org }, source, people) => {
     return [...byId((await Promise.all(reads)).flat()).values()];
 };
 
-const readRerouted = async ({ tx, org }, approvals, changed) => {
-    const ids = approvals.flatMap(({ involvedIds, employeeId }) => [
-        ...involvedIds,
-        changed.get(employeeId)?.managerId,
-    ]);
-    const refs = [...new Set(ids)].filter((id) => id && !changed.has(id)).map((id) => org.employee(id));
-    const people = byId([...(await readEach(tx, refs)).filter(Boolean), ...changed.values()]);
+const readRerouted = async ({ tx, org }, approvals, changes) => {
+    const changed = byId(changes.map(({ after }) => after));
+    const successors = new Map(changes.map(({ after, successorId }) => [after.id, successorId]));
+    const partiesTo = ({ employeeId, managerId, assigneeId }) => [
+        employeeId,
+        changed.has(employeeId) ? changed.get(employeeId).managerId : managerId,
+        successors.get(assigneeId) ?? assigneeId,
+    ];
+    const unread = [...new Set(approvals.flatMap(partiesTo))].filter((id) => id && !changed.has(id));
+    const others = await readEach(
+        tx,
+        unread.map((id) => org.employee(id)),
+    );
+    const people = byId([...others.filter(Boolean), ...changed.values()]);
     return approvals.map((approval) => {
-        const requester = people.get(approval.employeeId);
-        const routing = {
-            requester,
-            manager: people.get(requester.managerId),
-            assignee: people.get(approval.assigneeId),
-        };
+        const [requester, manager, assignee] = partiesTo(approval).map((id) => people.get(id));
+        const routing = { requester, manager, assignee };
         return [approval, { ...approval, ...routedFields({ ...routing, queue: queueFor(routing) }) }];
     });
 };
@@ -57,8 +60,8 @@ const newManagerIdsIn = (changes) =>
     );
 
 /**
- * Takes the `{ before, after }` changes of `writeEmployees`. It only reads, and gives the function that
- * writes, to be called once the transaction has done all its reading.
+ * Takes the `{ before, after }` changes of `writeEmployees`; a leaver's `successorId` inherits what was
+ * reassigned to them. It only reads, and gives the function that writes, for when all reading is done.
  */
 export const prepareRerouting = async (context, changes) => {
     const affected = changes
@@ -69,7 +72,7 @@ export const prepareRerouting = async (context, changes) => {
         readForEach(context, waitingApprovalsInvolving, affected),
         readForEach(context, queuesCoveredBy, gone),
     ]);
-    const moves = await readRerouted(context, approvals, byId(changes.map(({ after }) => after)));
+    const moves = await readRerouted(context, approvals, changes);
     return () => {
         moves.forEach(([before, after]) => storeApproval(context, before, after));
         notifyNewOwners(context, moves);

@@ -5,8 +5,8 @@ import { useWaiting } from '../../hooks/approvals';
 import { joinFacts } from '../../utils/format';
 import { CountBadge, ListRow, Panel } from '../kit';
 
-/** `heading` stands over it while something waits. */
-const InboxRow = ({ heading }) => {
+/** `heading` stands over it while something waits. The inbox opens on `kind`, if any of that kind waits. */
+const InboxRow = ({ heading, kind: firstKind }) => {
     const { t } = useTranslation();
     const navigation = useNavigation();
     const { hasInbox, counts, total } = useWaiting();
@@ -23,7 +23,9 @@ const InboxRow = ({ heading }) => {
                 title={t('approvals.title')}
                 subtitle={joinFacts(...facts) || t('approvals.empty.pending.title')}
                 trailing={<CountBadge count={total} />}
-                onPress={() => navigation.navigate('Approvals')}
+                onPress={() =>
+                    navigation.navigate('Approvals', counts[firstKind] > 0 ? { kind: firstKind } : {})
+                }
             />
         </Panel>
     );

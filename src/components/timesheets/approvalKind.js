@@ -1,1 +1,49 @@
-export default {};
+// A submitted week in the approvals inbox: its grid, entered against clocked.
+import { dayTotalsOf } from '@staffroom/functions/domain/timesheets/grid';
+import { sumOf } from '@staffroom/functions/domain/timesheets/hours';
+import { t } from 'i18next';
+import { StyleSheet, View } from 'react-native';
+import { spacing } from '../../theme';
+import { joinFacts } from '../../utils/format';
+import { FigureStrip, Hairline, Panel } from '../kit';
+import DayHeader from './DayHeader';
+import DaysOff from './DaysOff';
+import { ClockedTotals, EnteredTotals } from './DayTotals';
+import HoursRow from './HoursRow';
+import { hoursInWords, weekInWords } from './wording';
+
+const Details = ({ approval: { firstDay, summary }, details: { days } }) => {
+    const clocked = sumOf(days.map((day) => day.clocked));
+    const difference = summary.total - clocked;
+    const figures = [
+        { label: t('timesheets.entered'), value: hoursInWords(summary.total) },
+        { label: t('timesheets.clocked'), value: hoursInWords(clocked) },
+        { label: t('timesheets.difference'), value: (difference > 0 ? '+' : '') + hoursInWords(difference) },
+    ];
+    return (
+        <>
+            <Panel title={weekInWords(firstDay)}>
+                <FigureStrip variant="title" figures={figures} />
+            </Panel>
+            <View style={styles.edgeToEdge}>
+                <Hairline inset={0} />
+                <DayHeader days={days} />
+                {summary.rows.map((row) => (
+                    <HoursRow key={row.id} row={row} days={days} />
+                ))}
+                <EnteredTotals days={days} totals={dayTotalsOf(summary.rows)} />
+                <ClockedTotals days={days} />
+            </View>
+            <DaysOff days={days} />
+        </>
+    );
+};
+
+const styles = StyleSheet.create({
+    edgeToEdge: { marginHorizontal: -spacing.lg },
+});
+
+const summarize = ({ firstDay, summary }) =>
+    joinFacts(t('timesheets.title'), weekInWords(firstDay), hoursInWords(summary.total));
+
+export default { summarize, Details };

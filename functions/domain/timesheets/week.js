@@ -1,0 +1,30 @@
+// A timesheet week runs from Monday to Sunday, and is keyed by its Monday's date.
+import { closedMonthIn } from '../closedMonths.js';
+import { addDays, eachDay, weekdayOf } from '../days.js';
+
+// Far enough for someone to hand in their weeks before going away.
+const WEEKS_AHEAD = 4;
+
+export const weekStartOf = (day) => addDays(day, -((weekdayOf(day) + 6) % 7));
+
+export const weekEndOf = (weekStart) => addDays(weekStart, 6);
+
+export const addWeeks = (weekStart, count) => addDays(weekStart, 7 * count);
+
+export const daysOfWeek = (weekStart) => eachDay(weekStart, weekEndOf(weekStart));
+
+export const furthestWeekOn = (today) => addWeeks(weekStartOf(today), WEEKS_AHEAD);
+
+/** `week` is null until something is saved. */
+export const isLocked = (week) => Boolean(week) && week.status !== 'draft';
+
+/** Its status, but `returned` for a draft that an approver sent back. */
+export const stageOf = (week) => {
+    if (isLocked(week)) {
+        return week.status;
+    }
+    return week?.decidedAt ? 'returned' : 'draft';
+};
+
+export const closedDaysOf = (organization, weekStart) =>
+    daysOfWeek(weekStart).filter((day) => closedMonthIn(organization, day));

@@ -1,0 +1,59 @@
+// A band of figures under the grid: the hours entered, or those clocked, on each day.
+import { DAY } from '@staffroom/functions/domain/days';
+import { sumOf } from '@staffroom/functions/domain/timesheets/hours';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { formatDay } from '../../utils/format';
+import { Text } from '../kit';
+import GridBand from './GridBand';
+import { MOST_COLUMN_SCALE } from './HoursCell';
+import { hoursFigure, hoursInWords } from './wording';
+
+const NONE = '–';
+
+const DayTotals = ({ title, days, totals, wrongColumn, problem }) => (
+    <GridBand
+        title={title}
+        total={hoursInWords(sumOf(totals))}
+        problem={problem}
+        days={days}
+        renderDay={({ day }, column) => (
+            <View
+                accessible
+                role="group"
+                aria-label={`${title}, ${formatDay(day, 'weekdayLong')}: ${hoursInWords(totals[column])}`}
+            >
+                <Text
+                    variant="detail"
+                    tone={column === wrongColumn ? 'danger' : 'muted'}
+                    centered
+                    tabular
+                    maxFontSizeMultiplier={MOST_COLUMN_SCALE}
+                >
+                    {totals[column] > 0 ? hoursFigure(totals[column]) : NONE}
+                </Text>
+            </View>
+        )}
+    />
+);
+
+export const EnteredTotals = ({ days, totals }) => {
+    const { t } = useTranslation();
+    const overfull = totals.findIndex((total) => total > DAY);
+    return (
+        <DayTotals
+            title={t('timesheets.entered')}
+            days={days}
+            totals={totals}
+            wrongColumn={overfull}
+            problem={overfull >= 0 && t('timesheets.refusals.dayTooLong', { day: days[overfull].day })}
+        />
+    );
+};
+
+export const ClockedTotals = ({ days }) => {
+    const { t } = useTranslation();
+    return (
+        <DayTotals title={t('timesheets.clocked')} days={days} totals={days.map(({ clocked }) => clocked)} />
+    );
+};

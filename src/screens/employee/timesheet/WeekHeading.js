@@ -1,0 +1,89 @@
+// Above the grid: the way to other weeks, where this one stands, and why any of it cannot be changed.
+import { monthOf, yearOf } from '@staffroom/functions/domain/days';
+import { addWeeks, furthestWeekOn, stageOf, weekEndOf } from '@staffroom/functions/domain/timesheets/week';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import ApproverNote from '../../../components/approvals/ApproverNote';
+import { Callout, PeriodStepper } from '../../../components/kit';
+import StageLabel from '../../../components/timesheets/StageLabel';
+import { weekInWords } from '../../../components/timesheets/wording';
+import { useToday } from '../../../hooks/session';
+import { useDraftProgress, useSheetEditor } from '../../../hooks/timesheets';
+import { refusalText } from '../../../i18n/refusalText';
+import { spacing, usePalette } from '../../../theme';
+
+const StageNote = ({ week }) => {
+    const { t } = useTranslation();
+    const stage = stageOf(week);
+    if (stage === 'submitted') {
+        return <ApproverNote approvalId={week.approvalId} />;
+    }
+    return stage === 'draft' ? null : (
+        <Callout
+            tone={stage === 'approved' ? 'success' : 'warning'}
+            title={t(`timesheets.decided.${stage}`, { name: week.approverName })}
+            message={week.comment}
+        />
+    );
+};
+
+const RefusedDraft = ({ sheet }) => {
+    const { t } = useTranslation();
+    const { isRefused, failure } = useDraftProgress(sheet);
+    const { discard } = useSheetEditor(sheet);
+    return isRefused ? (
+        <Callout
+            tone="danger"
+            title={t('timesheets.saving.refused')}
+            message={refusalText(failure)}
+            action={{ label: t('timesheets.saving.discard'), onPress: discard }}
+        />
+    ) : null;
+};
+
+const WeekHeading = ({ weekStart, sheet, days, onOpen }) => {
+    const { t } = useTranslation();
+    const today = useToday();
+    const closed = days.find(({ isClosed }) => isClosed);
+    const year = yearOf(weekEndOf(weekStart));
+    return (
+        <View style={[styles.heading, { borderColor: usePalette().border }]}>
+            <View>
+                <PeriodStepper
+                    title={weekInWords(weekStart) + (year === yearOf(today) ? '' : ` ${year}`)}
+                    previous={{
+                        label: t('timesheets.previousWeek'),
+                        onPress: () => onOpen(addWeeks(weekStart, -1)),
+                    }}
+                    next={{
+                        label: t('timesheets.nextWeek'),
+                        disabled: weekStart >= furthestWeekOn(today),
+                        onPress: () => onOpen(addWeeks(weekStart, 1)),
+                    }}
+                />
+                <View style={styles.stage}>{sheet ? <StageLabel week={sheet.week} /> : null}</View>
+            </View>
+            {sheet ? <StageNote week={sheet.week} /> : null}
+            {sheet ? <RefusedDraft sheet={sheet} /> : null}
+            {closed ? (
+                <Callout
+                    icon="lock-outline"
+                    message={t('timesheets.closed', { month: monthOf(closed.day) })}
+                />
+            ) : null}
+        </View>
+    );
+};
+
+const styles = StyleSheet.create({
+    heading: {
+        gap: spacing.md,
+        paddingHorizontal: spacing.lg,
+        paddingTop: spacing.xs,
+        paddingBottom: spacing.md,
+        borderBottomWidth: StyleSheet.hairlineWidth,
+    },
+    stage: { minHeight: 18, alignSelf: 'center', marginTop: -spacing.sm },
+});
+
+export default WeekHeading;
