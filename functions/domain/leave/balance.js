@@ -1,10 +1,9 @@
 // Balances. A person's ledger stores only what happened: days used and pending, opening balances and
 // adjustments. What they are entitled to is worked out from it, so a new year needs no scheduled job.
-import { itemsOf } from '../catalog.js';
 import { dayAt, daysApart, yearOf } from '../days.js';
 import { sumDays } from './days.js';
 import { adjustmentsOf, totalsOf } from './ledger.js';
-import { termsOf } from './types.js';
+import { termsOf, typesOf } from './types.js';
 
 /** A first year is prorated by calendar days, to the nearest half day. */
 const proratedDays = (annualDays, startDate, year) => {
@@ -57,12 +56,10 @@ export const balanceOf = (account) => {
 
 /** The year's balances, each with its type's `name`. A retired type counts only where it has bookings. */
 export const balancesOf = ({ leaveTypes, ledger, employee, year }) =>
-    itemsOf(leaveTypes)
-        .flatMap((type) => {
-            const balance = { ...balanceOf({ ledger, employee, type, year }), name: type.name };
-            return type.retired && balance.used + balance.pending === 0 ? [] : [balance];
-        })
-        .sort((a, b) => a.uncapped - b.uncapped);
+    typesOf(leaveTypes).flatMap((type) => {
+        const balance = { ...balanceOf({ ledger, employee, type, year }), name: type.name };
+        return type.retired && balance.used + balance.pending === 0 ? [] : [balance];
+    });
 
 /** Leave can be booked, and balances adjusted, in last year, this year and next. */
 export const openYears = (today) => [-1, 0, 1].map((step) => yearOf(today) + step);
@@ -71,4 +68,7 @@ export const openYears = (today) => [-1, 0, 1].map((step) => yearOf(today) + ste
 export const firstOverdraft = ({ employee, type, today }, before, after) =>
     openYears(today)
         .map((year) => balanceOf({ ledger: before, employee, type, year }))
-        .find(({ year, left, uncapped }) => !uncapped && balanceOf({ ledger: after, employee, type, year }).left < Math.min(0, left));
+        .find(
+            ({ year, left, uncapped }) =>
+                !uncapped && balanceOf({ ledger: after, employee, type, year }).left < Math.min(0, left),
+        );

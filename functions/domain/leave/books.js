@@ -50,7 +50,9 @@ export const rebook = ({ ledger, leaveYears }, before, after) => ({
     ledger: charged(charged(ledger, before, -1), after, 1),
     leaveYears: {
         ...leaveYears,
-        ...Object.fromEntries(yearsOf(after).map((year) => [year, rebookedYear(leaveYears[year], year, after)])),
+        ...Object.fromEntries(
+            yearsOf(after).map((year) => [year, rebookedYear(leaveYears[year], year, after)]),
+        ),
     },
 });
 
@@ -58,5 +60,7 @@ export const rebook = ({ ledger, leaveYears }, before, after) => ({
 export const firstOverlap = ({ leaveYears }, range) =>
     eachDay(range.startDate, range.endDate).find((date) => {
         const wanted = halfOn(range, date);
-        return bookingsOn(leaveYears[yearOf(date)], date).some(({ half }) => !half || !wanted || half === wanted);
+        return bookingsOn(leaveYears[yearOf(date)], date).some(
+            ({ half }) => !half || !wanted || half === wanted,
+        );
     });

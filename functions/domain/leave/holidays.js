@@ -1,6 +1,5 @@
 // Holiday calendars, and what a new holiday gives back to leave that was booked over it.
 import * as v from 'valibot';
-import { itemsOf } from '../catalog.js';
 import { closedMonthIn } from '../closedMonths.js';
 import { yearOf } from '../days.js';
 import { day, flag, id, list, optional, text } from '../input.js';
@@ -50,7 +49,9 @@ export const refundOf = (request, { dates: added, ...records }) => {
     if (!holdsDays(request) || dates.length === 0) {
         return null;
     }
-    const portions = Object.fromEntries(Object.entries(request.portions).filter(([date]) => !isRefunded(date)));
+    const portions = Object.fromEntries(
+        Object.entries(request.portions).filter(([date]) => !isRefunded(date)),
+    );
     const days = sumDays(Object.values(portions));
     return {
         dates,

@@ -1,5 +1,6 @@
 // Leave types. A change of terms applies from the year in which it is made, and earlier years keep theirs.
 import * as v from 'valibot';
+import { itemOf, itemsOf } from '../catalog.js';
 import { flag, id, optional, text } from '../input.js';
 import { dayAmount } from './amounts.js';
 
@@ -28,15 +29,19 @@ export const leaveTypeInput = v.pipe(
     ),
 );
 
+/** In the order in which HR added them, which puts the everyday one first. */
+export const typesOf = (leaveTypes) => itemsOf(leaveTypes).sort((a, b) => a.order - b.order);
+
 const TERMS = ['annualDays', 'carryOverCap', 'uncapped'];
 
 /** The `annualDays`, `carryOverCap` and `uncapped` that held in that year. */
 export const termsOf = (type, year) => type.pastTerms.find(({ lastYear }) => year <= lastYear) ?? type;
 
-/** The type to store when `fields` are saved in `year`. `before` is null for a new one. */
-export const revisedType = (before, fields, year) => {
+/** The type to store when `fields` are saved in `year`. */
+export const revisedType = (leaveTypes, fields, year) => {
+    const before = itemOf(leaveTypes, fields.id);
     if (!before) {
-        return { ...fields, firstYear: year, pastTerms: [] };
+        return { ...fields, order: typesOf(leaveTypes).length, firstYear: year, pastTerms: [] };
     }
     const endsPastTerms =
         year > before.firstYear &&

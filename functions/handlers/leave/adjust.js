@@ -33,7 +33,9 @@ export const adjustLeaveBalance = {
         );
         writeLedger(context, employeeId, adjusted);
 
-        const entitlementIn = (ledger) => ({ entitled: balanceOf({ ledger, employee, type, year }).entitled });
+        const entitlementIn = (ledger) => ({
+            entitled: balanceOf({ ledger, employee, type, year }).entitled,
+        });
         audit(context, {
             kind: 'leave.adjusted',
             subject: employee,

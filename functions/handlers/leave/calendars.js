@@ -10,7 +10,8 @@ import { demandPlaceFor } from './catalogRules.js';
 
 export const readsHolidays = ({ org }) => ({ holidays: org.catalog('holidays') });
 
-const setDefault = ({ tx, org }, defaultId) => tx.set(org.catalog('holidays'), { defaultId }, { merge: true });
+const setDefault = ({ tx, org }, defaultId) =>
+    tx.set(org.catalog('holidays'), { defaultId }, { merge: true });
 
 export const saveHolidayCalendar = {
     access: HR,

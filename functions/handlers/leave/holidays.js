@@ -2,13 +2,14 @@
 import { isDeepStrictEqual } from 'node:util';
 import { itemOf, itemsOf } from '../../domain/catalog.js';
 import { HOUR } from '../../domain/days.js';
+import { sumDays } from '../../domain/leave/days.js';
 import { MOST_HOLIDAYS, holidayKeyInput, holidaysInput } from '../../domain/leave/holidays.js';
 import { found, refuse } from '../../domain/refusal.js';
 import { HR } from '../../domain/roles.js';
 import { audit } from '../../lib/audit.js';
 import { putCatalogItem } from '../../lib/catalog.js';
 import { readsHolidays } from './calendars.js';
-import { findRefunds, payRefunds } from './refunds.js';
+import { findAffected, payRefunds } from './refunds.js';
 
 const MOST_LISTED = 50;
 
@@ -17,18 +18,24 @@ const without = (days, date) => Object.fromEntries(Object.entries(days).filter((
 const storeDays = (context, calendar, days) => {
     if (!isDeepStrictEqual(calendar.days, days)) {
         putCatalogItem(context, 'holidays', { ...calendar, days });
-        audit(context, { kind: 'leave.holidaysChanged', label: calendar.name, before: calendar.days, after: days });
+        audit(context, {
+            kind: 'leave.holidaysChanged',
+            label: calendar.name,
+            before: calendar.days,
+            after: days,
+        });
     }
 };
 
-const summaryOf = (refunds) => ({
-    total: refunds.length,
-    requests: refunds
-        .map(({ request, employee, dates, days }) => ({
-            id: `${employee.id}/${request.id}`,
+const summaryOf = (affected) => ({
+    total: affected.length,
+    people: affected
+        .map(({ employee, refunds }) => ({
+            id: employee.id,
             fullName: employee.fullName,
-            dates,
-            days,
+            photoUrl: employee.photoUrl,
+            dates: refunds.flatMap(({ dates }) => dates).sort(),
+            days: sumDays(refunds.map(({ days }) => days)),
         }))
         .sort((a, b) => a.fullName.localeCompare(b.fullName))
         .slice(0, MOST_LISTED),
@@ -53,7 +60,7 @@ export const saveHolidays = {
         if (itemsOf(change.holidays).flatMap((each) => Object.keys(each.days)).length > MOST_HOLIDAYS) {
             refuse('tooMany', null, { limit: MOST_HOLIDAYS });
         }
-        const unconfirmed = input.confirmed ? [] : await findRefunds(context, change);
+        const unconfirmed = input.confirmed ? [] : await findAffected(context, change);
         if (unconfirmed.length > 0) {
             return { affected: summaryOf(unconfirmed) };
         }

@@ -15,16 +15,20 @@ const regionsOf = (Holidays) => {
     index.setLanguages(LANGUAGE);
     const levels = [index.getCountries, index.getStates, index.getRegions];
     const within = (codes, names) =>
-        Object.entries(levels[codes.length]?.call(index, ...codes, LANGUAGE) ?? {}).flatMap(([code, name]) => [
-            { code: [...codes, code].join('.'), name: [...names, name].join(', ') },
-            ...within([...codes, code], [...names, name]),
-        ]);
+        Object.entries(levels[codes.length]?.call(index, ...codes, LANGUAGE) ?? {}).flatMap(
+            ([code, name]) => [
+                { code: [...codes, code].join('.'), name: [...names, name].join(', ') },
+                ...within([...codes, code], [...names, name]),
+            ],
+        );
     return within([], []).sort((a, b) => a.name.localeCompare(b.name));
 };
 
 // Some holidays last several days, and an afternoon off is none. A day on which clocks change is an hour short.
 const datesOf = ({ date, start, end }) =>
-    Array.from({ length: Math.floor((end - start + HOUR) / DAY) }, (_, index) => addDays(date.slice(0, 10), index));
+    Array.from({ length: Math.floor((end - start + HOUR) / DAY) }, (_, index) =>
+        addDays(date.slice(0, 10), index),
+    );
 
 export const listHolidayRegions = {
     access: HR,
@@ -39,12 +43,17 @@ export const listPublicHolidays = {
     transaction: false,
     run: async ({ input: { region, year } }) => {
         const Holidays = await loadLibrary();
-        found(regionsOf(Holidays).find(({ code }) => code === region), 'region');
+        found(
+            regionsOf(Holidays).find(({ code }) => code === region),
+            'region',
+        );
         const [country, state, district] = region.split('.');
         const library = new Holidays({ country, state, region: district }, { types: ['public'] });
         const days = library
             .getHolidays(year, LANGUAGE)
-            .flatMap((holiday) => datesOf(holiday).map((date) => [date, holiday.name.slice(0, LONGEST_HOLIDAY_NAME)]));
+            .flatMap((holiday) =>
+                datesOf(holiday).map((date) => [date, holiday.name.slice(0, LONGEST_HOLIDAY_NAME)]),
+            );
         return holidaysIn(Object.fromEntries(days), year);
     },
 };

@@ -9,7 +9,7 @@ import { putCatalogItem } from '../../lib/catalog.js';
 import { dayIn } from '../../lib/zone.js';
 import { demandPlaceFor } from './catalogRules.js';
 
-const settingsOf = ({ id, orgId, firstYear, pastTerms, ...settings }) => settings;
+const settingsOf = ({ id, orgId, order, firstYear, pastTerms, ...settings }) => settings;
 
 export const saveLeaveType = {
     access: HR,
@@ -24,7 +24,16 @@ export const saveLeaveType = {
             return;
         }
         demandPlaceFor(docs.leaveTypes, input, MOST_LEAVE_TYPES);
-        putCatalogItem(context, 'leaveTypes', revisedType(stored, input, yearOf(dayIn(organization.timezone, now))));
-        audit(context, { kind: stored ? 'leave.typeChanged' : 'leave.typeAdded', label: input.name, before, after });
+        putCatalogItem(
+            context,
+            'leaveTypes',
+            revisedType(docs.leaveTypes, input, yearOf(dayIn(organization.timezone, now))),
+        );
+        audit(context, {
+            kind: stored ? 'leave.typeChanged' : 'leave.typeAdded',
+            label: input.name,
+            before,
+            after,
+        });
     },
 };

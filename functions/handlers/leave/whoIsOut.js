@@ -31,7 +31,9 @@ export const readTeam = async (org, person) => {
 };
 
 /** Those of `people` who are away in the range, each with their `absences` in order of date. */
-export const readAbsences = async (org, { people, range, showsPending }) => {
+export const readAbsences = async ({ org, me, caller }, people, range) => {
+    const showsPending = (person) =>
+        caller.role === HR_ADMIN || [person.id, person.managerId].includes(me.id);
     const years = yearsOf(range);
     const dates = eachDay(range.startDate, range.endDate);
     const leaveYears = await readEach(
@@ -41,7 +43,9 @@ export const readAbsences = async (org, { people, range, showsPending }) => {
     return people
         .map((person, index) => {
             const yearWith = (date) => leaveYears[index * years.length + years.indexOf(yearOf(date))];
-            const absences = dates.flatMap((date) => absenceOn(yearWith(date), date, showsPending(person)) ?? []);
+            const absences = dates.flatMap(
+                (date) => absenceOn(yearWith(date), date, showsPending(person)) ?? [],
+            );
             return { id: person.id, fullName: person.fullName, photoUrl: person.photoUrl, absences };
         })
         .filter(({ absences }) => absences.length > 0)
@@ -53,13 +57,11 @@ export const listWhoIsOut = {
     input: v.object({ month, departmentId: optional(id) }),
     limit: { count: 600, per: HOUR },
     transaction: false,
-    run: async ({ org, me, caller, input: { month: shown, departmentId } }) => {
-        const { people, isPartial } = await (departmentId ? readGroup(org, { departmentId }) : readTeam(org, me));
-        const away = await readAbsences(org, {
-            people,
-            range: { startDate: firstDayOf(shown), endDate: lastDayOf(shown) },
-            showsPending: (person) => caller.role === HR_ADMIN || [person.id, person.managerId].includes(me.id),
-        });
+    run: async (context) => {
+        const { org, me, input } = context;
+        const { people, isPartial } = await (input.departmentId ? readGroup(org, input) : readTeam(org, me));
+        const range = { startDate: firstDayOf(input.month), endDate: lastDayOf(input.month) };
+        const away = await readAbsences(context, people, range);
         return { away, size: people.length, isPartial };
     },
 };

@@ -1,1 +1,34 @@
-export default {};
+// Leave in the approvals inbox: its row, and what the approver sees before deciding.
+import { t } from 'i18next';
+import { formatDayRange, joinFacts } from '../../utils/format';
+import { Panel, Placeholder } from '../kit';
+import AwayRow from './AwayRow';
+import BalanceFigures from './BalanceFigures';
+import RequestFacts from './RequestFacts';
+import { daysText } from './words';
+
+const summarize = ({ summary, firstDay, lastDay }) =>
+    joinFacts(summary.typeName, formatDayRange(firstDay, lastDay), daysText(summary.days));
+
+const Details = ({ details: { request, typeName, balances, othersOut } }) => (
+    <>
+        <RequestFacts request={request} typeName={typeName} />
+        {balances.map((balance) => (
+            <Panel
+                key={balance.year}
+                title={t('leave.approval.balance', { year: balance.year })}
+                note={request.status === 'pending' ? t('leave.approval.included') : null}
+            >
+                <BalanceFigures balance={balance} />
+            </Panel>
+        ))}
+        <Panel title={t('leave.approval.othersOut')}>
+            {othersOut.map((person) => (
+                <AwayRow key={person.id} person={person} />
+            ))}
+            {othersOut.length === 0 ? <Placeholder compact title={t('leave.approval.nobodyElse')} /> : null}
+        </Panel>
+    </>
+);
+
+export default { summarize, Details };

@@ -1,0 +1,43 @@
+// Adds a holiday to a calendar, or changes or removes one.
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useHolidayForm, useHolidaySaving, useRemoveHoliday } from '../../hooks/holidays';
+import { Button, ConfirmSheet, DateBox, FormField, FormSheet, FormText } from '../kit';
+import RefundSheet from './RefundSheet';
+
+const HolidaySheet = ({ calendarId, holiday, startAt, onClose }) => {
+    const { t } = useTranslation();
+    const [isRemoving, setIsRemoving] = useState(false);
+    const { save, question } = useHolidaySaving(calendarId, onClose);
+    const form = useHolidayForm(holiday, save);
+    const remove = useRemoveHoliday(calendarId);
+    return (
+        <FormSheet
+            form={form}
+            title={t(holiday ? 'leave.holidays.edit' : 'leave.holidays.add')}
+            onClose={onClose}
+        >
+            <FormText form={form} name="name" label={t('leave.name')} />
+            <FormField as={DateBox} form={form} name="date" label={t('leave.date')} startAt={startAt} />
+            {holiday ? (
+                <Button
+                    variant="dangerOutline"
+                    label={t('leave.holidays.remove')}
+                    onPress={() => setIsRemoving(true)}
+                />
+            ) : null}
+            <ConfirmSheet
+                destructive
+                visible={isRemoving}
+                title={t('leave.holidays.removeQuestion', { name: holiday?.name })}
+                message={t('leave.holidays.removeEffect')}
+                confirmLabel={t('common.remove')}
+                onConfirm={() => remove.mutateAsync(holiday.date).then(onClose)}
+                onClose={() => setIsRemoving(false)}
+            />
+            {question ? <RefundSheet question={question} /> : null}
+        </FormSheet>
+    );
+};
+
+export default HolidaySheet;

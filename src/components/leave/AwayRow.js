@@ -1,0 +1,27 @@
+// Someone who is away, and when.
+import { stretchesOf } from '@staffroom/functions/domain/leave/absences';
+import { useTranslation } from 'react-i18next';
+import { formatDayRange, joinFacts } from '../../utils/format';
+import { ListRow } from '../kit';
+import PersonPortrait from '../people/PersonPortrait';
+
+const AwayRow = ({ person }) => {
+    const { t } = useTranslation();
+    const stretches = stretchesOf(person.absences).map(({ from, to, half, isPending }) =>
+        joinFacts(
+            formatDayRange(from, to, 'withWeekday'),
+            half && t(`leave.half.${half}`),
+            isPending && t('leave.status.pending'),
+        ),
+    );
+    return (
+        <ListRow
+            leading={<PersonPortrait person={person} />}
+            title={person.fullName}
+            subtitle={stretches.join('\n')}
+            lines={0}
+        />
+    );
+};
+
+export default AwayRow;

@@ -1,0 +1,23 @@
+// One type's balance, in a row.
+import { useTranslation } from 'react-i18next';
+import { joinFacts } from '../../utils/format';
+import { ListRow } from '../kit';
+
+const BalanceRow = ({ balance, onPress }) => {
+    const { t } = useTranslation();
+    const { name, uncapped, left, pending } = balance;
+    return (
+        <ListRow
+            title={name}
+            subtitle={joinFacts(
+                t(uncapped ? 'leave.balance.usedOnly' : 'leave.balance.usedOf', balance),
+                pending > 0 && t('leave.balance.pendingDays', balance),
+            )}
+            value={uncapped ? t('leave.balance.noLimit') : t('leave.balance.leftDays', { count: left })}
+            valueTone={left < 0 ? 'danger' : 'text'}
+            onPress={onPress}
+        />
+    );
+};
+
+export default BalanceRow;

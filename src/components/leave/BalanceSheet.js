@@ -1,0 +1,69 @@
+// Explains a balance, line by line.
+import { useTranslation } from 'react-i18next';
+import { useThisYear } from '../../hooks/leave';
+import { formatInstant, formatNumber, joinFacts } from '../../utils/format';
+import { BottomSheet, Button, ListRow, Panel, Text } from '../kit';
+import BalanceFigures from './BalanceFigures';
+import { daysText } from './words';
+
+const signed = (days) => `${['−', '', '+'][Math.sign(days) + 1]}${formatNumber(Math.abs(days))}`;
+
+const LineRow = ({ line, year }) => {
+    const { t } = useTranslation();
+    const isForecast = year > useThisYear();
+    const reasons = {
+        prorated: () => t('leave.balance.started', { date: line.startDate }),
+        carriedOver: () =>
+            joinFacts(
+                t(isForecast ? 'leave.balance.unusedSoFar' : 'leave.balance.unused', line),
+                line.unused > line.days && t('leave.balance.capped', line),
+            ),
+        adjustment: () => `${line.reason}\n${joinFacts(line.byName, formatInstant(line.at, 'medium'))}`,
+    };
+    return (
+        <ListRow
+            title={t(`leave.balance.lines.${line.kind}`, { year, lastYear: year - 1 })}
+            subtitle={reasons[line.kind]?.()}
+            value={signed(line.days)}
+            lines={0}
+        />
+    );
+};
+
+const BalanceSheet = ({ balance, onAdjust, onClose }) => {
+    const { t } = useTranslation();
+    const { name, year, uncapped, used, pending, left } = balance;
+    const lines = [...balance.lines, { kind: 'used', days: -used }, { kind: 'pending', days: -pending }];
+    return (
+        <BottomSheet
+            title={joinFacts(name, year)}
+            onClose={onClose}
+            footer={
+                onAdjust && !uncapped ? (
+                    <Button variant="secondary" label={t('leave.adjust.title')} onPress={onAdjust} />
+                ) : null
+            }
+        >
+            <Panel note={uncapped ? t('leave.balance.noLimitNote') : null}>
+                <BalanceFigures balance={balance} />
+            </Panel>
+            {uncapped ? null : (
+                <Panel>
+                    {lines.map((line) => (
+                        <LineRow key={line.id ?? line.kind} line={line} year={year} />
+                    ))}
+                    <ListRow
+                        title={t('leave.balance.figures.left')}
+                        trailing={
+                            <Text variant="title" tabular>
+                                {daysText(left)}
+                            </Text>
+                        }
+                    />
+                </Panel>
+            )}
+        </BottomSheet>
+    );
+};
+
+export default BalanceSheet;

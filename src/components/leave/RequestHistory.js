@@ -1,0 +1,42 @@
+// What has happened to a request, oldest first.
+import { useTranslation } from 'react-i18next';
+import { formatMoment, joinFacts } from '../../utils/format';
+import { ListRow, Panel, Text } from '../kit';
+import { dateListText } from './words';
+
+const ICONS = {
+    submitted: 'send-outline',
+    recorded: 'calendar-edit-outline',
+    approved: 'check-circle-outline',
+    rejected: 'close-circle-outline',
+    cancelled: 'cancel',
+    refunded: 'calendar-star-outline',
+};
+
+const RequestHistory = ({ history }) => {
+    const { t } = useTranslation();
+    return (
+        <Panel title={t('leave.history.title')}>
+            {history.map(({ event, at, byName, comment, dates, days }, index) => {
+                const note = dates ? t('leave.history.newHoliday', { dates: dateListText(dates) }) : comment;
+                return (
+                    <ListRow
+                        key={index}
+                        icon={ICONS[event]}
+                        title={t(`leave.history.events.${event}`, { count: days })}
+                        subtitle={joinFacts(byName, formatMoment(at))}
+                        below={
+                            note ? (
+                                <Text variant="detail" tone="text">
+                                    {note}
+                                </Text>
+                            ) : null
+                        }
+                    />
+                );
+            })}
+        </Panel>
+    );
+};
+
+export default RequestHistory;

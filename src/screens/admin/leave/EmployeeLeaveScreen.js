@@ -1,0 +1,39 @@
+// HR's view of one person's leave, where balances are adjusted and leave is recorded.
+import { useTranslation } from 'react-i18next';
+import { Button, Page, QueryState } from '../../../components/kit';
+import LeavePage from '../../../components/leave/LeavePage';
+import { useLeaveTaker } from '../../../hooks/leave';
+import { useAccount } from '../../../hooks/session';
+
+const EmployeeLeaveScreen = ({ navigation, route }) => {
+    const { t } = useTranslation();
+    const employeeId = route.params.id;
+    const employee = useLeaveTaker(employeeId);
+    const isOwn = useAccount().employeeId === employeeId;
+    if (!employee.data) {
+        return (
+            <Page title={t('leave.title')}>
+                <QueryState
+                    query={employee}
+                    empty={{ icon: 'file-hidden', title: t('common.refusals.notFound') }}
+                />
+            </Page>
+        );
+    }
+    return (
+        <LeavePage
+            title={t('leave.title')}
+            subtitle={employee.data.fullName}
+            employeeId={employeeId}
+            emptyHint={t(isOwn ? 'leave.requests.emptyOwn' : 'leave.requests.emptyOther')}
+            footer={
+                <Button
+                    label={t(isOwn ? 'leave.apply' : 'leave.record')}
+                    onPress={() => navigation.navigate('LeaveForm', { employeeId })}
+                />
+            }
+        />
+    );
+};
+
+export default EmployeeLeaveScreen;

@@ -1,0 +1,91 @@
+// Applying for leave or, for HR, recording someone else's. The days are counted as the dates are picked.
+import { typesOf } from '@staffroom/functions/domain/leave/types';
+import { useTranslation } from 'react-i18next';
+import ApproverNote from '../../../components/approvals/ApproverNote';
+import {
+    Callout,
+    ChoiceBox,
+    DateBox,
+    FormField,
+    FormPage,
+    FormText,
+    Page,
+    Placeholder,
+    QueryState,
+    SwitchBox,
+} from '../../../components/kit';
+import { LeaveTally, SkippedDays } from '../../../components/leave/LeaveTally';
+import { useNoTypesPlaceholder } from '../../../components/leave/useNoTypesPlaceholder';
+import { useLeaveForm, useLeaveRecords } from '../../../hooks/leave';
+import { useAccount, useToday } from '../../../hooks/session';
+import { refusalText } from '../../../i18n/refusalText';
+
+const LeaveForm = ({ records, types, title, onDone }) => {
+    const { t } = useTranslation();
+    const today = useToday();
+    const { form, isOwn, preview } = useLeaveForm({ records, leaveTypeId: types[0].id, onDone });
+    const { leaveTypeId, startDate, endDate } = form.getValues();
+    const needsReason = types.find(({ id }) => id === leaveTypeId)?.requiresReason;
+    const problem = form.isSaving ? null : preview.problem;
+
+    const field = (name) => ({
+        form,
+        name,
+        label: t(`leave.form.fields.${name}`),
+        ...(problem?.field === name && { error: refusalText(problem) }),
+    });
+    const keepEndAfter = (start) => {
+        if (!endDate || endDate < start) {
+            form.setValue('endDate', start, { shouldValidate: true });
+        }
+    };
+
+    return (
+        <FormPage
+            form={form}
+            title={title}
+            subtitle={isOwn ? null : records.employee.fullName}
+            submitLabel={t(isOwn ? 'leave.form.submit' : 'leave.record')}
+            blocked={Boolean(problem)}
+            summary={preview.days ? <LeaveTally days={preview.days} balances={preview.balances} /> : null}
+        >
+            <FormField
+                as={ChoiceBox}
+                {...field('leaveTypeId')}
+                options={types.map(({ id, name }) => ({ value: id, label: name }))}
+            />
+            <FormField as={DateBox} {...field('startDate')} startAt={today} onChange={keepEndAfter} />
+            <FormField as={DateBox} {...field('endDate')} startAt={startDate ?? today} />
+            <FormField as={SwitchBox} {...field('startHalf')} subtitle={t('leave.form.startHalfHint')} />
+            <FormField as={SwitchBox} {...field('endHalf')} subtitle={t('leave.form.endHalfHint')} />
+            {preview.skipped ? <SkippedDays skipped={preview.skipped} /> : null}
+            <FormText
+                form={form}
+                name="reason"
+                label={t('leave.reason')}
+                hint={t(needsReason ? 'leave.form.reasonNeeded' : 'leave.form.reasonOptional')}
+                multiline
+            />
+            {isOwn ? <ApproverNote /> : <Callout message={t('leave.form.approvedAtOnce')} />}
+        </FormPage>
+    );
+};
+
+const LeaveFormScreen = ({ navigation, route }) => {
+    const { t } = useTranslation();
+    const myId = useAccount().employeeId;
+    const employeeId = route.params?.employeeId ?? myId;
+    const records = useLeaveRecords(employeeId);
+    const noTypes = useNoTypesPlaceholder();
+    const types = typesOf(records.data?.leaveTypes).filter(({ retired }) => !retired);
+    const title = t(employeeId === myId ? 'leave.form.title' : 'leave.record');
+    return types.length > 0 ? (
+        <LeaveForm records={records.data} types={types} title={title} onDone={navigation.goBack} />
+    ) : (
+        <Page title={title}>
+            <QueryState query={records}>{() => <Placeholder {...noTypes} />}</QueryState>
+        </Page>
+    );
+};
+
+export default LeaveFormScreen;

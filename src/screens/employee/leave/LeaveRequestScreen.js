@@ -1,0 +1,65 @@
+// One request with its history: one's own, or for HR that of the `employeeId` given.
+import { itemOf } from '@staffroom/functions/domain/catalog';
+import { holdsDays } from '@staffroom/functions/domain/leave/books';
+import { mayCancel } from '@staffroom/functions/domain/leave/request';
+import { useTranslation } from 'react-i18next';
+import ApproverNote from '../../../components/approvals/ApproverNote';
+import { Page, QueryState, Text } from '../../../components/kit';
+import CancelLeaveButton from '../../../components/leave/CancelLeaveButton';
+import LeaveStatus from '../../../components/leave/LeaveStatus';
+import RequestFacts from '../../../components/leave/RequestFacts';
+import RequestHistory from '../../../components/leave/RequestHistory';
+import { useLeaveRequest, useLeaveTaker } from '../../../hooks/leave';
+import { useAccount, useCatalog, useIsHr, useToday } from '../../../hooks/session';
+
+const useFooter = (request, isOwn) => {
+    const { t } = useTranslation();
+    const today = useToday();
+    const isHr = useIsHr();
+    if (!holdsDays(request)) {
+        return null;
+    }
+    if (isOwn ? mayCancel(request, today) : isHr) {
+        return <CancelLeaveButton request={request} isOwn={isOwn} />;
+    }
+    return isOwn ? (
+        <Text variant="detail" centered>
+            {t('leave.refusals.alreadyBegun')}
+        </Text>
+    ) : null;
+};
+
+const LeaveRequestScreen = ({ route }) => {
+    const { t } = useTranslation();
+    const myId = useAccount().employeeId;
+    const { id, employeeId = myId } = route.params;
+    const isOwn = employeeId === myId;
+    const employee = useLeaveTaker(employeeId);
+    const queries = [useLeaveRequest(employeeId, id), useCatalog('leaveTypes')];
+    return (
+        <Page
+            title={t('leave.request.title')}
+            subtitle={isOwn ? null : employee.data?.fullName}
+            refreshes={queries}
+            footer={useFooter(queries[0].data, isOwn)}
+        >
+            <QueryState query={queries} empty={{ icon: 'file-hidden', title: t('common.refusals.notFound') }}>
+                {(request, leaveTypes) => (
+                    <>
+                        <RequestFacts
+                            request={request}
+                            typeName={itemOf(leaveTypes, request.leaveTypeId)?.name}
+                            trailing={<LeaveStatus status={request.status} />}
+                        />
+                        {request.status === 'pending' ? (
+                            <ApproverNote approvalId={request.approvalId} />
+                        ) : null}
+                        <RequestHistory history={request.history} />
+                    </>
+                )}
+            </QueryState>
+        </Page>
+    );
+};
+
+export default LeaveRequestScreen;
