@@ -5,7 +5,7 @@ import { closedMonthIn, demandOpenMonths } from '../closedMonths.js';
 import { id, optional, text } from '../input.js';
 import { refuse } from '../refusal.js';
 import { fixInput } from './fix.js';
-import { EVENT_TYPES, MOST_SHIFTS_A_DAY, isOverdue, isSettled, timeWorked } from './shifts.js';
+import { EVENT_TYPES, MOST_SHIFTS_A_DAY, isOverdue, isSettled, timeRunning, timeWorked } from './shifts.js';
 
 export const noteText = text(300);
 
@@ -73,11 +73,9 @@ export const clockAfter = (clock, changed) => {
 export const presenceOf = (clock, { today, now }) => {
     const open = openShiftOf(clock);
     const shifts = open || clock?.day >= today ? clock.shifts : [];
-    const worked = timeWorked(shifts);
-    if (!open) {
-        return { status: shifts.length > 0 ? 'out' : 'notIn', shifts, worked };
+    const worked = timeWorked(shifts) + timeRunning(shifts, now);
+    if (open) {
+        return { status: isOverdue(open, now) ? 'missingOut' : 'in', shifts, worked };
     }
-    return isOverdue(open, now)
-        ? { status: 'missingOut', shifts, worked }
-        : { status: 'in', shifts, worked: worked + Math.max(0, now - open.in.at) };
+    return { status: shifts.length > 0 ? 'out' : 'notIn', shifts, worked };
 };

@@ -1,6 +1,6 @@
 // A person's month. The stored document has `days`, a map from each day attended to its `{ shifts }`.
 import { dayAt, daysOfMonth } from '../days.js';
-import { flagsOf, timeWorked } from './shifts.js';
+import { flagsOf, timeRunning, timeWorked } from './shifts.js';
 
 /** `attendanceMonth` is null for a month with no events. */
 export const shiftsOn = (attendanceMonth, day) => attendanceMonth?.days[day]?.shifts ?? [];
@@ -20,7 +20,8 @@ export const summarizeMonth = ({ month, attendanceMonth, calendar, employee, tod
     const days = daysOfMonth(month).map((day) => {
         const { kind, holiday, leave } = calendar[day];
         const shifts = shiftsOn(attendanceMonth, day);
-        const isExpected = kind === 'working' && leave < 1 && isEmployedOn(employee, day);
+        const isEmployed = isEmployedOn(employee, day);
+        const isExpected = isEmployed && kind === 'working' && leave < 1;
         return {
             day,
             kind,
@@ -28,7 +29,9 @@ export const summarizeMonth = ({ month, attendanceMonth, calendar, employee, tod
             leave,
             shifts,
             worked: timeWorked(shifts),
+            running: timeRunning(shifts, now),
             flags: flagsOf({ day, shifts }, { today, now }),
+            isEmployed,
             isExpected,
             isAbsent: isExpected && day < today && shifts.length === 0,
         };

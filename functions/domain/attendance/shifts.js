@@ -36,6 +36,12 @@ export const isOverdue = (shift, now) => !shift.out && now - shift.in.at > LONGE
 export const timeWorked = (shifts) =>
     shifts.filter(isSettled).reduce((sum, shift) => sum + shift.out.at - shift.in.at, 0);
 
+/** How long an open shift has lasted so far. It is shown, but not credited until the shift ends. */
+export const timeRunning = (shifts, now) => {
+    const open = shifts.find((shift) => !shift.out);
+    return open && !isOverdue(open, now) ? Math.max(0, now - open.in.at) : 0;
+};
+
 /** Those of `missingOut`, `mocked`, `offsite` and `corrected` that hold for a day's shifts, gravest first. */
 export const flagsOf = ({ day, shifts }, { today, now }) => {
     const stamps = shifts.flatMap((shift) => [shift.in, shift.out]).filter(Boolean);

@@ -1,3 +1,4 @@
 // Attendance's actions.
 export { recordClockEvent } from './clock.js';
+export { correctAttendance, requestCorrection, withdrawCorrection } from './corrections.js';
 export { deleteSite, saveSite } from './sites.js';

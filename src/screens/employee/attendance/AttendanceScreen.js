@@ -1,13 +1,27 @@
+// The Attendance tab: one's own, with a toggle to the team's for managers and HR.
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Page, Placeholder } from '../../../components/kit';
+import { SegmentBar } from '../../../components/kit';
+import { useAccount } from '../../../hooks/session';
+import OwnAttendance from './OwnAttendance';
+import TeamAttendance from './TeamAttendance';
+
+const VIEWS = { own: OwnAttendance, team: TeamAttendance };
 
 const AttendanceScreen = () => {
     const { t } = useTranslation();
-    return (
-        <Page title={t('common.tabs.Attendance')}>
-            <Placeholder title={t('common.nothingYet')} />
-        </Page>
+    const [view, setView] = useState('own');
+    const hasTeam = useAccount().role !== 'employee';
+    const Shown = VIEWS[view];
+    const toggle = (
+        <SegmentBar
+            label={t('attendance.views.label')}
+            options={Object.keys(VIEWS).map((value) => ({ value, label: t(`attendance.views.${value}`) }))}
+            value={view}
+            onChange={setView}
+        />
     );
+    return <Shown title={t('common.tabs.Attendance')} toolbar={hasTeam ? toggle : null} />;
 };
 
 export default AttendanceScreen;

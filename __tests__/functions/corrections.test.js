@@ -1,0 +1,192 @@
+import { randomUUID } from 'node:crypto';
+import { createTeamWithSite } from './attendanceTeam';
+
+const MONDAY = '2026-06-01';
+const TUESDAY = '2026-06-02';
+
+let team;
+let worker;
+
+beforeAll(async () => {
+    team = await createTeamWithSite();
+});
+
+beforeEach(async () => {
+    worker = await team.addWorker();
+});
+
+const inputFor = async ({ day = MONDAY, ...fields } = {}) => ({
+    id: randomUUID(),
+    day,
+    shiftId: (await worker.shifts(day))[0]?.id,
+    inTime: '09:00',
+    outTime: '17:00',
+    reason: 'I forgot',
+    ...fields,
+});
+
+const ask = async (fields) =>
+    worker.act('requestCorrection', await inputFor(fields), team.at(`${TUESDAY} 09:00`));
+
+const correctAsHr = async (fields) =>
+    team.hr.act('correctAttendance', await inputFor({ employeeId: worker.id, ...fields }));
+
+const decide = ({ approvalId }, status = 'approved', comment = null) =>
+    team.manager.act('decideApproval', { id: approvalId, status, comment });
+
+describe('a forgotten clock-out', () => {
+    beforeEach(() => worker.clock('in', `${MONDAY} 09:00`));
+
+    test('earns nothing and stays flagged until it is approved, and lets the next day begin', async () => {
+        const request = await ask({ id: 'forgot' });
+        expect(await ask({ id: 'forgot' })).toEqual(request);
+        await worker.clock('in', `${TUESDAY} 09:01`);
+        expect((await worker.events()).map(({ type }) => type)).toEqual(['in', 'out', 'in']);
+        expect([await worker.hours(MONDAY), await worker.isListedAsMissing(TUESDAY)]).toEqual([0, true]);
+
+        await decide(request);
+        expect([await worker.hours(MONDAY), await worker.isListedAsMissing(TUESDAY)]).toEqual([8, false]);
+        expect(await worker.list('notifications')).toMatchObject([
+            { targetRoute: 'AttendanceDay', targetId: MONDAY },
+        ]);
+        await worker.clock('out', `${TUESDAY} 10:01`);
+        expect(await worker.hours(TUESDAY)).toBe(1);
+    });
+
+    test('stays flagged when rejected, and can be asked about again', async () => {
+        await decide(await ask({ id: 'late', outTime: '23:00' }), 'rejected', 'We closed at six');
+        expect(await worker.read('corrections', 'late')).toMatchObject({
+            status: 'rejected',
+            comment: 'We closed at six',
+        });
+        expect([await worker.hours(MONDAY), await worker.isListedAsMissing(TUESDAY)]).toEqual([0, true]);
+        await decide(await ask({ outTime: '18:00' }));
+        expect(await worker.hours(MONDAY)).toBe(9);
+    });
+
+    test('can be ended while a correction of its clock-in waits', async () => {
+        const earlier = await ask({ inTime: '08:00', outTime: null });
+        await decide(await ask());
+        await decide(earlier);
+        expect(await worker.hours(MONDAY)).toBe(9);
+    });
+
+    test('cannot be ended before the clock-in that stands', async () => {
+        await expect(ask({ inTime: '07:00', outTime: '08:00' })).rejects.toMatchObject({
+            code: 'attendance.outBeforeIn',
+        });
+    });
+
+    test('is settled at once by HR, whose correction cancels the waiting request', async () => {
+        const request = await ask({ id: 'overtaken' });
+        await correctAsHr({ id: 'byHr', outTime: '16:00' });
+        await correctAsHr({ id: 'byHr', outTime: '16:00' });
+        await expect(decide(request)).rejects.toMatchObject({ name: 'Refusal' });
+        expect(await worker.read('corrections', 'overtaken')).toMatchObject({ status: 'cancelled' });
+        expect([await worker.hours(MONDAY), await worker.isListedAsMissing(TUESDAY)]).toEqual([7, false]);
+    });
+});
+
+describe('a wrong time', () => {
+    beforeEach(() => worker.work(`${MONDAY} 09:00`, `${MONDAY} 17:00`));
+
+    test('is replaced on approval by an admin_edit event, and the original is kept', async () => {
+        const request = await ask({ inTime: '08:30', reason: 'Queue at the gate' });
+        expect(await worker.hours(MONDAY)).toBe(8);
+        await decide(request);
+        const events = await worker.events();
+        expect(events).toMatchObject([
+            {
+                type: 'in',
+                source: 'admin_edit',
+                note: 'Queue at the gate',
+                editorName: team.manager.fullName,
+            },
+            { type: 'in', source: 'device', replacedBy: events[0].id },
+            { type: 'out', source: 'device', replacedBy: null },
+        ]);
+        expect(await worker.hours(MONDAY)).toBe(8.5);
+    });
+
+    test('has one waiting correction, which can be withdrawn until it is decided', async () => {
+        const first = await ask({ id: 'first', inTime: '08:30' });
+        await expect(ask({ inTime: '08:00' })).rejects.toMatchObject({ code: 'attendance.alreadyAsked' });
+        await worker.act('withdrawCorrection', { id: 'first' });
+        await expect(decide(first)).rejects.toMatchObject({ name: 'Refusal' });
+        await decide(await ask({ id: 'second', inTime: '08:00' }));
+        await expect(worker.act('withdrawCorrection', { id: 'second' })).rejects.toMatchObject({
+            code: 'attendance.alreadyDecided',
+        });
+        expect(await worker.hours(MONDAY)).toBe(9);
+    });
+
+    test('cannot be corrected into something that breaks the order', async () => {
+        const lastNightOfMay = { day: '2026-05-31', inTime: '22:00', outDay: MONDAY, outTime: '09:01' };
+        for (const [fields, code, field] of [
+            [{}, 'attendance.unchanged', null],
+            [{ outTime: null }, 'required', 'outTime'],
+            [{ outTime: '09:00' }, 'attendance.outBeforeIn', 'outTime'],
+            [{ inTime: '18:00' }, 'attendance.outBeforeIn', 'inTime'],
+            [{ outDay: TUESDAY, outTime: '09:01' }, 'attendance.future', 'outTime'],
+            [{ outDay: '2026-06-03' }, 'attendance.outDay', 'outDay'],
+            [{ shiftId: null, inTime: '16:00', outTime: '18:00' }, 'attendance.overlap', 'inTime'],
+            [lastNightOfMay, 'attendance.overlap', 'outTime'],
+            [{ shiftId: 'gone' }, 'notFound', null],
+        ]) {
+            await expect(ask(fields)).rejects.toMatchObject({ code, field });
+        }
+        expect(await worker.list('corrections')).toEqual([]);
+    });
+
+    test('is checked again on approval, against what has happened since', async () => {
+        const request = await ask({ outTime: '20:00' });
+        await correctAsHr({ shiftId: null, inTime: '19:00', outTime: '21:00' });
+        await expect(decide(request)).rejects.toMatchObject({ code: 'attendance.overlap' });
+        expect(await worker.hours(MONDAY)).toBe(10);
+    });
+});
+
+test('a missed shift is added once, in real elapsed time, and leaves the open shift open', async () => {
+    await worker.clock('in', `${TUESDAY} 08:00`);
+    const clocksGoForward = { day: '2026-03-28', inTime: '22:00', outDay: '2026-03-29', outTime: '06:00' };
+    const request = await ask(clocksGoForward);
+    await expect(ask(clocksGoForward)).rejects.toMatchObject({ code: 'attendance.overlap' });
+    await decide(request);
+    await worker.clock('out', `${TUESDAY} 12:00`);
+    expect([await worker.hours('2026-03-28'), await worker.hours(TUESDAY)]).toEqual([7, 4]);
+});
+
+test('no shift is added after one that is still open, however long ago that began', async () => {
+    await worker.clock('in', '2026-03-10 09:00');
+    await expect(correctAsHr()).rejects.toMatchObject({
+        code: 'attendance.overlapsOpen',
+        params: { day: '2026-03-10' },
+    });
+});
+
+test('a closed month gains no hours, yet its open shift can be ended', async () => {
+    await worker.clock('in', '2026-01-31 22:00');
+    await team.org.ref.update({ closedMonths: ['2026-01'] });
+    await expect(worker.clock('out', '2026-02-01 06:00')).rejects.toMatchObject({
+        code: 'attendance.leavingTimeNeeded',
+    });
+    const request = await ask({ day: '2026-01-31', inTime: '22:00', outDay: '2026-02-01', outTime: '06:00' });
+
+    const closed = { code: 'monthClosed' };
+    await expect(decide(request)).rejects.toMatchObject(closed);
+    await expect(ask({ day: '2026-01-12' })).rejects.toMatchObject(closed);
+    await expect(correctAsHr({ day: '2026-01-12' })).rejects.toMatchObject(closed);
+    await worker.work(`${TUESDAY} 09:00`, `${TUESDAY} 10:00`);
+    expect([await worker.hours('2026-01-31'), await worker.hours(TUESDAY)]).toEqual([0, 1]);
+});
+
+test('only HR corrects directly, and not their own attendance', async () => {
+    await expect(correctAsHr({ employeeId: team.hr.id })).rejects.toMatchObject({
+        code: 'attendance.ownRecord',
+    });
+    await expect(
+        team.manager.act('correctAttendance', await inputFor({ employeeId: worker.id })),
+    ).rejects.toMatchObject({
+        code: 'notPermitted',
+    });
+});

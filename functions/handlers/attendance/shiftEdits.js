@@ -1,0 +1,109 @@
+// What asking for a correction, approving one and HR's own correction have in common.
+import { randomUUID } from 'node:crypto';
+import { demandRoomForShift } from '../../domain/attendance/clock.js';
+import { changesOf, demandOrder, lastOutDayOf } from '../../domain/attendance/corrections.js';
+import { shiftsOn } from '../../domain/attendance/month.js';
+import { EVENT_TYPES, wallClockOf } from '../../domain/attendance/shifts.js';
+import { demandOpenMonths } from '../../domain/closedMonths.js';
+import { addDays, monthOf } from '../../domain/days.js';
+import { found } from '../../domain/refusal.js';
+import { audit } from '../../lib/audit.js';
+import { notify } from '../../lib/notify.js';
+import { instantIn, utcOffsetAt } from '../../lib/zone.js';
+import { recordEvents } from './record.js';
+
+/** The day's month and, at a month's edge, the one into or out of which a night shift may reach. */
+export const monthsAround = (org, employeeId, day) => {
+    const refOf = (month) => month && org.employee(employeeId, 'attendanceMonths', month);
+    const adjacent = [addDays(day, -1), lastOutDayOf(day)].map(monthOf).find((each) => each !== monthOf(day));
+    return { month: refOf(monthOf(day)), adjacentMonth: refOf(adjacent) };
+};
+
+const shiftOf = (docs, { day, shiftId }) =>
+    shiftId && found(shiftsOn(docs.month, day).find(({ id }) => id === shiftId));
+
+/** A pending correction, from its form's input. */
+export const draftCorrection = ({ org, organization: { timezone }, input, docs, now }, employee) => {
+    const momentAt = ({ day, time }) => {
+        const at = instantIn(timezone, day, time);
+        return { at, utcOffset: utcOffsetAt(timezone, at) };
+    };
+    const before = shiftOf(docs, input);
+    return {
+        orgId: org.id,
+        employeeId: employee.id,
+        day: input.day,
+        shiftId: input.shiftId,
+        before,
+        changes: changesOf(input, before, momentAt),
+        reason: input.reason,
+        status: 'pending',
+        approvalId: null,
+        approverId: null,
+        approverName: null,
+        decidedAt: null,
+        comment: null,
+        createdAt: now,
+    };
+};
+
+export const decisionBy = ({ me, now }, status, comment = null) => ({
+    status,
+    approverId: me.id,
+    approverName: me.fullName,
+    decidedAt: now,
+    comment,
+});
+
+/** Checks a correction against the shifts as they stand now, and any `promised` besides. */
+export const demandFit = ({ now }, { employee, docs, correction, promised = [] }) => {
+    const shift = shiftOf(docs, correction);
+    const days = [docs.month, docs.adjacentMonth].flatMap((month) => Object.values(month?.days ?? {}));
+    const neighbours = [...days, employee.clock].flatMap((each) => each?.shifts ?? []);
+    demandOrder({ changes: correction.changes, shift, neighbours: [...neighbours, ...promised], now });
+    if (!shift) {
+        demandRoomForShift(shiftsOn(docs.month, correction.day));
+    }
+};
+
+/** Writes an event with these `fields` for each moment in `changes`. Gives the employee's new clock. */
+export const recordChanges = (context, { employee, docs, correction: { day, shiftId, changes } }, fields) => {
+    const shared = { ...fields, shiftId: shiftId ?? randomUUID() };
+    const events = EVENT_TYPES.filter((type) => changes[type]).map((type) => ({
+        id: randomUUID(),
+        type,
+        ...changes[type],
+        ...shared,
+    }));
+    return recordEvents(context, { employee, day, shifts: shiftsOn(docs.month, day), events });
+};
+
+const readable = (moment) => (moment ? Object.values(wallClockOf(moment)).join(' ') : null);
+
+export const auditCorrection = (context, verb, { employee, correction, reason = correction.reason }) => {
+    const { day, before, changes } = correction;
+    audit(context, {
+        kind: `attendance.${verb}`,
+        subject: employee,
+        label: day,
+        before: before && { clockIn: readable(before.in), clockOut: readable(before.out) },
+        after: { clockIn: readable(changes.in ?? before.in), clockOut: readable(changes.out ?? before.out) },
+        reason,
+    });
+};
+
+/** Replaces the shift's events with `admin_edit` ones. The originals stay, marked as replaced. */
+export const applyCorrection = (context, edit) => {
+    const { day, reason } = edit.correction;
+    demandOpenMonths(context.organization, { from: day });
+    demandFit(context, edit);
+    recordChanges(context, edit, { source: 'admin_edit', note: reason, editorName: context.me.fullName });
+};
+
+export const notifyOfCorrection = (context, { employeeId, day }, { verb, title }) =>
+    notify(context, employeeId, {
+        kind: `attendance.${verb}`,
+        title,
+        targetRoute: 'AttendanceDay',
+        targetId: day,
+    });

@@ -1,0 +1,33 @@
+// Why an action that needs the position failed. A missing permission is explained, with the way to settings.
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { device } from '../../context/handedIn';
+import { usePositionStore } from '../../context/positionStore';
+import { refusalText } from '../../i18n/refusalText';
+import { Callout, FailureNote } from '../kit';
+
+const PERMISSION_REFUSALS = ['attendance.denied', 'attendance.approximate'];
+
+const PositionFailure = ({ failure, onRetry, onCured }) => {
+    const { t } = useTranslation();
+    const lacksPermission = PERMISSION_REFUSALS.includes(failure?.code);
+    const isCured = usePositionStore(({ obstacle }) => lacksPermission && !obstacle);
+    useEffect(() => {
+        if (isCured) {
+            onCured();
+        }
+    }, [isCured, onCured]);
+
+    return lacksPermission ? (
+        <Callout
+            tone="danger"
+            icon="map-marker-off-outline"
+            message={refusalText(failure)}
+            action={{ label: t('attendance.openSettings'), onPress: device.location.openSettings }}
+        />
+    ) : (
+        <FailureNote failure={failure} onRetry={onRetry} />
+    );
+};
+
+export default PositionFailure;

@@ -1,0 +1,37 @@
+// How one person stands today.
+import { flagsOf } from '@staffroom/functions/domain/attendance/shifts';
+import { spanText } from '../../utils/attendanceText';
+import { formatDuration, joinFacts } from '../../utils/format';
+import { ListRow } from '../kit';
+import PersonPortrait from '../people/PersonPortrait';
+import FlagLabels from './FlagLabels';
+import PresenceLabel from './PresenceLabel';
+
+const TeamRow = ({ person, present, onPress }) => {
+    const { clock, presence } = person;
+    const { status, shifts, worked } = presence;
+    const hasAttended = status === 'in' || status === 'out';
+    const flags = new Set(hasAttended ? flagsOf(clock, present) : []);
+    if (status !== 'missingOut' && clock?.unsettledDays.some((day) => day < present.today)) {
+        flags.add('missingOut');
+    }
+    return (
+        <ListRow
+            leading={<PersonPortrait person={person} />}
+            title={person.fullName}
+            subtitle={
+                hasAttended
+                    ? joinFacts(spanText(shifts, present.today), formatDuration(worked))
+                    : person.title
+            }
+            below={
+                <FlagLabels flags={[...flags]} employeeId={person.id}>
+                    <PresenceLabel status={status} />
+                </FlagLabels>
+            }
+            onPress={onPress}
+        />
+    );
+};
+
+export default TeamRow;

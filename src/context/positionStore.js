@@ -1,0 +1,10 @@
+// Where the phone is. It is held in memory only.
+import { create } from 'zustand';
+
+export const usePositionStore = create(() => ({
+    /** The latest `{ lat, lng, accuracyM, mocked, takenAt }`, whether or not it is good enough to clock with. */
+    fix: null,
+    /** Why there is no fix: `denied`, `approximate` or `unavailable`. */
+    obstacle: null,
+    isSearching: false,
+}));

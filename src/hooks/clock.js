@@ -1,0 +1,76 @@
+// Clocking in and out, and the two questions that a tap can lead to.
+import { needsLeavingTime, noteText, openShiftOf } from '@staffroom/functions/domain/attendance/clock';
+import { correctionInput, timeOfDay } from '@staffroom/functions/domain/attendance/corrections';
+import { t } from 'i18next';
+import { useState } from 'react';
+import * as v from 'valibot';
+import { serverNow } from '../context/sessionStore';
+import { requestCorrection, sendClockEvent } from '../services/attendance.service';
+import { stampTime } from '../utils/attendanceText';
+import { newId } from '../utils/newId';
+import { showToast } from '../utils/toast';
+import { correctionDefaults } from './corrections';
+import { useAction } from './data';
+import { useActionForm } from './form';
+import { useCatalogItems, useOrganization } from './session';
+
+const QUESTIONS = { 'attendance.noteRequired': 'note', 'attendance.leavingTimeNeeded': 'leavingTime' };
+
+/**
+ * One event, the one that follows `clock`: every try sends the same id, so mount it afresh when the clock changes.
+ * `question` is `note` or `leavingTime` while a tap is waiting for that answer.
+ */
+export const useNextClockEvent = (clock) => {
+    const sites = useCatalogItems('sites').data;
+    const organization = useOrganization().data;
+    const [id] = useState(newId);
+    const [question, setQuestion] = useState(null);
+    const type = openShiftOf(clock) ? 'out' : 'in';
+
+    const send = async ({ note }) => {
+        const { shifts } = await sendClockEvent({ id, type, note }, sites);
+        const last = shifts.at(-1);
+        showToast(
+            t(`attendance.clocked.${last.out ? 'out' : 'in'}`, { time: stampTime(last.out ?? last.in) }),
+        );
+    };
+    const action = useAction(send);
+
+    const tap = () => {
+        if (organization && needsLeavingTime(clock, { organization, now: serverNow() })) {
+            setQuestion('leavingTime');
+        } else {
+            action.mutate({ note: null }, { onError: ({ code }) => setQuestion(QUESTIONS[code]) });
+        }
+    };
+
+    return {
+        type,
+        tap,
+        send,
+        isBusy: action.isPending,
+        failure: QUESTIONS[action.error?.code] ? null : action.error,
+        forgetFailure: action.reset,
+        question,
+        closeQuestion: () => setQuestion(null),
+    };
+};
+
+const noteInput = v.object({ note: noteText });
+
+export const useOffsiteNoteForm = (send) =>
+    useActionForm({ schema: noteInput, defaults: { note: '' }, send, asksBeforeLeaving: false });
+
+const leavingTimeInput = v.object({ ...correctionInput.entries, outTime: timeOfDay });
+
+export const useLeavingTimeForm = (clock) =>
+    useActionForm({
+        schema: leavingTimeInput,
+        defaults: {
+            ...correctionDefaults(clock.day, openShiftOf(clock)),
+            reason: t('attendance.leaving.reason'),
+        },
+        send: requestCorrection,
+        success: t('attendance.leaving.sent'),
+        asksBeforeLeaving: false,
+    });

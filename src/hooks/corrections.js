@@ -1,0 +1,35 @@
+// Correcting attendance.
+import { correctionInput } from '@staffroom/functions/domain/attendance/corrections';
+import { wallClockOf } from '@staffroom/functions/domain/attendance/shifts';
+import { t } from 'i18next';
+import { act } from '../services/action.service';
+import { requestCorrection } from '../services/attendance.service';
+import { newId } from '../utils/newId';
+import { useAction } from './data';
+import { useActionForm } from './form';
+
+export const correctionDefaults = (day, shift) => {
+    const left = shift?.out && wallClockOf(shift.out);
+    return {
+        id: newId(),
+        day,
+        shiftId: shift?.id ?? null,
+        inTime: shift ? wallClockOf(shift.in).time : null,
+        outDay: left?.day ?? day,
+        outTime: left?.time ?? null,
+        reason: '',
+    };
+};
+
+/** One's own correction is a request. With someone else's `employeeId`, it is HR's and applies at once. */
+export const useCorrectionForm = ({ day, shift, employeeId, onDone }) =>
+    useActionForm({
+        schema: correctionInput,
+        defaults: correctionDefaults(day, shift),
+        send: employeeId ? (input) => act('correctAttendance', { ...input, employeeId }) : requestCorrection,
+        success: t(employeeId ? 'attendance.correction.saved' : 'attendance.correction.sent'),
+        onDone,
+    });
+
+export const useWithdrawCorrection = () =>
+    useAction((id) => act('withdrawCorrection', { id }), { success: t('attendance.correction.withdrawn') });

@@ -1,0 +1,115 @@
+// Adds, changes or deletes a site.
+import { coordinatesText } from '@staffroom/functions/domain/attendance/coordinates';
+import { RADIUS } from '@staffroom/functions/domain/attendance/sites';
+import { itemOf } from '@staffroom/functions/domain/catalog';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import PositionFailure from '../../../components/attendance/PositionFailure';
+import {
+    Button,
+    ConfirmSheet,
+    FormPage,
+    FormText,
+    IconButton,
+    Page,
+    Placeholder,
+    QueryState,
+} from '../../../components/kit';
+import { useTakeFix } from '../../../hooks/position';
+import { useCatalog } from '../../../hooks/session';
+import { useDeleteSite, useSiteForm } from '../../../hooks/sites';
+import { accuracyText } from '../../../utils/attendanceText';
+
+const CentreField = ({ form }) => {
+    const { t } = useTranslation();
+    const fix = useTakeFix();
+    const fill = (position) =>
+        form.setValue('centre', coordinatesText(position), { shouldDirty: true, shouldValidate: true });
+    const showsFix = fix.data && form.watch('centre') === coordinatesText(fix.data);
+    return (
+        <>
+            <FormText
+                form={form}
+                name="centre"
+                next="radiusM"
+                label={t('attendance.sites.centre')}
+                hint={showsFix ? accuracyText(fix.data) : t('attendance.sites.centreHint')}
+                autoCapitalize="none"
+                autoCorrect={false}
+            />
+            <PositionFailure failure={fix.error} onCured={fix.reset} />
+            <Button
+                variant="secondary"
+                icon="crosshairs-gps"
+                label={t('attendance.sites.useMine')}
+                busy={fix.isPending}
+                onPress={() => fix.mutate(null, { onSuccess: fill })}
+            />
+        </>
+    );
+};
+
+const DeleteButton = ({ site, onDeleted }) => {
+    const { t } = useTranslation();
+    const deletion = useDeleteSite();
+    const [isAsking, setIsAsking] = useState(false);
+    return (
+        <>
+            <IconButton
+                icon="trash-can-outline"
+                label={t('attendance.sites.delete')}
+                onPress={() => setIsAsking(true)}
+            />
+            <ConfirmSheet
+                destructive
+                visible={isAsking}
+                title={t('attendance.sites.deleteTitle', { name: site.name })}
+                message={t('attendance.sites.deleteMessage')}
+                confirmLabel={t('common.delete')}
+                onConfirm={() => deletion.mutateAsync(site.id).then(onDeleted)}
+                onClose={() => setIsAsking(false)}
+            />
+        </>
+    );
+};
+
+const SiteForm = ({ site, onDone }) => {
+    const { t } = useTranslation();
+    const form = useSiteForm(site, onDone);
+    return (
+        <FormPage
+            form={form}
+            title={t(site ? 'attendance.sites.edit' : 'attendance.sites.add')}
+            actions={site && !form.formState.isDirty ? <DeleteButton site={site} onDeleted={onDone} /> : null}
+        >
+            <FormText form={form} name="name" next="centre" label={t('attendance.sites.name')} />
+            <CentreField form={form} />
+            <FormText
+                last
+                form={form}
+                name="radiusM"
+                label={t('attendance.sites.radius')}
+                hint={t('attendance.sites.radiusHint', RADIUS)}
+                inputMode="numeric"
+            />
+        </FormPage>
+    );
+};
+
+const SiteFormScreen = ({ navigation, route }) => {
+    const { t } = useTranslation();
+    const id = route.params?.id;
+    const sites = useCatalog('sites');
+    const site = id ? itemOf(sites.data, id) : null;
+    return site || !id ? (
+        <SiteForm site={site} onDone={navigation.goBack} />
+    ) : (
+        <Page title={t('attendance.sites.edit')}>
+            <QueryState query={sites}>
+                {() => <Placeholder icon="file-hidden" title={t('common.refusals.notFound')} />}
+            </QueryState>
+        </Page>
+    );
+};
+
+export default SiteFormScreen;
