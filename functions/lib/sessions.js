@@ -53,7 +53,7 @@ export const endSession = ({ tx, org, now }, sessionId) => {
  * Call only once the user has passed their second factor, or has none.
  */
 export const addSession = async ({ tx, user, now }, membership, deviceName) => {
-    const { org, organization, employee, role } = membership ?? refuse('security.noAccess');
+    const { org, organization, employee, role } = membership;
     const context = { tx, org, now };
     const passwordEpoch = passwordEpochOf(user);
     (await readLiveSessions(context, employee.id))
@@ -84,5 +84,9 @@ export const addSession = async ({ tx, user, now }, membership, deviceName) => {
 /** `addSession` in a transaction of its own. */
 export const openSession = ({ user, deviceName, now }) =>
     db.runTransaction(async (tx) =>
-        addSession({ tx, user, now }, await readMembership(tx, user.uid, now), deviceName),
+        addSession(
+            { tx, user, now },
+            (await readMembership(tx, user.uid, now)) ?? refuse('security.noAccess'),
+            deviceName,
+        ),
     );

@@ -1,1 +1,35 @@
-export {};
+// The back camera, looking for a QR code. `onFail` gets `denied` or `unavailable`.
+import { useEffect, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { Camera, VisionCamera, useCameraDevice } from 'react-native-vision-camera';
+import { useBarcodeScannerOutput } from 'react-native-vision-camera-barcode-scanner';
+
+const FORMATS = ['qr-code'];
+
+export const QrScanner = ({ onScan, onFail }) => {
+    const [isAllowed, setIsAllowed] = useState(false);
+    const camera = useCameraDevice('back');
+    const onError = () => onFail('unavailable');
+    const output = useBarcodeScannerOutput({
+        barcodeFormats: FORMATS,
+        onBarcodeScanned: ([code]) => code?.rawValue && onScan(code.rawValue),
+        onError,
+    });
+
+    useEffect(() => {
+        VisionCamera.requestCameraPermission().then(
+            (isGranted) => (isGranted ? setIsAllowed(true) : onFail('denied')),
+            () => onFail('unavailable'),
+        );
+    }, [onFail]);
+
+    return isAllowed && camera ? (
+        <Camera
+            isActive
+            device={camera}
+            outputs={[output]}
+            onError={onError}
+            style={StyleSheet.absoluteFill}
+        />
+    ) : null;
+};

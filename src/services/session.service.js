@@ -17,13 +17,12 @@ const RENEW_AHEAD = 2 * MINUTE;
 /** `{ refreshToken, accessUntil, renewal }` while signed in. */
 let current = null;
 
+const dropTokens = () =>
+    Promise.allSettled([device.keystore.remove(KEYSTORE_ENTRY), dropToken(firebase.auth)]);
+
 const forgetSession = async ({ wasRevoked }) => {
     current = null;
-    await Promise.allSettled([
-        device.keystore.remove(KEYSTORE_ENTRY),
-        wipeAccountStorage(),
-        dropToken(firebase.auth),
-    ]);
+    await Promise.allSettled([dropTokens(), wipeAccountStorage()]);
     useSessionStore.setState({ status: 'signedOut', wasRevoked });
     queryClient.clear();
 };
@@ -61,6 +60,11 @@ const renew = async (session) => {
             demandSignIn();
         }
         const { account, ...clock } = await acceptGrant(session, grant);
+        if (!current) {
+            // Signing out overtook the renewal, which has just stored its tokens again.
+            await dropTokens();
+            demandSignIn();
+        }
         useSessionStore.setState(clock);
         adoptRole(account.role);
     } catch (error) {
@@ -127,6 +131,8 @@ const readKeptSession = async () => {
 export const restoreSession = async () => {
     const kept = await readKeptSession().catch(() => null);
     if (!kept) {
+        // A token that was lost or cannot be decrypted must not leave its lists behind.
+        await wipeAccountStorage().catch(() => {});
         useSessionStore.setState({ status: 'signedOut' });
         return;
     }

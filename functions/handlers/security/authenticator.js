@@ -6,8 +6,9 @@ import { noInput } from '../../domain/input.js';
 import { refuse } from '../../domain/refusal.js';
 import { enrolmentLink } from '../../domain/totp.js';
 import { seal, unseal } from '../../lib/secrets.js';
+import { announce } from './announce.js';
 import { newAuthenticatorKey, newRecovery, spendCode } from './codes.js';
-import { announce, demandFreshProof, factorAction, saveAddition, saveChange } from './factorChange.js';
+import { demandFreshProof, factorAction, saveAddition, saveChange } from './factorChange.js';
 
 // Long enough to install an authenticator app first.
 const ENROLMENT_LIFETIME = 30 * MINUTE;

@@ -6,6 +6,7 @@ import { RECOVERY_CODE_COUNT, countWrongCode, demandUnlocked, lockedUntil } from
 import { stepOfCode } from '../../domain/totp.js';
 import { saveFactors } from '../../lib/factors.js';
 import { hashSecret, unseal } from '../../lib/secrets.js';
+import { announce } from './announce.js';
 import { refuseAfterCommit } from './withFactors.js';
 
 const BASE32 = 'ABCDEFGHIJKLMNOPQRSTUVWXYZ234567';
@@ -52,13 +53,17 @@ const spendRecoveryCode = async ({ recovery }, code) => {
  * Call inside `withFactors`. Gives the factors to save with the code spent, or counts it and refuses.
  * `candidate` holds a factor that is being set up, which is kept only if the code is right.
  */
-export const spendCode = async ({ tx, factors, now }, code, candidate) => {
+export const spendCode = async (context, code, candidate) => {
+    const { factors, now } = context;
     demandUnlocked(factors, now);
     const spend = isAuthenticatorCode(code) ? spendAuthenticatorCode : spendRecoveryCode;
     const spent = await spend({ ...factors, ...candidate }, code, now);
     if (!spent) {
         const { counted, triesLeft } = countWrongCode(factors, now);
-        saveFactors({ tx }, counted);
+        saveFactors(context, counted);
+        if (triesLeft === 0) {
+            announce(context, 'locked');
+        }
         refuseAfterCommit('security.wrongCode', 'code', {
             count: triesLeft,
             lockedUntil: lockedUntil(counted, now),

@@ -1,30 +1,11 @@
-// What every change of one's own factors has in common: fresh proof before it, a record and a notice after.
+// What every change of one's own factors has in common: fresh proof before it, and recovery codes to match.
 import { HOUR } from '../../domain/days.js';
 import { hasSecondFactor, provenUntil, recoveryCodesLeft, withProof } from '../../domain/factors.js';
 import { refuse } from '../../domain/refusal.js';
 import { STAFF_AND_LEAVERS } from '../../domain/roles.js';
-import { audit } from '../../lib/audit.js';
 import { saveFactors } from '../../lib/factors.js';
-import { notify } from '../../lib/notify.js';
 import { newRecovery } from './codes.js';
 import { withFactors } from './withFactors.js';
-
-const NOTICES = {
-    authenticatorAdded: 'An authenticator was set up for your account',
-    authenticatorRemoved: 'The authenticator was removed from your account',
-    phoneAdded: 'An approval phone was registered for your account',
-    phoneRemoved: 'An approval phone was removed from your account',
-    recoveryRenewed: 'Your recovery codes were replaced',
-    factorReset: 'HR reset your second factor. Set up a new one.',
-    passwordChanged: 'Your password was changed',
-    passwordReset: 'Your password was reset by e-mail',
-};
-
-export const announce = (context, verb, { subject = context.me, label } = {}) => {
-    const kind = `security.${verb}`;
-    audit(context, { kind, subject, label });
-    notify(context, subject.id, { kind, title: NOTICES[verb], targetRoute: 'Security' });
-};
 
 export const factorAction = (input, work) => ({
     access: STAFF_AND_LEAVERS,

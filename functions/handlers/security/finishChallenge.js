@@ -11,6 +11,7 @@ import { saveFactors } from '../../lib/factors.js';
 import { PASSWORD } from '../../lib/perform.js';
 import { hashSecret } from '../../lib/secrets.js';
 import { addSession, readMembership } from '../../lib/sessions.js';
+import { announce } from './announce.js';
 import { challengeRef, challengeSecretRef, demandUnexpired } from './challengeStore.js';
 import { spendCode } from './codes.js';
 import { withFactors } from './withFactors.js';
@@ -29,13 +30,13 @@ const demandClaimable = (context) => {
     if (challenge.status === 'denied') {
         refuse('security.denied');
     }
-    if (starter.claimedAt || isPastClaiming(challenge, now)) {
+    if (challenge.claimedAt || isPastClaiming(challenge, now)) {
         refuse('security.expired');
     }
 };
 
 /** `pass` refuses, or gives the factors as they stand once the second factor is passed. */
-const finishBy = (input, pass) => ({
+const finishBy = (input, pass, notice) => ({
     access: PASSWORD,
     input,
     run: withFactors(async (context) => {
@@ -43,16 +44,16 @@ const finishBy = (input, pass) => ({
         const isStarter = (phone) => phone.id === starter.phoneId;
         demandClaimable(context);
         demandUnlocked(context.factors, now);
-        const factors = await pass({ ...context, isStarter });
-        const grant = await addSession(
-            context,
-            await readMembership(tx, user.uid, now),
-            challenge.deviceInfo,
-        );
+        const membership = (await readMembership(tx, user.uid, now)) ?? refuse('security.noAccess');
+        const signingIn = { ...context, org: membership.org, me: membership.employee, isStarter };
+        const factors = await pass(signingIn);
+        const grant = await addSession(context, membership, challenge.deviceInfo);
+        if (notice) {
+            announce(signingIn, notice, { label: challenge.deviceInfo });
+        }
         const { sessionId } = grant.account;
         saveFactors(context, withProof(changePhones(factors, isStarter, { sessionId }), sessionId, now));
-        tx.update(challengeRef(challenge.id), { status: 'approved' });
-        tx.update(challengeSecretRef(challenge.id), { claimedAt: now });
+        tx.update(challengeRef(challenge.id), { status: 'approved', claimedAt: now });
         return { step: 'done', grant };
     }, readChallenge),
 });
@@ -63,7 +64,7 @@ const passByCode = async (context) =>
 
 export const verifyTotp = finishBy(claimByCodeInput, passByCode);
 
-export const verifyRecovery = finishBy(claimByRecoveryInput, passByCode);
+export const verifyRecovery = finishBy(claimByRecoveryInput, passByCode, 'recoveryUsed');
 
 export const claimChallenge = finishBy(claimInput, ({ challenge, factors }) =>
     challenge.status === 'approved' ? factors : refuse('security.notApproved'),

@@ -7,7 +7,7 @@ import { callAuthApi } from '../../lib/authApi.js';
 import { passwordEpochOf } from '../../lib/caller.js';
 import { ANYONE } from '../../lib/perform.js';
 import { endSession, readLiveSessions, readMembership } from '../../lib/sessions.js';
-import { announce } from './factorChange.js';
+import { announce } from './announce.js';
 import { PASSWORD_GUESSES, demandOwnPassword, demandUncommon } from './passwordChecks.js';
 
 /** The SDK's own `updatePassword` would drop this session's claims, and leave the other sessions open. */

@@ -4,7 +4,8 @@ import { MOST_PHONES, changePhones, hasSecondFactor, registeredPhones } from '..
 import { idInput } from '../../domain/input.js';
 import { found, refuse } from '../../domain/refusal.js';
 import { hashSecret, newSecret } from '../../lib/secrets.js';
-import { announce, demandFreshProof, factorAction, saveAddition, saveChange } from './factorChange.js';
+import { announce } from './announce.js';
+import { demandFreshProof, factorAction, saveAddition, saveChange } from './factorChange.js';
 
 const REMOVED_PHONES_KEPT = 10;
 

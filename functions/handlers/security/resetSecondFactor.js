@@ -7,7 +7,7 @@ import { HR } from '../../domain/roles.js';
 import { factorsRef, saveFactors } from '../../lib/factors.js';
 import { endSession, readLiveSessions } from '../../lib/sessions.js';
 import { accountRef, readNamed } from '../../lib/store.js';
-import { announce } from './factorChange.js';
+import { announce } from './announce.js';
 
 export const resetSecondFactor = {
     access: HR,

@@ -27,7 +27,10 @@ const KEPT_FOR = 30 * DAY;
 /** Whether approval phones are `asked`. If not, the person can still sign in with a code. */
 const approvalFor = ({ factors, input, now }, ownPhone) => {
     const others = approvingPhones(factors).filter((phone) => phone !== ownPhone);
-    if (others.length === 0 || input.silent || lockedUntil(factors, now)) {
+    if (others.length === 0) {
+        return 'noPhone';
+    }
+    if (input.silent || lockedUntil(factors, now)) {
         return 'notAsked';
     }
     return factors.prompts?.resetsAt > now && factors.prompts.used >= PROMPT_LIMIT.count ? 'paused' : 'asked';
@@ -46,6 +49,7 @@ const addChallenge = ({ tx, user, input, address, now }, ownPhone) => {
         address,
         status: 'waiting',
         createdAt: now,
+        claimedAt: null,
         purgeAt,
     });
     tx.create(challengeSecretRef(challengeId), {

@@ -1,5 +1,31 @@
 // Signing in, and the security settings.
+import SecondFactorScreen from '../../screens/auth/SecondFactorScreen';
+import SetPasswordScreen from '../../screens/auth/SetPasswordScreen';
 import SignInScreen from '../../screens/auth/SignInScreen';
-import { SIGNED_OUT } from './access';
+import ApprovalPromptScreen from '../../screens/employee/security/ApprovalPromptScreen';
+import AuthenticatorSetupScreen from '../../screens/employee/security/AuthenticatorSetupScreen';
+import ChangePasswordScreen from '../../screens/employee/security/ChangePasswordScreen';
+import PhoneAuthenticatorScreen from '../../screens/employee/security/PhoneAuthenticatorScreen';
+import RecoveryCodesScreen from '../../screens/employee/security/RecoveryCodesScreen';
+import SecurityScreen from '../../screens/employee/security/SecurityScreen';
+import { SIGNED_OUT, STAFF_AND_LEAVERS } from './access';
 
-export default [{ name: 'SignIn', path: 'sign-in', access: SIGNED_OUT, screen: () => SignInScreen }];
+const signingIn = [
+    { name: 'SignIn', path: 'sign-in', screen: () => SignInScreen },
+    { name: 'SecondFactor', path: 'second-factor', screen: () => SecondFactorScreen },
+    { name: 'SetPassword', path: 'action', screen: () => SetPasswordScreen },
+];
+
+const settings = [
+    { name: 'Security', path: 'security', screen: () => SecurityScreen },
+    { name: 'AuthenticatorSetup', path: 'security/authenticator', screen: () => AuthenticatorSetupScreen },
+    { name: 'PhoneAuthenticator', path: 'security/codes', screen: () => PhoneAuthenticatorScreen },
+    { name: 'RecoveryCodes', path: 'security/recovery', screen: () => RecoveryCodesScreen },
+    { name: 'ChangePassword', path: 'security/password', screen: () => ChangePasswordScreen },
+    { name: 'ApprovalPrompt', path: 'security/requests/:id', screen: () => ApprovalPromptScreen },
+];
+
+export default [
+    ...signingIn.map((route) => ({ ...route, access: SIGNED_OUT })),
+    ...settings.map((route) => ({ ...route, access: STAFF_AND_LEAVERS })),
+];

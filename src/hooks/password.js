@@ -1,0 +1,41 @@
+// Choosing a password: in a session, or from a mailed link.
+import { changePasswordInput, setPasswordInput } from '@staffroom/functions/domain/password';
+import { useQuery } from '@tanstack/react-query';
+import { t } from 'i18next';
+import { act } from '../services/action.service';
+import { callAction } from '../services/call.service';
+import { setPasswordAndSignIn } from '../services/signIn.service';
+import { useActionForm } from './form';
+import { OVERVIEW } from './security';
+import { useFollowSignIn } from './signIn';
+
+export const useChangePasswordForm = (onDone) =>
+    useActionForm({
+        schema: changePasswordInput,
+        defaults: { currentPassword: '', password: '' },
+        send: (input) => act('changePassword', input),
+        success: t('security.password.changed'),
+        outdates: [OVERVIEW],
+        onDone,
+    });
+
+const nullIfDead = (refusal) =>
+    refusal.code === 'security.deadLink' || refusal.field === 'oobCode' ? null : Promise.reject(refusal);
+
+/** A query of `{ email }`, or of null for a link that is used up, expired or cut short. */
+export const usePasswordLink = (oobCode) =>
+    useQuery({
+        queryKey: ['passwordLink', oobCode],
+        queryFn: () => callAction('checkPasswordLink', { oobCode }).catch(nullIfDead),
+        staleTime: Infinity,
+        gcTime: 0,
+    });
+
+export const useSetPasswordForm = ({ email, oobCode }) =>
+    useActionForm({
+        schema: setPasswordInput,
+        defaults: { oobCode, password: '' },
+        send: (input) => setPasswordAndSignIn({ ...input, email }),
+        asksBeforeLeaving: false,
+        onDone: useFollowSignIn(),
+    });

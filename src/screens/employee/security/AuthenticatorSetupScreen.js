@@ -1,0 +1,50 @@
+// Setting up an authenticator: a proof of identity if one is due, then the key and a code from it.
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FormPage, Page, Panel, QueryState } from '../../../components/kit';
+import CodeField from '../../../components/security/CodeField';
+import EnrolmentKey from '../../../components/security/EnrolmentKey';
+import ProofFields from '../../../components/security/ProofFields';
+import { useEnrolmentForm, useEnrolmentStart, useSecurity } from '../../../hooks/security';
+
+const Start = ({ security, onDone }) => {
+    const { t } = useTranslation();
+    const form = useEnrolmentStart(security, onDone);
+    return (
+        <FormPage form={form} title={t('security.setup.title')} submitLabel={t('security.setup.continue')}>
+            <ProofFields form={form} security={security} />
+        </FormPage>
+    );
+};
+
+const Confirm = ({ enrolment, onDone }) => {
+    const { t } = useTranslation();
+    const form = useEnrolmentForm(onDone);
+    return (
+        <FormPage form={form} title={t('security.setup.title')} submitLabel={t('security.setup.confirm')}>
+            <EnrolmentKey enrolment={enrolment} />
+            <Panel padded title={t('security.setup.enter')}>
+                <CodeField form={form} />
+            </Panel>
+        </FormPage>
+    );
+};
+
+const AuthenticatorSetupScreen = ({ navigation }) => {
+    const { t } = useTranslation();
+    const query = useSecurity();
+    const [enrolment, setEnrolment] = useState(null);
+    const finish = (hasNewCodes) => (hasNewCodes ? navigation.replace('RecoveryCodes') : navigation.goBack());
+    if (enrolment) {
+        return <Confirm enrolment={enrolment} onDone={finish} />;
+    }
+    return query.data ? (
+        <Start security={query.data} onDone={setEnrolment} />
+    ) : (
+        <Page title={t('security.setup.title')}>
+            <QueryState query={query} />
+        </Page>
+    );
+};
+
+export default AuthenticatorSetupScreen;
