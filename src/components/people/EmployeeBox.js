@@ -17,6 +17,7 @@ const EmployeeSheet = ({ statuses, exceptId, onPick, ...sheet }) => {
             <View style={styles.list}>
                 <PanelList
                     query={employees}
+                    scrollsToTopOn={search}
                     items={employees.data?.filter(({ id }) => id !== exceptId)}
                     empty={{ icon: 'magnify', title: t('common.noMatches') }}
                     renderRow={(employee) => (

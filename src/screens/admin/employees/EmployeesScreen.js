@@ -23,6 +23,7 @@ const EmployeesScreen = ({ navigation, route }) => {
         <ListPage
             title={t('people.list.title')}
             query={employees}
+            scrollsToTopOn={joinFacts(status, search)}
             toolbar={
                 <>
                     <SearchBox label={t('people.list.search')} onSearch={setSearch} />
