@@ -1,0 +1,42 @@
+// The departments as they nest. Tapping one shows its people; the one named by `id` starts open.
+import { branchesOf, treeRows } from '@staffroom/functions/domain/orgTree';
+import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import TreeRow from '../../../components/directory/TreeRow';
+import { ListPage } from '../../../components/kit';
+import { useDirectory } from '../../../hooks/directory';
+import { useCatalog, useIsHr } from '../../../hooks/session';
+
+const OrgTreeScreen = ({ navigation, route }) => {
+    const { t } = useTranslation();
+    const directory = useDirectory();
+    const departments = useCatalog('departments');
+    const isHr = useIsHr();
+    const [openIds, setOpenIds] = useState([route.params?.id]);
+    const people = directory.data?.people;
+    const branches = useMemo(() => branchesOf(departments.data, people ?? []), [departments.data, people]);
+    const toggle = (id) =>
+        setOpenIds(openIds.includes(id) ? openIds.filter((each) => each !== id) : [...openIds, id]);
+    return (
+        <ListPage
+            title={t('directory.tree.title')}
+            subtitle={people && t('directory.people', { count: people.length })}
+            query={[directory, departments]}
+            items={branches.some(({ name }) => name) ? treeRows(branches, openIds) : []}
+            renderRow={(row) => (
+                <TreeRow row={row} head={directory.data.byId[row.branch?.headEmployeeId]} onToggle={toggle} />
+            )}
+            empty={{
+                icon: 'sitemap-outline',
+                title: t('common.nothingYet'),
+                message: t('directory.tree.empty'),
+                action: isHr && {
+                    label: t('directory.tree.add'),
+                    onPress: () => navigation.navigate('Departments'),
+                },
+            }}
+        />
+    );
+};
+
+export default OrgTreeScreen;
