@@ -1,1 +1,2 @@
-export {};
+export { changeAnnouncement, publishAnnouncement, withdrawAnnouncement } from './announcements.js';
+export { addBanner, changeBanner, moveBanner, removeBanner } from './banners.js';

@@ -2,7 +2,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Icon, ListRow, Panel, Tappable, Text } from '../../../components/kit';
+import { Dot, Icon, ListRow, Panel, Tappable, Text } from '../../../components/kit';
+import { useUnreadAnnouncements } from '../../../hooks/announcements';
 import { useIsHr } from '../../../hooks/session';
 import { spacing } from '../../../theme';
 
@@ -16,6 +17,7 @@ const SHORTCUTS = {
 const Shortcuts = () => {
     const { t } = useTranslation();
     const navigation = useNavigation();
+    const hasUnread = { Updates: useUnreadAnnouncements().length > 0 };
     return (
         <Panel>
             <View style={styles.row}>
@@ -25,6 +27,9 @@ const Shortcuts = () => {
                         <Text variant="caption" tone="text" maxFontSizeMultiplier={1.15} numberOfLines={1}>
                             {t(`home.shortcuts.${route}`)}
                         </Text>
+                        {hasUnread[route] ? (
+                            <Dot tone="danger" label={t('common.unread')} style={styles.dot} />
+                        ) : null}
                     </Tappable>
                 ))}
             </View>
@@ -42,6 +47,7 @@ const Shortcuts = () => {
 const styles = StyleSheet.create({
     row: { flexDirection: 'row' },
     shortcut: { flex: 1, alignItems: 'center', gap: 6, paddingVertical: spacing.lg },
+    dot: { position: 'absolute', top: spacing.md, left: '50%', marginLeft: spacing.md },
 });
 
 export default Shortcuts;

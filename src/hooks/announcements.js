@@ -1,0 +1,83 @@
+// Announcements: the feed, what is unread in it, and HR's changes.
+import { announcementInput, audiencesWith, isUnread } from '@staffroom/functions/domain/announcements';
+import { announcement, announcements, updatesMarker } from '@staffroom/functions/domain/sources/updates';
+import { t } from 'i18next';
+import { useEffect, useState } from 'react';
+import { useIsOnline } from '../context/connection';
+import { queryClient } from '../context/queryClient';
+import { act } from '../services/action.service';
+import { writeOwn } from '../services/store.service';
+import { newId } from '../utils/newId';
+import { useAction, useLive, useLivePages } from './data';
+import { useActionForm } from './form';
+import { useAccount, useIsHr, useMe } from './session';
+
+const LATEST = 3;
+
+/** Those addressed to the reader, newest first. HR sees them all. */
+export const useAnnouncements = (limit) => {
+    const me = useMe({ select: audiencesWith });
+    const audiences = useIsHr() ? null : me.data;
+    const feed = useLivePages(announcements, { audiences, limit }, { enabled: Boolean(me.data) });
+    return me.data ? feed : me;
+};
+
+export const useLatestAnnouncements = () => useAnnouncements(LATEST);
+
+/** One that a list has shown opens at once, offline too. */
+export const useAnnouncement = (id) => {
+    const { collection } = announcements(useAccount());
+    const findInLists = () =>
+        queryClient
+            .getQueriesData({ queryKey: ['live', { collection }] })
+            .flatMap(([, list]) => list ?? [])
+            .find((each) => each.id === id);
+    return useLive(announcement, { id }, { placeholderData: findInLists });
+};
+
+const readAtOf = (marker) => marker?.readAt ?? 0;
+
+/** What `isUnread` needs to know of the reader. `readAt` is missing until it has loaded. */
+export const useReader = () => ({
+    employeeId: useAccount().employeeId,
+    readAt: useLive(updatesMarker, {}, { select: readAtOf }).data,
+});
+
+/** Those of the latest that are unread. */
+export const useUnreadAnnouncements = () => {
+    const reader = useReader();
+    return (useLatestAnnouncements().data ?? []).filter((each) => isUnread(each, reader));
+};
+
+/** Marks everything published up to that instant as read. */
+export const useMarkReadUpTo = (publishedAt) => {
+    const { doc } = updatesMarker(useAccount());
+    const isBehind = publishedAt > useReader().readAt;
+    const isOnline = useIsOnline();
+    useEffect(() => {
+        if (isBehind && isOnline) {
+            // A failure only leaves the dot on until the next visit.
+            writeOwn(doc, { readAt: publishedAt }).catch(() => {});
+        }
+    }, [doc, publishedAt, isBehind, isOnline]);
+};
+
+/** For a new announcement, or to edit an `existing` one. */
+export const useAnnouncementForm = (existing, onDone) => {
+    const [id] = useState(() => existing?.id ?? newId());
+    return useActionForm({
+        schema: announcementInput,
+        defaults: {
+            id,
+            title: existing?.title ?? '',
+            body: existing?.body ?? '',
+            audienceDepartmentIds: existing?.audienceDepartmentIds ?? [],
+        },
+        send: (input) => act(existing ? 'changeAnnouncement' : 'publishAnnouncement', input),
+        success: t(existing ? 'updates.form.saved' : 'updates.form.published'),
+        onDone,
+    });
+};
+
+export const useWithdrawAnnouncement = () =>
+    useAction((id) => act('withdrawAnnouncement', { id }), { success: t('updates.withdraw.done') });
