@@ -45,6 +45,7 @@ const tally = (counts, employee, step) => {
  */
 export const writeEmployees = ({ tx, org, now }, headcount, changes) => {
     const counts = {
+        revision: (headcount?.revision ?? 0) + 1,
         everAdded: headcount?.everAdded ?? 0,
         directoryVersion: headcount?.directoryVersion ?? 0,
         byStatus: { invited: 0, active: 0, disabled: 0, ...headcount?.byStatus },

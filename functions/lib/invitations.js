@@ -1,8 +1,6 @@
 // Mailing an invitation. It is Firebase Auth's set-password link, which also verifies the address.
 import { auth } from './admin.js';
-import { authApi } from './settings.js';
-
-const MAIL_TIMEOUT = 15_000;
+import { callAuthApi } from './authApi.js';
 
 // Two invitations to one address may run at once, and either one's result will do.
 const unlessDoneMeanwhile = (error) =>
@@ -20,19 +18,8 @@ export const prepareAccount = async (email) => {
     await auth.createUser({ email }).catch(unlessDoneMeanwhile);
 };
 
-export const mailPasswordLink = async (email) => {
-    const { url, key } = authApi();
-    const response = await fetch(`${url}/v1/accounts:sendOobCode?key=${key}`, {
-        method: 'POST',
-        headers: { 'content-type': 'application/json' },
-        body: JSON.stringify({ requestType: 'PASSWORD_RESET', email }),
-        signal: AbortSignal.timeout(MAIL_TIMEOUT),
-    });
-    const answer = await response.text();
-    if (!response.ok) {
-        throw new Error(`Firebase Auth sent no mail: ${answer}`);
-    }
-};
+export const mailPasswordLink = (email) =>
+    callAuthApi('sendOobCode', { requestType: 'PASSWORD_RESET', email });
 
 export const sendPasswordLink = (email) => prepareAccount(email).then(() => mailPasswordLink(email));
 

@@ -1,37 +1,9 @@
-// HR's choice of one employee. Unlike the directory, it also finds people who have yet to accept.
+// HR's labelled choice of one employee, by default among those who are active or invited.
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { useEmployee, useEmployeeSearch } from '../../hooks/employees';
-import { spacing } from '../../theme';
-import { BottomSheet, PanelList, PickerBox, SearchBox } from '../kit';
-import EmployeeRow from './EmployeeRow';
-
-const EmployeeSheet = ({ statuses, exceptId, onPick, ...sheet }) => {
-    const { t } = useTranslation();
-    const [search, setSearch] = useState('');
-    const employees = useEmployeeSearch({ search, statuses });
-    return (
-        <BottomSheet tall {...sheet}>
-            <SearchBox label={t('common.search')} onSearch={setSearch} style={styles.search} />
-            <View style={styles.list}>
-                <PanelList
-                    query={employees}
-                    scrollsToTopOn={search}
-                    items={employees.data?.filter(({ id }) => id !== exceptId)}
-                    empty={{ icon: 'magnify', title: t('common.noMatches') }}
-                    renderRow={(employee) => (
-                        <EmployeeRow
-                            employee={employee}
-                            chevron={false}
-                            onPress={() => onPick(employee.id)}
-                        />
-                    )}
-                />
-            </View>
-        </BottomSheet>
-    );
-};
+import { useEmployee } from '../../hooks/employees';
+import { PickerBox } from '../kit';
+import EmployeeSheet from './EmployeeSheet';
 
 const EmployeeBox = ({ value, statuses = ['active', 'invited'], exceptId, onChange, ...box }) => {
     const { t } = useTranslation();
@@ -61,10 +33,5 @@ const EmployeeBox = ({ value, statuses = ['active', 'invited'], exceptId, onChan
         </>
     );
 };
-
-const styles = StyleSheet.create({
-    search: { marginHorizontal: spacing.lg },
-    list: { flex: 1, flexBasis: 0, overflow: 'hidden' },
-});
 
 export default EmployeeBox;

@@ -1,7 +1,9 @@
 // What HR can do about an employee's access, given where they stand.
+import { hasAccepted } from '@staffroom/functions/domain/employee';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ConfirmSheet, ListRow, Panel } from '../../../components/kit';
+import ResetFactorRow from '../../../components/security/ResetFactorRow';
 import { useAccessChange } from '../../../hooks/employees';
 import { useAccount } from '../../../hooks/session';
 import { useNow } from '../../../hooks/time';
@@ -54,6 +56,7 @@ const AccessPanel = ({ employee, onLeave }) => {
                 {status === 'invited' ? row('resend') : null}
                 {status === 'active' && !isMe ? row('reinvite') : null}
                 {status === 'disabled' ? row('enable') : null}
+                {hasAccepted(employee) && !isMe ? <ResetFactorRow employee={employee} /> : null}
                 {employee.leftOn ? null : (
                     <ListRow icon="exit-run" title={t('people.leaver.title')} onPress={onLeave} />
                 )}
