@@ -1,4 +1,7 @@
 // What keeps running whichever screen is open. `role` is null while nobody is signed in.
+import { STAFF } from '@staffroom/functions/domain/roles';
+import { useChatUpkeep } from '../hooks/chat';
+import { useAlerts } from '../hooks/notifications';
 import { useSessionWatch } from '../hooks/session';
 
 const SessionWork = () => {
@@ -6,6 +9,17 @@ const SessionWork = () => {
     return null;
 };
 
-const BackgroundWork = ({ role }) => (role ? <SessionWork /> : null);
+const StaffWork = () => {
+    useChatUpkeep();
+    useAlerts();
+    return null;
+};
+
+const BackgroundWork = ({ role }) => (
+    <>
+        {role ? <SessionWork /> : null}
+        {STAFF.includes(role) ? <StaffWork /> : null}
+    </>
+);
 
 export default BackgroundWork;

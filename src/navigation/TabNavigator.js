@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '../components/kit';
+import { useChatBadge } from '../hooks/chat';
 import { usePalette } from '../theme';
 import { tabs } from './tabs';
 
@@ -13,6 +14,11 @@ const TabNavigator = () => {
     const { t } = useTranslation();
     const palette = usePalette();
     const insets = useSafeAreaInsets();
+    const badge = useChatBadge();
+    const unread = badge && {
+        tabBarBadge: badge,
+        tabBarAccessibilityLabel: t('chat.tabWithUnread', { badge }),
+    };
     return (
         <Tab.Navigator
             screenOptions={{
@@ -22,6 +28,7 @@ const TabNavigator = () => {
                 tabBarLabelPosition: 'below-icon',
                 tabBarInactiveTintColor: palette.faint,
                 tabBarLabelStyle: styles.label,
+                tabBarBadgeStyle: [styles.badge, { color: palette.onAccent }],
                 tabBarStyle: { height: 56 + insets.bottom },
             }}
         >
@@ -32,6 +39,7 @@ const TabNavigator = () => {
                     getComponent={screen}
                     options={{
                         title: t(`common.tabs.${name}`),
+                        ...(name === 'Chat' && unread),
                         tabBarIcon: ({ focused }) => (
                             <Icon
                                 name={focused ? icon : `${icon}-outline`}
@@ -48,6 +56,7 @@ const TabNavigator = () => {
 
 const styles = StyleSheet.create({
     label: { fontSize: 11, lineHeight: 14, marginHorizontal: -5, maxWidth: '130%' },
+    badge: { fontSize: 11, fontWeight: '600' },
 });
 
 export default TabNavigator;

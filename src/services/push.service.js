@@ -1,7 +1,7 @@
 // A PushGateway that needs no vendor: Firestore listeners stand in for pushes while the app is running.
 //
 // A push is `{ id, kind, title, body, targetRoute, targetId }`. Its `kind` is `approval`, `notification`
-// or `message`, and its `id` is that of the challenge, notification or message.
+// or `message`, and its `id` is that of the stored notification or message.
 import { newestConversations } from '@staffroom/functions/domain/sources/chat';
 import { newestUnreadNotifications } from '@staffroom/functions/domain/sources/notifications';
 import { QueryObserver } from '@tanstack/react-query';
@@ -17,9 +17,9 @@ const TOKEN_ENTRY = 'pushToken';
 const notificationPushes = (notifications, { since }) =>
     notifications
         .filter(({ createdAt }) => createdAt >= since)
-        .map(({ id, title, targetRoute, targetId }) => ({
+        .map(({ id, kind, title, targetRoute, targetId }) => ({
             id,
-            kind: 'notification',
+            kind: kind === 'security.challenge' ? 'approval' : 'notification',
             title,
             targetRoute,
             targetId,

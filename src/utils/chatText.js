@@ -17,3 +17,14 @@ export const previewOf = ({ kind, lastMessage }, myId) => {
         ? body
         : t('chat.preview', { author: authorOf(lastMessage, myId), body });
 };
+
+const MOST_READERS_NAMED = 2;
+
+export const receiptText = ({ kind, memberIds, names }, readBy) => {
+    if (readBy.length === memberIds.length - 1) {
+        return t(kind === 'direct' ? 'chat.states.read' : 'chat.readBy.everyone');
+    }
+    const named = readBy.slice(0, MOST_READERS_NAMED).map((id) => names[id]);
+    const more = readBy.length - named.length;
+    return t(more > 0 ? 'chat.readBy.many' : 'chat.readBy.few', { names: named.join(', '), more });
+};

@@ -1,12 +1,58 @@
+// The Chat tab: this person's conversations, newest first.
+import { foldText, matcherFor } from '@staffroom/functions/domain/search';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Page, Placeholder } from '../../../components/kit';
+import ConversationRow from '../../../components/chat/ConversationRow';
+import { IconButton, ListPage, SearchBox } from '../../../components/kit';
+import { useConversations } from '../../../hooks/chat';
+import { usePhoneDay } from '../../../hooks/phoneDay';
 
-const ConversationsScreen = () => {
+const ConversationsScreen = ({ navigation }) => {
     const { t } = useTranslation();
+    const today = usePhoneDay();
+    const conversations = useConversations();
+    const [search, setSearch] = useState('');
+    const matches = matcherFor(search);
+    const action = { label: t('chat.new'), onPress: () => navigation.navigate('NewConversation') };
     return (
-        <Page title={t('common.tabs.Chat')}>
-            <Placeholder title={t('common.nothingYet')} />
-        </Page>
+        <ListPage
+            title={t('common.tabs.Chat')}
+            actions={<IconButton icon="square-edit-outline" tone="accent" {...action} />}
+            toolbar={
+                search || conversations.data?.length > 0 ? (
+                    <SearchBox label={t('chat.search')} onSearch={setSearch} />
+                ) : null
+            }
+            query={conversations}
+            items={conversations.data?.filter(({ name }) => matches(foldText(name)))}
+            renderRow={(conversation) => (
+                <ConversationRow
+                    conversation={conversation}
+                    today={today}
+                    onPress={() =>
+                        navigation.navigate('Conversation', {
+                            id: conversation.id,
+                            personId: conversation.peer?.id,
+                        })
+                    }
+                />
+            )}
+            empty={
+                search
+                    ? {
+                          icon: 'magnify',
+                          title: t('common.noMatches'),
+                          message: t('common.noMatchesHint'),
+                          action,
+                      }
+                    : {
+                          icon: 'message-text-outline',
+                          title: t('common.nothingYet'),
+                          message: t('chat.emptyHint'),
+                          action,
+                      }
+            }
+        />
     );
 };
 

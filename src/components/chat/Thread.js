@@ -1,0 +1,57 @@
+// A conversation's messages, stored and queued.
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useThread } from '../../hooks/chatThread';
+import { useDirectory } from '../../hooks/directory';
+import { usePhoneDay } from '../../hooks/phoneDay';
+import { ConfirmSheet, Placeholder, QueryState } from '../kit';
+import FailedActions from './FailedActions';
+import MessageList from './MessageList';
+import MessageRow from './MessageRow';
+
+const Thread = ({ conversation, isRefreshing }) => {
+    const { t } = useTranslation();
+    const today = usePhoneDay();
+    const people = useDirectory().data?.byId;
+    const { query, rows, older, readers, openedUnread, retry, discard } = useThread(conversation, {
+        isRefreshing,
+    });
+    const [deletingId, setDeletingId] = useState(null);
+
+    const renderRow = (row) => (
+        <MessageRow
+            row={row}
+            today={today}
+            conversation={conversation}
+            readers={readers}
+            sender={people?.[row.senderId]}
+        >
+            {row.status === 'failed' ? (
+                <FailedActions failure={row.failure} onRetry={retry} onDelete={() => setDeletingId(row.id)} />
+            ) : null}
+        </MessageRow>
+    );
+
+    if (rows.length === 0) {
+        const empty = { title: t('chat.noMessages'), message: t('chat.noMessagesHint') };
+        return (
+            <QueryState query={query}>{() => <Placeholder icon="hand-wave-outline" {...empty} />}</QueryState>
+        );
+    }
+    return (
+        <>
+            <MessageList key={openedUnread} rows={rows} older={older} renderRow={renderRow} />
+            <ConfirmSheet
+                destructive
+                visible={Boolean(deletingId)}
+                title={t('chat.deleteQuestion')}
+                message={t('chat.deleteHint')}
+                confirmLabel={t('common.delete')}
+                onConfirm={() => discard(deletingId)}
+                onClose={() => setDeletingId(null)}
+            />
+        </>
+    );
+};
+
+export default Thread;

@@ -1,0 +1,37 @@
+// A notification in the list, bold and dotted until it is read.
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { formatTime } from '../../utils/format';
+import { Dot, ListRow, Text } from '../kit';
+
+const TOPIC_ICONS = {
+    approvals: 'checkbox-marked-circle-outline',
+    attendance: 'clock-outline',
+    leave: 'calendar-heart-outline',
+    payslips: 'wallet-outline',
+    people: 'account-outline',
+    security: 'shield-lock-outline',
+    timesheets: 'table-clock',
+    updates: 'bullhorn-outline',
+};
+
+const NotificationRow = ({ notification: { kind, title, createdAt, readAt }, onPress }) => {
+    const { t } = useTranslation();
+    return (
+        <ListRow
+            icon={TOPIC_ICONS[kind.split('.')[0]] ?? 'bell-outline'}
+            title={<Text style={!readAt && styles.unread}>{title}</Text>}
+            subtitle={formatTime(createdAt)}
+            lines={4}
+            trailing={readAt ? null : <Dot label={t('common.unread')} />}
+            chevron={false}
+            onPress={onPress}
+        />
+    );
+};
+
+const styles = StyleSheet.create({
+    unread: { fontWeight: '600' },
+});
+
+export default NotificationRow;
