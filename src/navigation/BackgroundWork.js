@@ -3,6 +3,7 @@ import { STAFF } from '@staffroom/functions/domain/roles';
 import { useChatUpkeep } from '../hooks/chat';
 import { useAlerts } from '../hooks/notifications';
 import { useSessionWatch } from '../hooks/session';
+import { useTimesheetSaving } from '../hooks/timesheets';
 
 const SessionWork = () => {
     useSessionWatch();
@@ -12,6 +13,7 @@ const SessionWork = () => {
 const StaffWork = () => {
     useChatUpkeep();
     useAlerts();
+    useTimesheetSaving();
     return null;
 };
 
