@@ -1,5 +1,6 @@
 // What keeps running whichever screen is open. `role` is null while nobody is signed in.
 import { STAFF } from '@staffroom/functions/domain/roles';
+import { useApprovalWatch } from '../hooks/approvalPrompt';
 import { useChatUpkeep } from '../hooks/chat';
 import { useAlerts } from '../hooks/notifications';
 import { useSessionWatch } from '../hooks/session';
@@ -7,6 +8,7 @@ import { useTimesheetSaving } from '../hooks/timesheets';
 
 const SessionWork = () => {
     useSessionWatch();
+    useApprovalWatch();
     return null;
 };
 
