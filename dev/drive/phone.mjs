@@ -43,6 +43,9 @@ export const openPhone = async (browser, { build = 'production', ...options } = 
 
 export const button = (scope, name) => scope.getByRole('button', { name, exact: true });
 
+/** A row's name is all of its text, so a part of it is enough. */
+export const row = (scope, name) => scope.getByRole('button', { name });
+
 export const field = (scope, label) => scope.getByLabel(label, { exact: true }).filter({ visible: true });
 
 /** Screens under the open one stay in the page, so only visible text counts. */

@@ -1,5 +1,4 @@
 // Picks among `{ value, label, detail, leading }` options. A long list gets a search box.
-import { FlashList } from '@shopify/flash-list';
 import { foldText, matcherFor } from '@staffroom/functions/domain/search';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,6 +7,7 @@ import { spacing } from '../../theme';
 import BottomSheet from './BottomSheet';
 import Button from './Button';
 import CheckRow from './CheckRow';
+import LongList from './LongList';
 import Placeholder from './Placeholder';
 import SearchBox from './SearchBox';
 
@@ -25,12 +25,10 @@ const SearchableOptions = ({ options, renderOption }) => {
         <>
             <SearchBox label={t('common.search')} onSearch={setSearch} style={styles.search} />
             <View style={styles.fill}>
-                <FlashList
+                <LongList
                     data={options.filter((_, index) => matches(folded[index]))}
                     renderItem={({ item }) => renderOption(item)}
                     keyExtractor={(option) => String(option.value)}
-                    keyboardShouldPersistTaps="handled"
-                    maintainVisibleContentPosition={{ disabled: true }}
                     ListEmptyComponent={
                         <Placeholder
                             icon="magnify"

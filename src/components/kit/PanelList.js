@@ -1,17 +1,14 @@
 // A list of any length, drawn as panels. An item `{ id, heading }` starts a new panel under that heading.
-import { FlashList } from '@shopify/flash-list';
 import { useEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { column, corners, spacing, usePalette } from '../../theme';
 import Hairline from './Hairline';
+import LongList from './LongList';
 import Placeholder from './Placeholder';
 import PullToRefresh from './PullToRefresh';
 import QueryState, { hasData } from './QueryState';
 import SectionHeading from './SectionHeading';
 import Spinner from './Spinner';
-
-// By default the list would hold its place when items arrive above, hiding the newest.
-const STAY_AT_TOP = { disabled: true };
 
 const isRow = (item) => Boolean(item) && !item.heading;
 const keyOf = (item) => item.id;
@@ -51,15 +48,13 @@ const PanelList = ({ query, items, renderRow, header, empty, scrollsToTopOn }) =
 
     return (
         <View style={styles.column}>
-            <FlashList
+            <LongList
                 ref={list}
                 tabIndex={0}
                 data={data}
                 renderItem={renderItem}
                 keyExtractor={keyOf}
                 getItemType={typeOf}
-                keyboardShouldPersistTaps="handled"
-                maintainVisibleContentPosition={STAY_AT_TOP}
                 contentContainerStyle={styles.content}
                 refreshControl={<PullToRefresh query={query} />}
                 onEndReached={() => main.hasNextPage && !main.isFetching && main.fetchNextPage()}

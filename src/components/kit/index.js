@@ -29,6 +29,7 @@ export { default as Labelled } from './Labelled';
 export { default as ListPage } from './ListPage';
 export { default as ListRow } from './ListRow';
 export { default as Logo } from './Logo';
+export { default as LongList } from './LongList';
 export { default as Meter } from './Meter';
 export { default as MonthStepper } from './MonthStepper';
 export { default as OfflineBanner } from './OfflineBanner';
