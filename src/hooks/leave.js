@@ -83,7 +83,7 @@ export const useLeaveForm = ({ records, leaveTypeId, onDone }) => {
             reason: '',
         },
         send: (request) =>
-            isOwn ? act('submitLeave', request) : act('recordLeave', { ...request, employeeId }),
+            isOwn ? act('applyForLeave', request) : act('recordLeave', { ...request, employeeId }),
         success: t(isOwn ? 'leave.form.submitted' : 'leave.form.recorded'),
         outdates: WHO_IS_OUT,
         onDone,
@@ -93,7 +93,7 @@ export const useLeaveForm = ({ records, leaveTypeId, onDone }) => {
 
 export const useCancelLeave = () => {
     const { t } = useTranslation();
-    return useAction((id) => act('cancelLeave', { id }), {
+    return useAction((id) => act('cancelOwnLeave', { id }), {
         success: t('leave.cancel.done'),
         outdates: WHO_IS_OUT,
     });

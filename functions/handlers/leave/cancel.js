@@ -32,7 +32,7 @@ const cancel = async (context, { isAllowed, comment = null, notice }) => {
     withdrawApproval(context, docs.approval);
 };
 
-export const cancelLeave = {
+export const cancelOwnLeave = {
     access: STAFF,
     input: idInput,
     reads: ({ org, caller, input }) => requestRefs(org, caller.employeeId, input.id),

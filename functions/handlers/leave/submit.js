@@ -35,7 +35,7 @@ const checkedRequest = ({ org, organization, docs, input, now }, employee) => {
     return type.requiresReason && !input.reason ? refuse('leave.reasonRequired', 'reason') : request;
 };
 
-export const submitLeave = {
+export const applyForLeave = {
     access: STAFF,
     input: leaveRequestInput,
     limit: { count: 60, per: HOUR },

@@ -1,7 +1,7 @@
 // Shows whose booked leave new holidays fall on, and asks before the days go back.
 import { useTranslation } from 'react-i18next';
 import { ConfirmSheet, ListRow, Panel } from '../kit';
-import { dateListText, daysText } from '../leave/words';
+import { formatDateList, formatDayCount } from '../leave/format';
 import PersonPortrait from '../people/PersonPortrait';
 
 const RefundSheet = ({ question: { affected, confirm, dismiss } }) => {
@@ -21,8 +21,8 @@ const RefundSheet = ({ question: { affected, confirm, dismiss } }) => {
                         key={person.id}
                         leading={<PersonPortrait person={person} />}
                         title={person.fullName}
-                        subtitle={dateListText(person.dates)}
-                        value={daysText(person.days)}
+                        subtitle={formatDateList(person.dates)}
+                        value={formatDayCount(person.days)}
                     />
                 ))}
             </Panel>

@@ -4,7 +4,7 @@ import { useThisYear } from '../../hooks/leave';
 import { formatInstant, formatNumber, joinFacts } from '../../utils/format';
 import { BottomSheet, Button, ListRow, Panel, Text } from '../kit';
 import BalanceFigures from './BalanceFigures';
-import { daysText } from './words';
+import { formatDayCount } from './format';
 
 const signed = (days) => `${['−', '', '+'][Math.sign(days) + 1]}${formatNumber(Math.abs(days))}`;
 
@@ -56,7 +56,7 @@ const BalanceSheet = ({ balance, onAdjust, onClose }) => {
                         title={t('leave.balance.figures.left')}
                         trailing={
                             <Text variant="title" tabular>
-                                {daysText(left)}
+                                {formatDayCount(left)}
                             </Text>
                         }
                     />

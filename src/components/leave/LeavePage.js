@@ -8,7 +8,7 @@ import { joinFacts } from '../../utils/format';
 import { ListPage, ListRow } from '../kit';
 import BalancePanel from './BalancePanel';
 import LeaveStatus from './LeaveStatus';
-import { datesText, daysText } from './words';
+import { formatLeaveDates, formatDayCount } from './format';
 
 const LeavePage = ({ employeeId, emptyHint, children, ...page }) => {
     const { t } = useTranslation();
@@ -29,10 +29,10 @@ const LeavePage = ({ employeeId, emptyHint, children, ...page }) => {
             empty={{ icon: 'calendar-heart-outline', title: t('leave.requests.empty'), message: emptyHint }}
             renderRow={(request) => (
                 <ListRow
-                    title={datesText(request)}
+                    title={formatLeaveDates(request)}
                     subtitle={joinFacts(
                         itemOf(leaveTypes.data, request.leaveTypeId)?.name,
-                        daysText(request.days),
+                        formatDayCount(request.days),
                     )}
                     trailing={<LeaveStatus status={request.status} />}
                     onPress={() => navigation.navigate('LeaveRequest', { id: request.id, employeeId })}

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../theme';
 import { formatDay, formatWeekday } from '../../utils/format';
 import { ListRow, Panel, Text } from '../kit';
-import { daysText } from './words';
+import { formatDayCount } from './format';
 
 export const SkippedDays = ({ skipped: { restDays, holidays } }) => {
     const { t } = useTranslation();
@@ -36,7 +36,7 @@ export const LeaveTally = ({ days, balances = [] }) => {
     return (
         <View role="status" aria-live="polite" style={styles.tally}>
             <Text variant="title" tabular>
-                {daysText(days)}
+                {formatDayCount(days)}
             </Text>
             <Text variant="detail" style={styles.afterwards}>
                 {afterwards.join('\n')}

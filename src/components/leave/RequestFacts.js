@@ -2,7 +2,7 @@
 import { useTranslation } from 'react-i18next';
 import { formatDay, joinFacts } from '../../utils/format';
 import { ListRow, Panel } from '../kit';
-import { daysText } from './words';
+import { formatDayCount } from './format';
 
 const dateText = (date) => `${formatDay(date, 'weekday')} ${formatDay(date)}`;
 
@@ -14,7 +14,7 @@ const RequestFacts = ({ request, typeName, trailing }) => {
     const isOneDate = startDate === endDate;
     return (
         <Panel>
-            <ListRow title={typeName} subtitle={daysText(days)} trailing={trailing} />
+            <ListRow title={typeName} subtitle={formatDayCount(days)} trailing={trailing} />
             <ListRow
                 title={t(isOneDate ? 'leave.date' : 'leave.request.from')}
                 subtitle={joinFacts(afternoon, isOneDate && morning)}

@@ -2,7 +2,7 @@
 import { useTranslation } from 'react-i18next';
 import { formatMoment, joinFacts } from '../../utils/format';
 import { ListRow, Panel, Text } from '../kit';
-import { dateListText } from './words';
+import { formatDateList } from './format';
 
 const ICONS = {
     submitted: 'send-outline',
@@ -18,7 +18,9 @@ const RequestHistory = ({ history }) => {
     return (
         <Panel title={t('leave.history.title')}>
             {history.map(({ event, at, byName, comment, dates, days }, index) => {
-                const note = dates ? t('leave.history.newHoliday', { dates: dateListText(dates) }) : comment;
+                const note = dates
+                    ? t('leave.history.newHoliday', { dates: formatDateList(dates) })
+                    : comment;
                 return (
                     <ListRow
                         key={index}

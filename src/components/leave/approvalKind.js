@@ -5,10 +5,10 @@ import { Panel, Placeholder } from '../kit';
 import AwayRow from './AwayRow';
 import BalanceFigures from './BalanceFigures';
 import RequestFacts from './RequestFacts';
-import { daysText } from './words';
+import { formatDayCount } from './format';
 
 const summarize = ({ summary, firstDay, lastDay }) =>
-    joinFacts(summary.typeName, formatDayRange(firstDay, lastDay), daysText(summary.days));
+    joinFacts(summary.typeName, formatDayRange(firstDay, lastDay), formatDayCount(summary.days));
 
 const Details = ({ details: { request, typeName, balances, othersOut } }) => (
     <>

@@ -1,0 +1,142 @@
+import { randomUUID } from 'node:crypto';
+import fc from 'fast-check';
+import { addDays } from '../../functions/domain/days';
+import { Refusal } from '../../functions/domain/refusal';
+import { act, createLeaveCompany, submit } from './leaveCompany';
+
+let company;
+
+beforeAll(async () => {
+    company = await createLeaveCompany({ annual: { carryOverCap: 3 } });
+    await act(company.hr, 'saveHolidayCalendar', { id: 'main', name: 'Main' });
+});
+
+const total = (amounts) => amounts.reduce((sum, amount) => sum + amount, 0);
+
+/** Whether the action went through. Anything but a refusal fails the test. */
+const attempt = (action) =>
+    action.then(
+        () => true,
+        (error) => (error instanceof Refusal ? false : Promise.reject(error)),
+    );
+
+const expectBooksToMatchRequests = async (person) => {
+    const [requests, leaveYears, ...balances] = await Promise.all([
+        company.recordsOf(person, 'leaveRequests'),
+        company.recordsOf(person, 'leaveYears'),
+        company.balance(person, 2027),
+        company.balance(person, 2028),
+    ]);
+    const charges = requests
+        .filter(({ status }) => ['pending', 'approved'].includes(status))
+        .flatMap(({ id, status, portions }) =>
+            Object.entries(portions).map(([date, portion]) => ({ id, status, date, portion })),
+        );
+    const charged = (prefix, statuses) =>
+        total(
+            charges
+                .filter(({ date, status }) => date.startsWith(prefix) && statuses.includes(status))
+                .map(({ portion }) => portion),
+        );
+
+    for (const { year, used, pending, left } of balances) {
+        expect({ used, pending }).toEqual({
+            used: charged(year, ['approved']),
+            pending: charged(year, ['pending']),
+        });
+        expect(left).toBeGreaterThanOrEqual(0);
+    }
+    expect(requests.filter(({ days, portions }) => days !== total(Object.values(portions)))).toEqual([]);
+    expect(charges.filter(({ date }) => charged(date, ['pending', 'approved']) > 1)).toEqual([]);
+
+    const booked = leaveYears
+        .flatMap(({ days }) => Object.entries(days))
+        .flatMap(([date, bookings]) =>
+            bookings.map(({ requestId, status, portion }) => ({ id: requestId, status, date, portion })),
+        );
+    expect(new Set(booked.filter(({ portion }) => portion > 0))).toEqual(new Set(charges));
+    return requests;
+};
+
+test('used and pending equal the sum of the requests, whatever happens in whatever order', async () => {
+    const dateOf = (offset) => addDays('2027-12-20', offset);
+    const STEPS = {
+        submit: async ({ person, requests }, { offset, size, startHalf, endHalf }) =>
+            requests.push(
+                await submit(person, dateOf(offset), dateOf(offset + size), { startHalf, endHalf }),
+            ),
+        approve: ({ request }) => company.decide(request, 'approved'),
+        reject: ({ request }) => company.decide(request, 'rejected', 'Not then'),
+        cancel: ({ person, request }) => act(person, 'cancelOwnLeave', request),
+        adjust: ({ person }, { offset, size }) =>
+            act(company.hr, 'adjustLeaveBalance', {
+                id: randomUUID(),
+                employeeId: person.id,
+                leaveTypeId: 'annual',
+                year: 2027 + (size % 2),
+                days: offset / 2 - 9,
+                reason: 'Agreed',
+            }),
+        addHoliday: ({ calendarId }, { offset, size }) =>
+            act(company.hr, 'saveHolidays', {
+                calendarId,
+                holidays: [offset, offset + size].map((each) => ({ date: dateOf(each), name: 'Feast' })),
+                confirmed: true,
+            }),
+        removeHoliday: ({ calendarId }, { offset }) =>
+            act(company.hr, 'removeHoliday', { calendarId, date: dateOf(offset) }),
+    };
+    const anyStep = fc.record({
+        name: fc.constantFrom(...Object.keys(STEPS), 'submit', 'submit', 'submit', 'approve', 'addHoliday'),
+        offset: fc.nat(24),
+        size: fc.nat(8),
+        startHalf: fc.boolean(),
+        endHalf: fc.boolean(),
+    });
+
+    const events = new Set();
+    const property = fc.asyncProperty(fc.array(anyStep, { minLength: 20, maxLength: 20 }), async (steps) => {
+        const calendarId = randomUUID();
+        await act(company.hr, 'saveHolidayCalendar', { id: calendarId, name: calendarId });
+        const person = await company.addReport({ holidayCalendarId: calendarId });
+        const requests = [];
+        for (const step of steps) {
+            const request = requests[step.offset % requests.length] ?? {};
+            await attempt(STEPS[step.name]({ person, calendarId, requests, request }, step));
+            const stored = await expectBooksToMatchRequests(person);
+            stored.flatMap(({ history }) => history).forEach(({ event }) => events.add(event));
+        }
+    });
+    await fc.assert(property, { seed: 2027, numRuns: 6, unbiased: true, endOnFailure: true });
+    expect([...events].sort()).toEqual(['approved', 'cancelled', 'refunded', 'rejected', 'submitted']);
+});
+
+// The emulator settles a conflict only after a wait, so the races run side by side.
+test('simultaneous calls never overspend, overlap or leave a request half decided', async () => {
+    const race = async (begin) => {
+        const person = await company.addReport();
+        const outcomes = await Promise.all((await begin(person)).map(attempt));
+        const requests = await expectBooksToMatchRequests(person);
+        return { succeeded: outcomes.filter(Boolean).length, statuses: requests.map(({ status }) => status) };
+    };
+    const approveAndCancel = (date) => async (person) => {
+        const request = await submit(person, date);
+        return [company.decide(request, 'approved'), act(person, 'cancelOwnLeave', request)];
+    };
+    const [overspending, overlapping, coming, begun] = await Promise.all([
+        race((person) => [
+            submit(person, '2027-03-01', '2027-03-08'),
+            submit(person, '2027-04-05', '2027-04-12'),
+        ]),
+        race((person) => [
+            submit(person, '2027-03-01', '2027-03-02'),
+            submit(person, '2027-03-02', '2027-03-03'),
+        ]),
+        race(approveAndCancel('2027-03-01')),
+        race(approveAndCancel('2027-01-25')),
+    ]);
+    expect(overspending).toEqual({ succeeded: 1, statuses: ['pending'] });
+    expect(overlapping).toEqual({ succeeded: 1, statuses: ['pending'] });
+    expect(coming.statuses).toEqual(['cancelled']);
+    expect(begun).toEqual({ succeeded: 1, statuses: [expect.stringMatching(/approved|cancelled/)] });
+});
