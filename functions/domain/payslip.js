@@ -3,7 +3,7 @@ import * as v from 'valibot';
 import { id, list, month, optional, text } from './input.js';
 import { amount, currency, decimalsOf, fitsCurrency, isWithinOneHundredth, minus, sumOf } from './money.js';
 
-export const MOST_LINES = 60;
+export const MOST_LINES = 100;
 
 const LINE_KINDS = ['earning', 'deduction'];
 

@@ -1,1 +1,2 @@
-export {};
+export { continueImport, startImport } from './job.js';
+export { previewImport } from './plan.js';

@@ -1,0 +1,116 @@
+import { csvFile } from '../../dev/company/files.mjs';
+import { actUntilDone, importFile, publishPayroll, readPayroll } from '../../dev/company/imports.mjs';
+import { createTeam } from '../../dev/company/index.mjs';
+import { db } from '../../functions/lib/admin';
+import { newEmployee, writeEmployees } from '../../functions/lib/employees';
+import { readList } from '../../functions/lib/store';
+
+const kind = 'payslips';
+const period = '2026-11';
+
+let team;
+
+beforeEach(async () => {
+    team = await createTeam();
+    await team.changePerson(team.colleague, { employeeNumber: '007' });
+});
+
+const requestFor = (people, answers) => ({
+    kind,
+    answers,
+    file: csvFile([
+        ['Email', 'Employee number', 'Period', 'Currency', 'Salary', 'Gross', 'Tax', 'Net'],
+        ...people.map(({ email, number, gross = 3000 }) => [
+            email,
+            number,
+            period,
+            'GBP',
+            gross,
+            gross,
+            500,
+            gross - 500,
+        ]),
+    ]),
+});
+
+const stored = (employeeId, records) =>
+    readList(db, { collection: `orgs/${team.org.id}/employees/${employeeId}/${records}` });
+
+test('rows are matched by e-mail or number, and the same file changes nothing before or after publishing', async () => {
+    const request = requestFor([team.employee, { number: '007', gross: 2000 }]);
+    expect((await importFile(team.hr, request)).counts.new).toBe(2);
+    const drafted = await readPayroll(team.hr, period);
+    expect(drafted.totals).toEqual({ GBP: { count: 2, gross: 5000, deductions: 1000, net: 4000 } });
+
+    expect((await importFile(team.hr, request)).counts.unchanged).toBe(2);
+    expect(await readPayroll(team.hr, period)).toEqual(drafted);
+    await publishPayroll(team.hr, period);
+    expect((await importFile(team.hr, request)).counts.unchanged).toBe(2);
+    expect(await readPayroll(team.hr, period)).toMatchObject({ draftCount: 0, publishedCount: 2 });
+    expect(await stored(team.colleague.id, 'payslips')).toMatchObject([{ net: 1500, correction: 0 }]);
+});
+
+test('other figures for a published payslip need a reason, and correct only that one', async () => {
+    const original = requestFor([team.employee, team.manager]);
+    await importFile(team.hr, original);
+    await publishPayroll(team.hr, period);
+    const people = [{ ...team.employee, gross: 3100 }, team.manager];
+    expect(await team.hr.act('previewImport', requestFor(people))).toMatchObject({
+        isSound: false,
+        questions: { reason: { count: 1 } },
+    });
+
+    const corrected = requestFor(people, { reason: 'Pay rise' });
+    await importFile(team.hr, corrected);
+    await importFile(team.hr, original);
+    expect((await readPayroll(team.hr, period)).draftCount).toBe(0);
+
+    await importFile(team.hr, corrected);
+    await publishPayroll(team.hr, period);
+    expect(await stored(team.employee.id, 'payslips')).toMatchObject([
+        { net: 2600, correction: 1, reason: 'Pay rise' },
+    ]);
+    expect(await stored(team.manager.id, 'notifications')).toHaveLength(1);
+});
+
+test('a row must name one person, once', async () => {
+    const people = [
+        { email: 'nobody@example.com' },
+        { number: '7' },
+        { ...team.employee, number: '007' },
+        team.colleague,
+        { number: '007' },
+        {},
+    ];
+    const { problems } = await team.hr.act('previewImport', requestFor(people));
+    expect(problems.first.map(({ row, code }) => [row, code])).toEqual([
+        [2, 'imports.unknownPerson'],
+        [3, 'imports.unknownPerson'],
+        [4, 'imports.numberTaken'],
+        [6, 'imports.repeated'],
+        [7, 'imports.nobodyNamed'],
+    ]);
+});
+
+test('a publish that stops halfway is finished by a retry, with nobody notified twice', async () => {
+    const people = Array.from({ length: 105 }, (_, at) =>
+        newEmployee({ id: `p${at}`, fullName: `Person ${at}`, email: `p${at}@example.com` }),
+    );
+    const batch = db.batch();
+    writeEmployees(
+        { tx: batch, org: team.org, now: Date.now() },
+        null,
+        people.map((after) => ({ before: null, after })),
+    );
+    await batch.commit();
+    await importFile(team.hr, requestFor(people));
+
+    const { version } = await readPayroll(team.hr, period);
+    expect(await team.hr.act('publishPayroll', { period, version })).toEqual({ remaining: 5 });
+    expect((await readPayroll(team.hr, period)).totals.GBP).toMatchObject({ count: 5, net: 12_500 });
+    await actUntilDone(team.hr, 'publishPayroll', { period, version });
+
+    expect(await readPayroll(team.hr, period)).toMatchObject({ draftCount: 0, publishedCount: 105 });
+    const notified = await Promise.all(people.map(({ id }) => stored(id, 'notifications')));
+    expect(notified.map(({ length }) => length)).toEqual(people.map(() => 1));
+});

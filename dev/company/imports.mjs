@@ -1,0 +1,26 @@
+// Imports files and publishes payroll through the server's actions, as the app does.
+import '../stack/attach.mjs';
+import { randomUUID } from 'node:crypto';
+import { db } from '../../functions/lib/admin.js';
+import { payrollRefs } from '../../functions/lib/payroll.js';
+import { orgRefs, readOne } from '../../functions/lib/store.js';
+
+export const actUntilDone = async (person, action, input, options) => {
+    const answer = await person.act(action, input, options);
+    return answer.remaining > 0 ? actUntilDone(person, action, input, options) : answer;
+};
+
+/** `request` is `{ kind, file, roles?, answers? }`. Gives the finished import. */
+export const importFile = async (hr, request, options) => {
+    const id = randomUUID();
+    await hr.act('startImport', { id, ...request }, options);
+    await actUntilDone(hr, 'continueImport', { id, kind: request.kind }, options);
+    return readOne(db, orgRefs(hr.orgId).doc('imports', request.kind));
+};
+
+export const readPayroll = (hr, period) => readOne(db, payrollRefs(orgRefs(hr.orgId), period).summary);
+
+export const publishPayroll = async (hr, period, options) => {
+    const { version } = await readPayroll(hr, period);
+    return actUntilDone(hr, 'publishPayroll', { period, version }, options);
+};

@@ -1,0 +1,45 @@
+// The departments and leave types that a file names, with those that must be added for it.
+import { itemsOf } from '../catalog.js';
+import { MOST_DEPARTMENTS } from '../departments.js';
+import { MOST_LEAVE_TYPES, revisedType } from '../leave/types.js';
+import { refuse } from '../refusal.js';
+import { foldText } from '../search.js';
+import { tidy } from './cells.js';
+
+const keyOfName = (name) => foldText(tidy(name));
+
+const extended = (catalog, names, { make, limit, code }) => {
+    const items = new Map(itemsOf(catalog).map((item) => [keyOfName(item.name), item]));
+    const added = [];
+    for (const name of new Set(names)) {
+        if (items.has(keyOfName(name))) {
+            continue;
+        }
+        if (items.size >= limit) {
+            refuse(code, null, { limit });
+        }
+        added.push(make(name));
+        items.set(keyOfName(name), added.at(-1));
+    }
+    return { added, named: (name) => items.get(keyOfName(name)) };
+};
+
+export const departmentsFor = (rows, { departments, newId }) =>
+    extended(departments, rows.map(({ department }) => department).filter(Boolean), {
+        make: (name) => ({ id: newId(), name, parentId: null, headEmployeeId: null }),
+        limit: MOST_DEPARTMENTS,
+        code: 'imports.tooManyDepartments',
+    });
+
+/** A new type's yearly allowance is the median of its column, until HR sets another. */
+export const leaveTypesFor = (rows, { leaveTypes, year, newId }) => {
+    const cells = rows.flatMap(({ leave }) => leave);
+    const make = (name) => {
+        const days = cells.filter((cell) => cell.name === name).map((cell) => cell.days);
+        const annualDays = days.sort((a, b) => a - b)[Math.floor(days.length / 2)];
+        const terms = { annualDays, carryOverCap: 0, uncapped: false, requiresReason: false, retired: false };
+        return revisedType(null, { id: newId(), name, ...terms }, year);
+    };
+    const names = cells.map(({ name }) => name);
+    return extended(leaveTypes, names, { make, limit: MOST_LEAVE_TYPES, code: 'imports.tooManyLeaveTypes' });
+};

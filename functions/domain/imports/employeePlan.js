@@ -1,0 +1,117 @@
+// What a file's rows would change among the employees. An empty cell leaves its field as it is.
+import { hasAccepted } from '../employee.js';
+import { balanceOf } from '../leave/balance.js';
+import { departmentsFor, leaveTypesFor } from './additions.js';
+import { tidy } from './cells.js';
+import { finderBy, repeatsAmong } from './identity.js';
+import { withManagers } from './managers.js';
+
+export const IMPORTED_FIELDS = [
+    'fullName',
+    'email',
+    'employeeNumber',
+    'phone',
+    'title',
+    'departmentId',
+    'managerId',
+    'role',
+    'startDate',
+];
+
+/** A row is the person with its e-mail or, so that a mistyped address can be put right, with its number. */
+const identify = (rows, { employees, callerId, newId }) => {
+    const [withEmail, withNumber] = ['email', 'employeeNumber'].map((field) => finderBy(employees, field));
+    const problems = [];
+    const identified = rows.map((values) => {
+        const { row, email, employeeNumber, role } = values;
+        const [numberHolder = null] = withNumber(employeeNumber);
+        const [before = numberHolder] = withEmail(email);
+        if (
+            numberHolder &&
+            numberHolder.email !== email &&
+            (numberHolder !== before || hasAccepted(before))
+        ) {
+            const params = { name: numberHolder.fullName, email: numberHolder.email };
+            problems.push({ row, field: 'employeeNumber', code: 'imports.numberTaken', params });
+        }
+        // This also keeps the last HR admin from being demoted.
+        if (before?.id === callerId && role && role !== before.role) {
+            problems.push({ row, field: 'role', code: 'imports.ownRole' });
+        }
+        return { ...values, before, id: before?.id ?? newId() };
+    });
+    return {
+        rows: identified,
+        problems: [
+            ...problems,
+            ...repeatsAmong(identified, 'email', ({ before, email }) => before?.id ?? email),
+            ...repeatsAmong(identified, 'employeeNumber'),
+        ],
+    };
+};
+
+const changedFields = (before, values) =>
+    Object.fromEntries(
+        IMPORTED_FIELDS.filter((field) => values[field] && values[field] !== tidy(before?.[field] ?? '')).map(
+            (field) => [field, values[field]],
+        ),
+    );
+
+/**
+ * Gives an entry for each row, managers first, with its `outcome`, the `fields` to set and the `leave`
+ * entitlements to set; the `departments` and `leaveTypes` to add; and the `problems`.
+ * `state` is `{ employees, ledgers, departments, leaveTypes, year, callerId, newId }`.
+ */
+export const planEmployees = (fileRows, state) => {
+    const { employees, ledgers, year } = state;
+    const identified = identify(fileRows, state);
+    const { rows, problems } = withManagers(identified.rows, employees);
+    const departments = departmentsFor(fileRows, state);
+    const leaveTypes = leaveTypesFor(fileRows, state);
+    const managerIds = new Set(rows.map(({ managerId }) => managerId));
+
+    const changedLeave = ({ row, id, before, leave }, fields) =>
+        leave.flatMap(({ name, days }) => {
+            const type = leaveTypes.named(name);
+            if (before && !leaveTypes.added.includes(type)) {
+                const employee = { ...before, ...fields };
+                const { entitled, used, pending } = balanceOf({
+                    ledger: ledgers.get(id),
+                    employee,
+                    type,
+                    year,
+                });
+                if (entitled === days || entitled === null) {
+                    return [];
+                }
+                if (days < used + pending) {
+                    problems.push({
+                        row,
+                        column: name,
+                        code: 'imports.belowBooked',
+                        params: { count: used + pending },
+                    });
+                }
+            }
+            return { leaveTypeId: type.id, name: type.name, year, days };
+        });
+
+    const entries = rows.map((values) => {
+        const { row, id, before, fullName, department } = values;
+        const fields = changedFields(before, {
+            ...values,
+            departmentId: department && departments.named(department).id,
+            role: values.role ?? (!before && managerIds.has(id) ? 'manager' : null),
+        });
+        const leave = changedLeave(values, fields);
+        const isChanged = Object.keys(fields).length + leave.length > 0;
+        const outcome = (!before && 'new') || (isChanged ? 'changed' : 'unchanged');
+        return { row, id, fullName, outcome, before, fields, leave };
+    });
+    return {
+        entries,
+        departments: departments.added,
+        leaveTypes: leaveTypes.added,
+        problems: [...identified.problems, ...problems],
+    };
+};

@@ -1,0 +1,39 @@
+// What HR sends to import a file, and the limits on it.
+import * as v from 'valibot';
+import { id, list, month, optional, text } from '../input.js';
+import { currency } from '../money.js';
+import { reason } from '../payslip.js';
+
+export const MOST_BYTES = 5 * 1024 * 1024;
+export const MOST_ROWS = 20_000;
+export const MOST_COLUMNS = 100;
+
+export const IMPORT_KINDS = ['employees', 'payslips'];
+
+/** The ways in which a whole file may write its dates and its numbers. */
+export const CONVENTIONS = { dateOrder: ['dayFirst', 'monthFirst'], decimalMark: ['point', 'comma'] };
+
+/** What a file may leave unsaid, so that HR is asked. */
+export const answers = v.object({
+    dateOrder: optional(v.picklist(CONVENTIONS.dateOrder)),
+    decimalMark: optional(v.picklist(CONVENTIONS.decimalMark)),
+    period: optional(month),
+    currency: optional(currency),
+    reason: optional(reason),
+});
+
+const kind = v.picklist(IMPORT_KINDS);
+
+const base64 = v.pipe(v.string(), v.maxLength(Math.ceil(MOST_BYTES / 3) * 4, 'imports.tooLarge'));
+
+/** `roles` says what each column holds. Without it, the server proposes a matching. */
+export const previewInput = v.object({
+    kind,
+    file: v.object({ name: text(255), data: base64 }),
+    roles: optional(list(optional(text(140)), MOST_COLUMNS)),
+    answers: v.nullish(answers, {}),
+});
+
+export const startInput = v.object({ id, ...previewInput.entries });
+
+export const continueInput = v.object({ id, kind });

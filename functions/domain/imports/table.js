@@ -1,0 +1,80 @@
+// Finding the table in a sheet: its header under any titles, and its rows above any totals.
+import { refuse } from '../refusal.js';
+import { foldText } from '../search.js';
+import { numberReadings, tidy } from './cells.js';
+import { MOST_COLUMNS, MOST_ROWS } from './request.js';
+
+export const ROWS_ABOVE_TABLE = 30;
+
+const LONGEST_CELL = 1000;
+
+/** A name without its case, accents, spaces and punctuation. */
+export const keyOf = (name) => foldText(String(name)).replace(/[^\p{L}\p{M}\p{N}]/gu, '');
+
+/** Turns `{ meaning: 'spelling, spelling' }` into a function that gives a word's meaning, or null. */
+export const vocabulary = (spellings) => {
+    const meanings = new Map(
+        Object.entries(spellings).flatMap(([meaning, words]) =>
+            words.split(',').map((word) => [keyOf(word), meaning]),
+        ),
+    );
+    // A remark in brackets, as in "Gross (GBP)", changes nothing.
+    return (word) => meanings.get(keyOf(String(word).replace(/\((?!YTD)[^()]*\)$/i, ''))) ?? null;
+};
+
+// No field is anywhere near this long, so a cut cell is still refused.
+const tidyCell = (cell) => (typeof cell === 'string' ? tidy(cell.slice(0, LONGEST_CELL)) : cell);
+
+const saysSomething = (cell) => /[\p{L}\p{N}]/u.test(cell);
+
+/** The likeliest header is the row with the most known names, else the first of the widest. */
+export const findHeader = (sheet, fieldNamed) =>
+    sheet.slice(0, ROWS_ABOVE_TABLE).reduce(
+        (best, row, index) => {
+            const names = row.slice(0, MOST_COLUMNS).map(tidyCell).filter(saysSomething);
+            const known = new Set(names.map(fieldNamed).filter(Boolean)).size;
+            const score = (known > 1 ? known * MOST_COLUMNS : 0) + names.length;
+            return score > best.score ? { index, score } : best;
+        },
+        { index: 0, score: 0 },
+    );
+
+const isTotals = ({ cells }) =>
+    cells.some((cell) => /^((grand)?totals?|sum)$/.test(keyOf(cell))) &&
+    !cells.some((cell) => String(cell).includes('@'));
+
+/** Gives the `headers`, and the `rows` as `{ number, cells }`, numbered as a spreadsheet shows them. */
+export const findTable = (sheet, fieldNamed) => {
+    const { index } = findHeader(sheet, fieldNamed);
+    const headers = sheet[index] ?? [];
+    const rows = sheet.flatMap((cells, at) =>
+        at > index && cells.some(saysSomething) ? { number: at + 1, cells } : [],
+    );
+    if (rows.length > 0 && isTotals(rows.at(-1))) {
+        rows.pop();
+    }
+    if (rows.length === 0) {
+        refuse('imports.empty');
+    }
+    if (rows.length > MOST_ROWS || headers.length > MOST_COLUMNS) {
+        refuse('imports.tooManyCells');
+    }
+    return {
+        headers: headers.map((cell) => String(tidyCell(cell))),
+        rows: rows.map(({ number, cells }) => ({ number, cells: cells.map(tidyCell) })),
+    };
+};
+
+export const filledCellsOf = ({ rows }, column) =>
+    rows.map(({ cells }) => cells[column] ?? '').filter((cell) => cell !== '');
+
+/** Most of its cells decide, so that one mistyped figure is reported instead of hiding its column. */
+export const holdsNumbers = (table, column) => {
+    const cells = filledCellsOf(table, column).slice(0, 100);
+    const numbers = cells.map(numberReadings).filter(({ point, comma }) => (point ?? comma) !== null);
+    return numbers.length * 2 >= cells.length;
+};
+
+/** Each header's field. Of two columns with one meaning, the first is taken. */
+export const fieldsOf = (headers, fieldNamed) =>
+    headers.map(fieldNamed).map((field, column, all) => (all.indexOf(field) === column ? field : null));

@@ -1,0 +1,75 @@
+// Planning an import of employees against the organization as it stands.
+import { randomUUID } from 'node:crypto';
+import { yearOf } from '../../domain/days.js';
+import { IMPORTED_FIELDS, planEmployees } from '../../domain/imports/employeePlan.js';
+import { HR_ADMIN } from '../../domain/roles.js';
+import { db } from '../../lib/admin.js';
+import { awaitsMail } from '../../lib/invitations.js';
+import { ledgerRef } from '../../lib/leaveLedger.js';
+import { readEach } from '../../lib/store.js';
+import { dayIn } from '../../lib/zone.js';
+import { withFields } from './applyEmployees.js';
+import { batchesOf, readEveryEmployee, readInChunks } from './bulk.js';
+
+const INVITATIONS_PER_BATCH = 50;
+
+const readLedgers = async (org, employees, rows) => {
+    const named = new Set(
+        rows.flatMap((row) => (row.leave.length > 0 ? [row.email, row.employeeNumber] : [])),
+    );
+    named.delete(null);
+    const people = employees.filter(
+        ({ email, employeeNumber }) => named.has(email) || named.has(employeeNumber),
+    );
+    const refs = people.map(({ id }) => ledgerRef(org, id));
+    const ledgers = await readInChunks(refs, (chunk) => readEach(db, chunk));
+    return new Map(people.map(({ id }, index) => [id, ledgers[index]]));
+};
+
+const shownPartOf = ({ row, fullName, outcome, fields, leave }) => ({
+    row,
+    fullName,
+    outcome,
+    ...(outcome === 'changed' && { fields: Object.keys(fields), leaveTypes: leave.map(({ name }) => name) }),
+});
+
+export const planEmployeeImport = async ({ org, me, organization, docs, now }, rows, { isWholeFile }) => {
+    const employees = await readEveryEmployee(org, [
+        ...IMPORTED_FIELDS,
+        'status',
+        'authUserId',
+        'invitedAt',
+        'createdAt',
+    ]);
+    const { entries, departments, leaveTypes, problems } = planEmployees(rows, {
+        ...docs,
+        employees,
+        ledgers: await readLedgers(org, employees, rows),
+        year: yearOf(dayIn(organization.timezone, now)),
+        callerId: me.id,
+        newId: randomUUID,
+    });
+    const changes = entries
+        .filter(({ outcome }) => outcome !== 'unchanged')
+        .map(({ id, fields, leave }) => ({ id, fields, leave }));
+    const invitedIds = entries
+        .filter((entry) => awaitsMail(withFields(entry.before, entry)))
+        .map(({ id }) => id);
+    return {
+        entries: entries.map(shownPartOf),
+        // The manager may be in a row that could not be read, whose own problem is the one to fix.
+        problems: problems.filter(({ code }) => isWholeFile || code !== 'imports.unknownManager'),
+        extras: {
+            invitationCount: invitedIds.length,
+            adminCount: changes.filter(({ fields }) => fields.role === HR_ADMIN).length,
+            departments: departments.map(({ name }) => name),
+            leaveTypes: leaveTypes.map(({ name, annualDays }) => ({ name, annualDays })),
+        },
+        batches: [
+            ...batchesOf('addDepartments', departments),
+            ...batchesOf('addLeaveTypes', leaveTypes),
+            ...batchesOf('savePeople', changes),
+            ...batchesOf('sendInvitations', invitedIds, INVITATIONS_PER_BATCH),
+        ],
+    };
+};
