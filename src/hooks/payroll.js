@@ -1,0 +1,74 @@
+// HR's payroll: a month's drafts and issued payslips, and the changes to them.
+import { draftInput, withdrawalInput } from '@staffroom/functions/domain/payslip';
+import { employee } from '@staffroom/functions/domain/sources/organization';
+import {
+    payroll,
+    payrollEntries,
+    payrollEntry,
+    recentPayrolls,
+} from '@staffroom/functions/domain/sources/payslips';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { act } from '../services/action.service';
+import { actUntilDone } from '../services/batches.service';
+import { newId } from '../utils/newId';
+import { combined } from './combined';
+import { useAction, useLive, useLivePages } from './data';
+import { useActionForm } from './form';
+import { FORGET_AT_ONCE } from './payslips';
+
+export const usePayroll = (period) => useLive(payroll, { period }, FORGET_AT_ONCE);
+
+export const useRecentPayrolls = () => useLive(recentPayrolls, {}, FORGET_AT_ONCE);
+
+export const usePayrollEntries = (period, list) =>
+    useLivePages(payrollEntries, { period, list }, FORGET_AT_ONCE);
+
+/** One person's month, as `{ person, draft, issued }`. */
+export const usePayrollEntry = ({ period, employeeId }) =>
+    combined({
+        person: useLive(employee, { employeeId }),
+        draft: useLive(payrollEntry, { period, employeeId, list: 'drafts' }, FORGET_AT_ONCE),
+        issued: useLive(payrollEntry, { period, employeeId, list: 'issued' }),
+    });
+
+export const blankLine = (kind) => ({ kind, label: '', amount: '' });
+
+export const usePayslipForm = ({ period, employeeId, draft, currency, onDone }) => {
+    const { t } = useTranslation();
+    const [id] = useState(() => draft?.draftId ?? newId());
+    const blank = {
+        currency,
+        gross: '',
+        net: '',
+        lines: [{ ...blankLine('earning'), label: t('payslips.form.basicPay') }],
+    };
+    return useActionForm({
+        schema: draftInput,
+        defaults: { ...(draft ?? blank), id, period, employeeId, reason: draft?.reason ?? '' },
+        send: (input) => act('savePayslipDraft', input),
+        success: t('payslips.form.saved'),
+        onDone,
+    });
+};
+
+export const useDiscardDraft = () =>
+    useAction(({ period, employeeId }) => act('discardPayslipDraft', { period, employeeId }), {
+        success: useTranslation().t('payslips.discard.done'),
+    });
+
+/** `action` is `publishPayroll` or `discardPayroll`, and takes the month's summary as HR reviewed it. */
+export const useSettlePayroll = (action) =>
+    useAction(({ period, version }) => actUntilDone(action, { period, version }), {
+        success: useTranslation().t(`payslips.${action}.done`),
+    });
+
+export const useWithdrawalForm = ({ period, employeeId, correction }, onDone) =>
+    useActionForm({
+        schema: withdrawalInput,
+        defaults: { period, employeeId, correction, reason: '' },
+        send: (input) => act('withdrawPayslip', input),
+        success: useTranslation().t('payslips.withdraw.done'),
+        asksBeforeLeaving: false,
+        onDone,
+    });
