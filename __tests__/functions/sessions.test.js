@@ -4,10 +4,12 @@ import { DAY, MINUTE } from '../../functions/domain/days';
 
 const SIGNED_OUT = { code: 'signedOut' };
 
+let company;
 let founder;
 
 beforeAll(async () => {
-    founder = (await createCompany()).hr;
+    company = await createCompany();
+    founder = company.hr;
 });
 
 const newToken = async () => (await withNewSession(founder)).grant.refreshToken;
@@ -43,4 +45,35 @@ test('a guessed token is refused and harms nothing', async () => {
 test('a session lasts 30 days from sign-in, however often it is refreshed', async () => {
     const late = await refresh(await newToken(), { now: Date.now() + 30 * DAY - MINUTE });
     await expect(refresh(late, { now: Date.now() + 30 * DAY })).rejects.toMatchObject(SIGNED_OUT);
+});
+
+test("a copy that is refreshed over and over cannot crowd the owner's token out unnoticed", async () => {
+    const copied = await newToken();
+    const owners = await refresh(copied);
+    for (let count = 0; count < 10; count += 1) {
+        await refresh(copied);
+    }
+    await expect(refresh(owners)).rejects.toMatchObject(SIGNED_OUT);
+    await expect(refresh(copied)).rejects.toMatchObject(SIGNED_OUT);
+});
+
+test("a person lists their sessions and signs out one or all others, but nobody else's", async () => {
+    const person = await company.addPerson();
+    const tablet = await withNewSession(person, { deviceName: 'Tablet' });
+    const spare = await withNewSession(person, { deviceName: 'Spare' });
+    const listed = async () =>
+        (await person.act('describeSecurity')).sessions.map(({ deviceName }) => deviceName);
+    await expect(founder.act('revokeSession', { id: tablet.token.sid })).rejects.toMatchObject({
+        code: 'notPermitted',
+    });
+    expect(await listed()).toEqual(['Spare', 'Tablet', 'Set-up script']);
+
+    await person.act('revokeSession', { id: tablet.token.sid });
+    await expect(tablet.act('describeSecurity')).rejects.toMatchObject(SIGNED_OUT);
+    await expect(refresh(tablet.grant.refreshToken)).rejects.toMatchObject(SIGNED_OUT);
+    expect(await listed()).toEqual(['Spare', 'Set-up script']);
+
+    await person.act('revokeSession', { allOthers: true });
+    await expect(spare.act('describeSecurity')).rejects.toMatchObject(SIGNED_OUT);
+    expect(await listed()).toEqual(['Set-up script']);
 });
