@@ -3,7 +3,7 @@ import { hashKey } from '@tanstack/react-query';
 import { queryClient } from '../context/queryClient';
 import { onSignOut } from '../context/sessionStore';
 import { request } from './failure.service';
-import { ensureAccess } from './session.service';
+import { ensureAccess, renewAccess } from './session.service';
 import { watchSource } from './store.service';
 
 // Coming straight back to a screen then costs no reads.
@@ -25,11 +25,13 @@ const open = (hash, queryKey, source) => {
             queryClient.setQueryData(queryKey, data);
             resolve();
         };
-        // An expired token kills a listener for good. Fetching again renews the token and opens another.
-        const onFailure = (refusal) => {
+        // A refused listener is dead for good. Renewing finds out whether the token expired or the session
+        // ended, and fetching again opens another.
+        const onFailure = async (refusal) => {
             close(hash);
             reject(refusal);
             if (listener.latest !== undefined) {
+                await renewAccess().catch(() => {});
                 queryClient.invalidateQueries({ queryKey, exact: true });
             }
         };

@@ -77,7 +77,7 @@ const renew = async (session) => {
     }
 };
 
-const renewAccess = () => {
+export const renewAccess = () => {
     const session = current ?? demandSignIn();
     session.renewal ??= renew(session);
     return session.renewal;
