@@ -10,6 +10,7 @@ import {
     requestPasswordLink,
     signUp,
 } from '../services/joining.service';
+import { continueSignIn } from '../services/signIn.service';
 import { newId } from '../utils/newId';
 import { useAction } from './data';
 import { useActionForm } from './form';
@@ -34,6 +35,11 @@ export const useInvitations = () =>
 export const useAcceptInvitation = () => {
     const follow = useFollowSignIn();
     return useAction(({ orgId, employeeId }) => acceptInvitation({ orgId, employeeId }).then(follow));
+};
+
+export const useContinueAsLeaver = () => {
+    const follow = useFollowSignIn();
+    return useAction(() => continueSignIn({ asLeaver: true }).then(follow));
 };
 
 export const useNewOrganizationForm = () =>

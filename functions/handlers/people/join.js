@@ -2,6 +2,7 @@
 import { acceptanceInput } from '../../domain/employee.js';
 import { noInput } from '../../domain/input.js';
 import { refuse } from '../../domain/refusal.js';
+import { LEAVER } from '../../domain/roles.js';
 import { invitationsTo } from '../../domain/sources/people.js';
 import { db } from '../../lib/admin.js';
 import { PASSWORD } from '../../lib/perform.js';
@@ -13,9 +14,10 @@ import { changeEmployees } from './changeEmployees.js';
 export const listInvitations = {
     access: PASSWORD,
     input: noInput,
-    run: async ({ user: { uid, email, emailVerified } }) => {
-        const [account, invited] = await Promise.all([
+    run: async ({ user: { uid, email, emailVerified }, now }) => {
+        const [account, membership, invited] = await Promise.all([
             readOne(db, accountRef(uid)),
+            readMembership(db, uid, now),
             emailVerified ? readList(db, invitationsTo({ email })) : [],
         ]);
         const organizations = await readEach(
@@ -26,6 +28,7 @@ export const listInvitations = {
             email,
             isVerified: emailVerified,
             wasMember: Boolean(account?.orgId),
+            isLeaver: membership?.role === LEAVER,
             invitations: invited.map(({ orgId, id, fullName }, index) => ({
                 orgId,
                 employeeId: id,

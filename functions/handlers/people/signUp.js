@@ -22,8 +22,9 @@ export const signUp = {
         const [mailbox, network] = [counterOf(`to ${email}`), counterOf(`from ${address}`)];
         await db.runTransaction(async (tx) => {
             const [toMailbox, fromNetwork] = await readEach(tx, [mailbox, network]);
-            tx.set(mailbox, countUse(toMailbox, FOR_ONE_MAILBOX, now));
-            tx.set(network, countUse(fromNetwork, FROM_ONE_NETWORK, now));
+            const purgeAt = new Date(now + HOUR);
+            tx.set(mailbox, { ...countUse(toMailbox, FOR_ONE_MAILBOX, now), purgeAt });
+            tx.set(network, { ...countUse(fromNetwork, FROM_ONE_NETWORK, now), purgeAt });
         });
         await sendPasswordLink(email).catch(refuseFailedMail);
     },

@@ -1,4 +1,5 @@
 // Taking an employee's access away, and giving it back. Their records stay either way.
+import { itemOf } from '../../domain/catalog.js';
 import { hasAccepted } from '../../domain/employee.js';
 import { idInput } from '../../domain/input.js';
 import { found } from '../../domain/refusal.js';
@@ -24,13 +25,23 @@ const isStillBound = async ({ tx, org }, employee) => {
 
 export const enableEmployee = employeeAction({
     input: idInput,
+    catalogs: ['departments'],
     run: async (context) => {
         const before = found(context.docs.employee);
         if (before.status !== 'disabled') {
             return;
         }
         const status = (await isStillBound(context, before)) ? 'active' : 'invited';
-        const after = { ...before, status, invitedAt: null, leftOn: null, payslipAccessUntil: null };
+        // Their department may have been deleted meanwhile.
+        const departmentId = itemOf(context.docs.departments, before.departmentId)?.id ?? null;
+        const after = {
+            ...before,
+            status,
+            departmentId,
+            invitedAt: null,
+            leftOn: null,
+            payslipAccessUntil: null,
+        };
         await changeEmployees(context, context.docs.headcount, [{ before, after, kind: 'people.enabled' }]);
         inviteIfDue(context, after);
     },

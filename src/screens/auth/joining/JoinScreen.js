@@ -3,6 +3,7 @@ import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Page, QueryState, WelcomePage } from '../../../components/kit';
 import { useInvitations } from '../../../hooks/joining';
+import FormerPayslips from './FormerPayslips';
 import InvitationCard from './InvitationCard';
 
 const situationOf = ({ isVerified, invitations, wasMember }) => {
@@ -32,7 +33,7 @@ const JoinScreen = ({ navigation }) => {
             </Page>
         );
     }
-    const { email, invitations } = query.data;
+    const { email, invitations, isLeaver } = query.data;
     const situation = situationOf(query.data);
     return (
         <WelcomePage
@@ -42,6 +43,7 @@ const JoinScreen = ({ navigation }) => {
             {invitations.map((invitation) => (
                 <InvitationCard key={invitation.orgId} invitation={invitation} />
             ))}
+            {isLeaver ? <FormerPayslips /> : null}
             {situation === 'unverified' ? (
                 <Button
                     label={t('people.join.verify')}
