@@ -26,7 +26,7 @@ const UNINDEXED = {
 };
 
 // Firestore deletes these documents by itself, some time after their `purgeAt`.
-const PURGED = ['challenges', 'challengeSecrets'];
+const PURGED = ['challenges', 'challengeSecrets', 'signUpLimits'];
 
 const EQUALITIES = ['==', 'in', 'array-contains', 'array-contains-any'];
 

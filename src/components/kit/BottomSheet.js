@@ -1,10 +1,11 @@
 // A sheet over the screen. Its content scrolls, unless it is `tall` and brings a list of its own.
 import { useTranslation } from 'react-i18next';
-import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Modal, Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { column, corners, spacing, usePalette } from '../../theme';
 import IconButton from './IconButton';
 import KeyboardRoom from './KeyboardRoom';
+import Scroller from './Scroller';
 import Text from './Text';
 
 const BottomSheet = ({ visible = true, title, footer, tall, onClose, children }) => {
@@ -38,16 +39,7 @@ const BottomSheet = ({ visible = true, title, footer, tall, onClose, children })
                         </Text>
                         <IconButton icon="close" tone="muted" label={t('common.close')} onPress={onClose} />
                     </View>
-                    {tall ? (
-                        children
-                    ) : (
-                        <ScrollView
-                            keyboardShouldPersistTaps="handled"
-                            contentContainerStyle={styles.content}
-                        >
-                            {children}
-                        </ScrollView>
-                    )}
+                    {tall ? children : <Scroller contentContainerStyle={styles.content}>{children}</Scroller>}
                     {footer ? <View style={styles.footer}>{footer}</View> : null}
                 </View>
             </KeyboardRoom>

@@ -1,19 +1,20 @@
 // A scrolling screen. Pulling down fetches `refreshes`, a query or a list of them, again.
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { column, spacing } from '../../theme';
 import PageFrame from './PageFrame';
 import PullToRefresh from './PullToRefresh';
+import Scroller from './Scroller';
 
 const Page = ({ refreshes, contentStyle, children, ...frame }) => (
     <PageFrame {...frame}>
-        <ScrollView
+        <Scroller
             tabIndex={0}
-            keyboardShouldPersistTaps="handled"
+
             contentContainerStyle={[styles.content, contentStyle]}
             refreshControl={refreshes ? <PullToRefresh query={refreshes} /> : undefined}
         >
             {children}
-        </ScrollView>
+        </Scroller>
     </PageFrame>
 );
 
