@@ -104,11 +104,13 @@ test('the tree counts those under a department, and lists its head first', () =>
 const headcount = { byStatus: { active: 9 }, byDepartment: { works: 2, paint: 6, sales: 0, none: 1 } };
 
 test('the chart counts each person once, largest department first', () => {
-    expect(headcountByDepartment(departments, headcount).map(({ name, count }) => [name, count])).toEqual([
-        ['Paint Shop', 6],
-        ['Works', 2],
-        [null, 1],
-    ]);
+    expect(headcountByDepartment({ departments, headcount }).map(({ name, count }) => [name, count])).toEqual(
+        [
+            ['Paint Shop', 6],
+            ['Works', 2],
+            [null, 1],
+        ],
+    );
 });
 
 describe('announcements', () => {

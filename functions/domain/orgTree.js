@@ -38,7 +38,7 @@ export const treeRows = (branches, openIds) =>
     });
 
 /** `{ id, name, count }` for each department that has people of its own, largest first. */
-export const headcountByDepartment = (departments, headcount) =>
+export const headcountByDepartment = ({ departments, headcount }) =>
     [...itemsOf(departments), NO_DEPARTMENT]
         .map(({ id, name }) => ({ id, name, count: headcount.byDepartment[id] ?? 0 }))
         .filter(({ count }) => count > 0)

@@ -52,7 +52,7 @@ const BannerCard = ({ banner, isLast, onEdit, onMove, onRemove }) => {
 
 const styles = StyleSheet.create({
     summary: { paddingVertical: spacing.md },
-    photo: { width: 112, borderRadius: corners.sm },
+    photo: { width: '36%', borderRadius: corners.sm },
     faded: { opacity: 0.4 },
     controls: { flexDirection: 'row', alignItems: 'center', paddingLeft: spacing.lg },
     status: { flex: 1 },

@@ -1,55 +1,73 @@
-// A bar for each of the largest departments, and one for the rest together.
+// A bar for each department's own people. It starts with the largest few.
 import { headcountByDepartment } from '@staffroom/functions/domain/orgTree';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { combined } from '../../hooks/combined';
+import { useCatalog } from '../../hooks/session';
 import { spacing, usePalette } from '../../theme';
 import { formatNumber } from '../../utils/format';
-import { Text } from '../kit';
+import { Panel, QueryState, Text } from '../kit';
 
-const MOST_BARS = 6;
+const FEW = 5;
 
-const barsOf = (departments, t) => {
-    const bars = departments.map((each) => ({
-        ...each,
-        name: each.name ?? t('directory.noDepartment'),
-        tone: 'accent',
-    }));
-    if (bars.length > MOST_BARS) {
-        const rest = bars.splice(MOST_BARS - 1);
-        const count = rest.reduce((sum, each) => sum + each.count, 0);
-        bars.push({ name: t('updates.insights.others', { count: rest.length }), count, tone: 'inputBorder' });
-    }
-    return bars;
+const Bar = ({ name, count, longest }) => {
+    const { t } = useTranslation();
+    return (
+        <View
+            accessible
+            role="img"
+            aria-label={`${name}: ${t('directory.people', { count })}`}
+            style={styles.row}
+        >
+            <Text variant="detail" numberOfLines={1} style={styles.name}>
+                {name}
+            </Text>
+            <View style={styles.plot}>
+                <View style={[styles.bar, { flexGrow: count, backgroundColor: usePalette().accent }]} />
+                <Text variant="label" tone="text" tabular style={styles.count}>
+                    {formatNumber(count)}
+                </Text>
+                <View style={{ flexGrow: longest - count }} />
+            </View>
+        </View>
+    );
 };
 
-const HeadcountChart = ({ departments, headcount }) => {
+const HeadcountChart = () => {
     const { t } = useTranslation();
-    const palette = usePalette();
-    const bars = barsOf(headcountByDepartment(departments, headcount), t);
-    const longest = Math.max(...bars.map(({ count }) => count));
+    const [showsAll, setShowsAll] = useState(false);
+    const query = combined(
+        { departments: useCatalog('departments'), headcount: useCatalog('headcount') },
+        headcountByDepartment,
+    );
+    const total = query.data?.length;
+    const toggle = {
+        label: showsAll ? t('updates.insights.showFewer') : t('updates.insights.showAll', { total }),
+        onPress: () => setShowsAll(!showsAll),
+    };
     return (
-        <View style={styles.chart}>
-            {bars.map(({ id, name, count, tone }) => (
-                <View
-                    key={id ?? name}
-                    accessible
-                    role="img"
-                    aria-label={`${name}: ${t('directory.people', { count })}`}
-                    style={styles.row}
-                >
-                    <Text variant="detail" numberOfLines={1} style={styles.name}>
-                        {name}
-                    </Text>
-                    <View style={styles.plot}>
-                        <View style={[styles.bar, { flexGrow: count, backgroundColor: palette[tone] }]} />
-                        <Text variant="label" tone="text" tabular style={styles.count}>
-                            {formatNumber(count)}
-                        </Text>
-                        <View style={{ flexGrow: longest - count }} />
-                    </View>
-                </View>
-            ))}
-        </View>
+        <Panel
+            padded
+            title={t('updates.insights.headcount')}
+            action={total > FEW ? toggle : null}
+            style={styles.chart}
+        >
+            <QueryState compact query={query}>
+                {(bars) =>
+                    bars
+                        .slice(0, showsAll ? total : FEW)
+                        .map(({ id, name, count }) => (
+                            <Bar
+                                key={id}
+                                name={name ?? t('directory.noDepartment')}
+                                count={count}
+                                longest={bars[0].count}
+                            />
+                        ))
+                }
+            </QueryState>
+        </Panel>
     );
 };
 
@@ -59,7 +77,7 @@ const styles = StyleSheet.create({
     name: { width: '40%' },
     plot: { flex: 1, flexDirection: 'row', alignItems: 'center' },
     bar: { height: 12, minWidth: 3, borderRadius: 3 },
-    count: { minWidth: spacing.lg, marginLeft: spacing.sm },
+    count: { marginLeft: spacing.sm },
 });
 
 export default HeadcountChart;

@@ -9,6 +9,8 @@ import { useDirectory } from '../../../hooks/directory';
 import { useAccount, useCatalog, useIsHr } from '../../../hooks/session';
 import { call, writeTo } from '../../../utils/contact';
 
+const LEAVES_THE_APP = { tone: 'accent', chevron: false };
+
 const section = (heading, rows) => (rows.length > 0 ? [{ id: heading, heading }, ...rows] : []);
 
 const PersonScreen = ({
@@ -34,12 +36,14 @@ const PersonScreen = ({
                 onPress: () => navigation.push('OrgTree', { id: departmentId }),
             },
             {
+                ...LEAVES_THE_APP,
                 icon: 'phone-outline',
                 title: phone,
                 subtitle: t('directory.person.phone'),
                 onPress: () => call(phone),
             },
             {
+                ...LEAVES_THE_APP,
                 icon: 'email-outline',
                 title: email,
                 subtitle: t('directory.person.email'),

@@ -1,16 +1,28 @@
 // One's own details and settings, and signing out.
 import { useTranslation } from 'react-i18next';
+import PersonHeading from '../../../components/directory/PersonHeading';
 import { ListRow, Page, Panel, QueryState } from '../../../components/kit';
+import ContactPanel from '../../../components/profile/ContactPanel';
+import EmploymentPanel from '../../../components/profile/EmploymentPanel';
+import PhotoButtons from '../../../components/profile/PhotoButtons';
 import SignOutButton from '../../../components/profile/SignOutButton';
 import { useMe } from '../../../hooks/session';
-import OwnDetails from './OwnDetails';
 
 const ProfileScreen = ({ navigation }) => {
     const { t } = useTranslation();
     const me = useMe();
     return (
         <Page title={t('common.tabs.Profile')} refreshes={me}>
-            <QueryState query={me}>{(employee) => <OwnDetails me={employee} />}</QueryState>
+            <QueryState query={me}>
+                {(employee) => (
+                    <>
+                        <PersonHeading person={employee}>
+                            <PhotoButtons hasPhoto={Boolean(employee.photoUrl)} />
+                        </PersonHeading>
+                        <ContactPanel employee={employee} />
+                    </>
+                )}
+            </QueryState>
             <Panel title={t('profile.settings')}>
                 <ListRow
                     icon="shield-lock-outline"
@@ -23,6 +35,7 @@ const ProfileScreen = ({ navigation }) => {
                     onPress={() => navigation.navigate('StandIn')}
                 />
             </Panel>
+            {me.data ? <EmploymentPanel employee={me.data} /> : null}
             <SignOutButton />
         </Page>
     );

@@ -5,9 +5,10 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconButton, ListPage } from '../../../components/kit';
 import AnnouncementRow from '../../../components/updates/AnnouncementRow';
+import AttendanceInsight from '../../../components/updates/AttendanceInsight';
+import HeadcountChart from '../../../components/updates/HeadcountChart';
 import { useNoAnnouncements } from '../../../components/updates/useNoAnnouncements';
 import { useAnnouncements, useMarkReadUpTo, useReader } from '../../../hooks/announcements';
-import Insights from './Insights';
 
 // What was new on arriving keeps its dot for the whole visit.
 const useReaderOnArrival = () => {
@@ -31,7 +32,12 @@ const UpdatesScreen = () => {
             title={t('updates.title')}
             actions={empty.action && newest ? <IconButton icon="plus" {...empty.action} /> : null}
             query={feed}
-            header={<Insights />}
+            header={
+                <>
+                    <AttendanceInsight />
+                    <HeadcountChart />
+                </>
+            }
             items={newest ? [{ id: 'heading', heading: t('updates.announcements') }, ...feed.data] : []}
             renderRow={(each) => <AnnouncementRow announcement={each} isUnread={isUnread(each, reader)} />}
             empty={empty}
