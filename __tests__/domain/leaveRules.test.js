@@ -1,5 +1,5 @@
 import { checkInput } from '../../functions/domain/input';
-import { stretchesOf } from '../../functions/domain/leave/absences';
+import { absencesIn } from '../../functions/domain/leave/absences';
 import { dayAmount } from '../../functions/domain/leave/amounts';
 import { balanceOf, balancesOf } from '../../functions/domain/leave/balance';
 import { rebook } from '../../functions/domain/leave/books';
@@ -40,6 +40,13 @@ const draft = (startDate, endDate, fields) => ({
     ...fields,
 });
 
+const booksWith = (requests) =>
+    requests.reduce(
+        (books, each) =>
+            rebook(books, null, { ...each, ...countLeave(WEEK, each), id: 'stored', status: 'pending' }),
+        { ledger: null, leaveYears: {} },
+    );
+
 const preview = (request, { booked = [], type, employee, holidays = {} } = {}) =>
     previewLeave(
         {
@@ -48,16 +55,7 @@ const preview = (request, { booked = [], type, employee, holidays = {} } = {}) =
             employee: employeeWith(employee),
             type: typeWith(type),
             today: '2027-02-01',
-            books: booked.reduce(
-                (books, each) =>
-                    rebook(books, null, {
-                        ...each,
-                        ...countLeave(WEEK, each),
-                        id: 'stored',
-                        status: 'pending',
-                    }),
-                { ledger: null, leaveYears: {} },
-            ),
+            books: booksWith(booked),
         },
         request,
     );
@@ -92,9 +90,15 @@ describe('counting', () => {
         ['beforeStart', 'startDate', draft(FRIDAY, FRIDAY), { employee: { startDate: '2027-03-08' } }],
         ['afterLeaving', 'endDate', draft(FRIDAY, '2027-03-08'), { employee: { leftOn: FRIDAY } }],
         ['retiredType', 'leaveTypeId', draft(FRIDAY, FRIDAY), { type: { retired: true } }],
-        ['overBalance', 'leaveTypeId', draft('2027-03-01', '2027-03-15', { endHalf: true })],
     ])('%s is refused beside %s', (code, field, request, situation = {}) => {
         expect(preview(request, situation).problem).toMatchObject({ code: `leave.${code}`, field });
+    });
+
+    test('half a day over the balance is counted, and refused', () => {
+        expect(preview(draft('2027-03-01', '2027-03-15', { endHalf: true }))).toMatchObject({
+            days: 10.5,
+            problem: { code: 'leave.overBalance', params: { count: 10.5, left: 10 } },
+        });
     });
 
     test('rest days and holidays are skipped, and named', () => {
@@ -229,14 +233,14 @@ test('days are read as people type them', () => {
     ).toEqual([]);
 });
 
-test('absences join into stretches, broken by a gap or a half day', () => {
-    const absences = [['01'], ['02'], ['03', 'morning'], ['08']].map(([date, half = null]) => ({
-        date: `2027-03-${date}`,
-        half,
-    }));
-    expect(stretchesOf(absences)).toMatchObject([
-        { from: '2027-03-01', to: '2027-03-02' },
-        { from: '2027-03-03', half: 'morning' },
-        { from: '2027-03-08', to: '2027-03-08' },
+test('an absence runs over a weekend, and ends at a half day or a day at work', () => {
+    const { leaveYears } = booksWith([
+        draft('2027-03-03', '2027-03-03'),
+        draft(FRIDAY, '2027-03-09', { endHalf: true }),
+    ]);
+    expect(absencesIn(leaveYears, draft('2027-03-01', '2027-03-31'), true)).toMatchObject([
+        { dates: ['2027-03-03'] },
+        { dates: [FRIDAY, '2027-03-08'] },
+        { dates: ['2027-03-09'], half: 'morning' },
     ]);
 });

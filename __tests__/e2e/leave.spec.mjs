@@ -1,14 +1,13 @@
 import { randomUUID } from 'node:crypto';
 import { addDays, eachDay, weekdayOf, yearOf } from '../../functions/domain/days.js';
 import { dayIn } from '../../functions/lib/zone.js';
-import { button, expect, field, pickDate, sheet, test, text } from './fixtures.mjs';
+import { button, expect, field, pickDate, row, sheet, test, text } from './fixtures.mjs';
 
 // Next year's March lies ahead and can be booked, whatever today is.
 const YEAR = yearOf(dayIn('Europe/London', Date.now())) + 1;
 const FRIDAY = eachDay(`${YEAR}-03-01`, `${YEAR}-03-07`).find((date) => weekdayOf(date) === 5);
 const [MONDAY, TUESDAY] = [addDays(FRIDAY, 3), addDays(FRIDAY, 4)];
 
-const row = (page, name) => page.getByRole('button', { name });
 const figure = (page, name) => page.getByRole('group', { name, exact: true });
 
 const offerAnnualLeave = ({ hr }, annualDays) =>

@@ -188,15 +188,15 @@ test('who is out shows colleagues only the approved dates, and the manager the p
     await submit(emil, '2027-06-21');
     const awayFor = async (viewer) => (await act(viewer, 'listWhoIsOut', { month: '2027-06' })).away;
     const approved = [
-        { date: '2027-06-04', half: null, isPending: false },
-        { date: '2027-06-07', half: 'morning', isPending: false },
+        { dates: ['2027-06-04'], half: null, isPending: false },
+        { dates: ['2027-06-07'], half: 'morning', isPending: false },
     ];
     expect(await awayFor(company.employee)).toEqual([
         { id: emil.id, fullName: emil.fullName, photoUrl: null, absences: approved },
     ]);
     expect((await awayFor(company.manager))[0].absences).toEqual([
         ...approved,
-        { date: '2027-06-21', half: null, isPending: true },
+        { dates: ['2027-06-21'], half: null, isPending: true },
     ]);
     expect(await awayFor(company.colleague)).toEqual([]);
 });

@@ -1,38 +1,36 @@
 // Leave as colleagues see it: the dates, with neither type nor reason.
-import { addDays } from '../days.js';
+import { eachDay, yearOf } from '../days.js';
 import { bookingsOn } from './days.js';
 
-/** Gives `{ date, half, isPending }`, or null when the person is in. */
-export const absenceOn = (leaveYear, date, showsPending) => {
-    const bookings = bookingsOn(leaveYear, date).filter(
-        ({ status, portion }) => portion > 0 && (showsPending || status === 'approved'),
-    );
-    if (bookings.length === 0) {
-        return null;
-    }
-    return {
-        date,
-        half: bookings.length === 1 ? bookings[0].half : null,
-        isPending: bookings.some(({ status }) => status === 'pending'),
-    };
-};
-
-/** Joins like absences on consecutive dates into `{ from, to, half, isPending }`. */
-export const stretchesOf = (absences) => {
-    const stretches = [];
-    for (const { date, half, isPending } of absences) {
-        const last = stretches.at(-1);
-        if (last && addDays(last.to, 1) === date && last.half === half && last.isPending === isPending) {
-            last.to = date;
-        } else {
-            stretches.push({ from: date, to: date, half, isPending });
+/** One person's stretches of leave in the range, as `{ dates, half, isPending }`. Their days off break none. */
+export const absencesIn = (leaveYears, { startDate, endDate }, showsPending) => {
+    const absences = [];
+    let current = null;
+    for (const date of eachDay(startDate, endDate)) {
+        const shown = bookingsOn(leaveYears[yearOf(date)], date).filter(
+            ({ status }) => showsPending || status === 'approved',
+        );
+        const charged = shown.filter(({ portion }) => portion > 0);
+        if (shown.length === 0) {
+            current = null;
+        } else if (charged.length > 0) {
+            const half = charged.length === 1 ? charged[0].half : null;
+            const isPending = charged.some(({ status }) => status === 'pending');
+            if (current?.half !== half || current.isPending !== isPending) {
+                current = { dates: [], half, isPending };
+                absences.push(current);
+            }
+            current.dates.push(date);
         }
     }
-    return stretches;
+    return absences;
 };
 
 /** Those of the `away` who are out on the date, each with only that absence. */
 export const awayOn = (away, date) =>
     away
-        .map((person) => ({ ...person, absences: person.absences.filter((each) => each.date === date) }))
+        .map((person) => ({
+            ...person,
+            absences: person.absences.filter(({ dates }) => dates.includes(date)),
+        }))
         .filter(({ absences }) => absences.length > 0);

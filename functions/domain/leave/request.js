@@ -61,7 +61,7 @@ export const demandBookable = (situation, request) => {
         const needed = daysIn(request, year);
         // A year can also fall short by losing days that were to be carried into it.
         const code = needed > Math.max(0, left) ? 'leave.overBalance' : 'leave.carryOverSpent';
-        refuse(code, 'leaveTypeId', { year, count: needed, left: Math.max(0, left) });
+        refuse(code, null, { year, count: needed, left: Math.max(0, left) });
     }
 };
 

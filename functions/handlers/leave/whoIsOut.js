@@ -1,10 +1,10 @@
 // Who is away. It says when, and never the type or the reason; only those who oversee a person see their
 // pending leave. At most a page of each group is read, however large the organization.
 import * as v from 'valibot';
-import { HOUR, eachDay, firstDayOf, lastDayOf, yearOf } from '../../domain/days.js';
+import { HOUR, firstDayOf, lastDayOf } from '../../domain/days.js';
 import { id, month, optional } from '../../domain/input.js';
 import { yearsOf } from '../../domain/leave/books.js';
-import { absenceOn } from '../../domain/leave/absences.js';
+import { absencesIn } from '../../domain/leave/absences.js';
 import { HR_ADMIN, STAFF } from '../../domain/roles.js';
 import { leaveTeam } from '../../domain/sources/leave.js';
 import { db } from '../../lib/admin.js';
@@ -35,21 +35,18 @@ export const readAbsences = async ({ org, me, caller }, people, range) => {
     const showsPending = (person) =>
         caller.role === HR_ADMIN || [person.id, person.managerId].includes(me.id);
     const years = yearsOf(range);
-    const dates = eachDay(range.startDate, range.endDate);
-    const leaveYears = await readEach(
+    const records = await readEach(
         db,
         people.flatMap((person) => years.map((year) => leaveYearRef(org, person.id, year))),
     );
     return people
-        .map((person, index) => {
-            const yearWith = (date) => leaveYears[index * years.length + years.indexOf(yearOf(date))];
-            const absences = dates.flatMap(
-                (date) => absenceOn(yearWith(date), date, showsPending(person)) ?? [],
-            );
+        .map((person) => {
+            const leaveYears = Object.fromEntries(years.map((year) => [year, records.shift()]));
+            const absences = absencesIn(leaveYears, range, showsPending(person));
             return { id: person.id, fullName: person.fullName, photoUrl: person.photoUrl, absences };
         })
         .filter(({ absences }) => absences.length > 0)
-        .sort((a, b) => a.absences[0].date.localeCompare(b.absences[0].date));
+        .sort((a, b) => a.absences[0].dates[0].localeCompare(b.absences[0].dates[0]));
 };
 
 export const listWhoIsOut = {

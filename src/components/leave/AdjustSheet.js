@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useAdjustmentForm } from '../../hooks/leave';
 import { joinFacts } from '../../utils/format';
 import { FormSheet, FormText, SegmentBar, Text } from '../kit';
+import { formatDaysLeft } from './format';
 
 const AdjustSheet = ({ balance, onClose }) => {
     const { t } = useTranslation();
@@ -11,9 +12,7 @@ const AdjustSheet = ({ balance, onClose }) => {
     const form = useAdjustmentForm(balance, isDeduction, onClose);
     return (
         <FormSheet form={form} title={t('leave.adjust.title')} onClose={onClose}>
-            <Text tone="muted">
-                {joinFacts(balance.name, balance.year, t('leave.balance.leftDays', { count: balance.left }))}
-            </Text>
+            <Text tone="muted">{joinFacts(balance.name, balance.year, formatDaysLeft(balance))}</Text>
             <SegmentBar
                 label={t('leave.adjust.direction')}
                 options={[

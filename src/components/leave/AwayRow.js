@@ -1,5 +1,4 @@
 // Someone who is away, and when.
-import { stretchesOf } from '@staffroom/functions/domain/leave/absences';
 import { useTranslation } from 'react-i18next';
 import { formatDayRange, joinFacts } from '../../utils/format';
 import { ListRow } from '../kit';
@@ -7,9 +6,9 @@ import PersonPortrait from '../people/PersonPortrait';
 
 const AwayRow = ({ person }) => {
     const { t } = useTranslation();
-    const stretches = stretchesOf(person.absences).map(({ from, to, half, isPending }) =>
+    const stretches = person.absences.map(({ dates, half, isPending }) =>
         joinFacts(
-            formatDayRange(from, to, 'withWeekday'),
+            formatDayRange(dates[0], dates.at(-1), 'withWeekday'),
             half && t(`leave.half.${half}`),
             isPending && t('leave.status.pending'),
         ),

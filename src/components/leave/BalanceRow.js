@@ -2,6 +2,7 @@
 import { useTranslation } from 'react-i18next';
 import { joinFacts } from '../../utils/format';
 import { ListRow } from '../kit';
+import { formatDaysLeft } from './format';
 
 const BalanceRow = ({ balance, onPress }) => {
     const { t } = useTranslation();
@@ -13,7 +14,7 @@ const BalanceRow = ({ balance, onPress }) => {
                 t(uncapped ? 'leave.balance.usedOnly' : 'leave.balance.usedOf', balance),
                 pending > 0 && t('leave.balance.pendingDays', balance),
             )}
-            value={uncapped ? t('leave.balance.noLimit') : t('leave.balance.leftDays', { count: left })}
+            value={formatDaysLeft(balance)}
             valueTone={left < 0 ? 'danger' : 'text'}
             onPress={onPress}
         />

@@ -1,8 +1,11 @@
-// Explains a balance, line by line.
+// Explains a balance, line by line. HR can adjust it from here.
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useThisYear } from '../../hooks/leave';
+import { useIsHr } from '../../hooks/session';
 import { formatInstant, formatNumber, joinFacts } from '../../utils/format';
 import { BottomSheet, Button, ListRow, Panel, Text } from '../kit';
+import AdjustSheet from './AdjustSheet';
 import BalanceFigures from './BalanceFigures';
 import { formatDayCount } from './format';
 
@@ -30,8 +33,10 @@ const LineRow = ({ line, year }) => {
     );
 };
 
-const BalanceSheet = ({ balance, onAdjust, onClose }) => {
+const BalanceSheet = ({ balance, onClose }) => {
     const { t } = useTranslation();
+    const [isAdjusting, setIsAdjusting] = useState(false);
+    const isHr = useIsHr();
     const { name, year, uncapped, used, pending, left } = balance;
     const lines = [...balance.lines, { kind: 'used', days: -used }, { kind: 'pending', days: -pending }];
     return (
@@ -39,8 +44,12 @@ const BalanceSheet = ({ balance, onAdjust, onClose }) => {
             title={joinFacts(name, year)}
             onClose={onClose}
             footer={
-                onAdjust && !uncapped ? (
-                    <Button variant="secondary" label={t('leave.adjust.title')} onPress={onAdjust} />
+                isHr && !uncapped ? (
+                    <Button
+                        variant="secondary"
+                        label={t('leave.adjust.title')}
+                        onPress={() => setIsAdjusting(true)}
+                    />
                 ) : null
             }
         >
@@ -62,6 +71,7 @@ const BalanceSheet = ({ balance, onAdjust, onClose }) => {
                     />
                 </Panel>
             )}
+            {isAdjusting ? <AdjustSheet balance={balance} onClose={() => setIsAdjusting(false)} /> : null}
         </BottomSheet>
     );
 };

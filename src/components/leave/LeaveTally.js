@@ -1,34 +1,11 @@
-// What the picked dates cost, which days were skipped and why, and the balance afterwards.
-import { weekdayOf } from '@staffroom/functions/domain/days';
+// What the picked dates cost, and the balance afterwards.
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../theme';
-import { formatDay, formatWeekday } from '../../utils/format';
-import { ListRow, Panel, Text } from '../kit';
+import { Text } from '../kit';
 import { formatDayCount } from './format';
 
-export const SkippedDays = ({ skipped: { restDays, holidays } }) => {
-    const { t } = useTranslation();
-    if (restDays.length + holidays.length === 0) {
-        return null;
-    }
-    const weekdays = [...new Set(restDays.map(weekdayOf))].map((weekday) => formatWeekday(weekday));
-    return (
-        <Panel title={t('leave.form.skipped')}>
-            {restDays.length > 0 ? (
-                <ListRow
-                    title={t('leave.form.restDays', { count: restDays.length })}
-                    value={weekdays.join(', ')}
-                />
-            ) : null}
-            {holidays.map(({ date, name }) => (
-                <ListRow key={date} title={name} value={formatDay(date, 'withWeekday')} />
-            ))}
-        </Panel>
-    );
-};
-
-export const LeaveTally = ({ days, balances = [] }) => {
+const LeaveTally = ({ days, balances = [] }) => {
     const { t } = useTranslation();
     const afterwards = balances
         .filter(({ uncapped }) => !uncapped)
@@ -49,3 +26,5 @@ const styles = StyleSheet.create({
     tally: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
     afterwards: { flex: 1, textAlign: 'right' },
 });
+
+export default LeaveTally;

@@ -5,6 +5,9 @@ import { formatDay, formatDayRange } from '../../utils/format';
 
 export const formatDayCount = (count) => t('leave.days', { count });
 
+export const formatDaysLeft = ({ uncapped, left }) =>
+    uncapped ? t('leave.balance.noLimit') : t('leave.balance.leftDays', { count: left });
+
 /** A request's dates, with the year once where once is enough. */
 export const formatLeaveDates = ({ startDate, endDate }) =>
     startDate !== endDate && yearOf(startDate) === yearOf(endDate)

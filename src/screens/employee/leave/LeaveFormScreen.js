@@ -1,4 +1,6 @@
 // Applying for leave or, for HR, recording someone else's. The days are counted as the dates are picked.
+import { yearOf } from '@staffroom/functions/domain/days';
+import { balanceOf } from '@staffroom/functions/domain/leave/balance';
 import { typesOf } from '@staffroom/functions/domain/leave/types';
 import { useTranslation } from 'react-i18next';
 import ApproverNote from '../../../components/approvals/ApproverNote';
@@ -6,6 +8,7 @@ import {
     Callout,
     ChoiceBox,
     DateBox,
+    FailureNote,
     FormField,
     FormPage,
     FormText,
@@ -14,7 +17,9 @@ import {
     QueryState,
     SwitchBox,
 } from '../../../components/kit';
-import { LeaveTally, SkippedDays } from '../../../components/leave/LeaveTally';
+import { formatDaysLeft } from '../../../components/leave/format';
+import LeaveTally from '../../../components/leave/LeaveTally';
+import SkippedDays from '../../../components/leave/SkippedDays';
 import { useNoTypesPlaceholder } from '../../../components/leave/useNoTypesPlaceholder';
 import { useLeaveForm, useLeaveRecords } from '../../../hooks/leave';
 import { useAccount, useToday } from '../../../hooks/session';
@@ -27,6 +32,11 @@ const LeaveForm = ({ records, types, title, onDone }) => {
     const { leaveTypeId, startDate, endDate } = form.getValues();
     const needsReason = types.find(({ id }) => id === leaveTypeId)?.requiresReason;
     const problem = form.isSaving ? null : preview.problem;
+    const typeOptions = types.map((type) => ({
+        value: type.id,
+        label: type.name,
+        detail: formatDaysLeft(balanceOf({ ...records, type, year: yearOf(startDate ?? today) })),
+    }));
 
     const field = (name) => ({
         form,
@@ -47,13 +57,14 @@ const LeaveForm = ({ records, types, title, onDone }) => {
             subtitle={isOwn ? null : records.employee.fullName}
             submitLabel={t(isOwn ? 'leave.form.submit' : 'leave.record')}
             blocked={Boolean(problem)}
-            summary={preview.days ? <LeaveTally days={preview.days} balances={preview.balances} /> : null}
+            summary={
+                <>
+                    {preview.days ? <LeaveTally days={preview.days} balances={preview.balances} /> : null}
+                    <FailureNote failure={problem?.field ? null : problem} />
+                </>
+            }
         >
-            <FormField
-                as={ChoiceBox}
-                {...field('leaveTypeId')}
-                options={types.map(({ id, name }) => ({ value: id, label: name }))}
-            />
+            <FormField as={ChoiceBox} {...field('leaveTypeId')} options={typeOptions} />
             <FormField as={DateBox} {...field('startDate')} startAt={today} onChange={keepEndAfter} />
             <FormField as={DateBox} {...field('endDate')} startAt={startDate ?? today} />
             <FormField as={SwitchBox} {...field('startHalf')} subtitle={t('leave.form.startHalfHint')} />
@@ -79,11 +90,14 @@ const LeaveFormScreen = ({ navigation, route }) => {
     const noTypes = useNoTypesPlaceholder();
     const types = typesOf(records.data?.leaveTypes).filter(({ retired }) => !retired);
     const title = t(employeeId === myId ? 'leave.form.title' : 'leave.record');
-    return types.length > 0 ? (
+    const gone = { icon: 'file-hidden', title: t('common.refusals.notFound') };
+    return types.length > 0 && records.data.employee ? (
         <LeaveForm records={records.data} types={types} title={title} onDone={navigation.goBack} />
     ) : (
         <Page title={title}>
-            <QueryState query={records}>{() => <Placeholder {...noTypes} />}</QueryState>
+            <QueryState query={records}>
+                {({ employee }) => <Placeholder {...(employee ? noTypes : gone)} />}
+            </QueryState>
         </Page>
     );
 };
