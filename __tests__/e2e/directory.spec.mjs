@@ -1,8 +1,6 @@
 import { pickPhoto, plainPhoto } from '../../dev/drive/photos.mjs';
 import { db } from '../../functions/lib/admin.js';
-import { button, expect, field, openTab, sheet, test, text } from './fixtures.mjs';
-
-const row = (page, name) => page.getByRole('button', { name });
+import { button, expect, field, openTab, row, sheet, test, text } from './fixtures.mjs';
 
 test('a colleague is found, with their card and their place in the tree', async ({ phone, team }) => {
     const { hr, manager, employee, colleague } = team;

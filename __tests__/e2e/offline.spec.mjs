@@ -2,9 +2,8 @@ import { createCompany } from '../../dev/company/index.mjs';
 import { restartOffline } from '../../dev/drive/offline.mjs';
 import { plainPhoto } from '../../dev/drive/photos.mjs';
 import { DAY } from '../../functions/domain/days.js';
-import { button, enterPassword, expect, field, openTab, sheet, test, text } from './fixtures.mjs';
+import { button, enterPassword, expect, field, openTab, row, sheet, test, text } from './fixtures.mjs';
 
-const row = (page, name) => page.getByRole('button', { name });
 const bannerPhoto = (page) => page.getByRole('group', { name: 'Welcome photos' }).locator('img');
 const keptOn = async (page) => JSON.stringify(await page.context().storageState({ indexedDB: true }));
 

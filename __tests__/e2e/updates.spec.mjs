@@ -1,7 +1,5 @@
 import { pickPhoto, plainPhoto } from '../../dev/drive/photos.mjs';
-import { button, expect, field, sheet, test, text } from './fixtures.mjs';
-
-const row = (page, title) => page.getByRole('button', { name: new RegExp(`^${title}`) });
+import { button, expect, field, row, sheet, test, text } from './fixtures.mjs';
 
 test('HR publishes to a department, edits and withdraws, and its people follow', async ({ phone, team }) => {
     await team.hr.act('saveDepartment', { id: 'works', name: 'Works' });
@@ -15,10 +13,10 @@ test('HR publishes to a department, edits and withdraws, and its people follow',
     });
     await team.changePerson(team.employee, { departmentId: 'paint' });
     const [hr, employee] = await Promise.all([phone(team.hr), phone(team.employee)]);
-    const dot = row(employee, 'Updates').getByRole('img', { name: 'Unread' });
+    const dot = row(employee, /^Updates/).getByRole('img', { name: 'Unread' });
     await expect(text(employee, 'Announcements from HR will appear here.')).toBeVisible();
 
-    await row(hr, 'Updates').click();
+    await row(hr, /^Updates/).click();
     await button(hr, 'New announcement').click();
     await field(hr, 'Title').fill('Fire drill');
     await field(hr, 'Message').fill('Meet in the yard at noon.');
@@ -33,14 +31,14 @@ test('HR publishes to a department, edits and withdraws, and its people follow',
     await dot.click();
     await expect(employee.getByRole('img', { name: 'Paint Shop: 1 person' })).toBeVisible();
     await expect(text(employee, 'Your attendance rate')).toBeVisible();
-    await expect(row(employee, 'Fire drill')).toBeVisible();
+    await expect(row(employee, /^Fire drill/)).toBeVisible();
     await expect(row(employee, 'Sales targets')).toBeHidden();
     await employee.goBack();
     await expect(button(employee, 'Updates')).toBeVisible();
     await expect(dot).toBeHidden();
 
-    await row(employee, 'Fire drill').click();
-    await row(hr, 'Fire drill').click();
+    await row(employee, /^Fire drill/).click();
+    await row(hr, /^Fire drill/).click();
     await button(hr, 'Edit').click();
     await field(hr, 'Message').fill('Meet in the yard at one.');
     await button(hr, 'Save').click();
