@@ -12,7 +12,7 @@ const openSecurity = async (page) => {
 };
 
 const signOutFromSecurity = async (page) => {
-    await button(page, 'Sign out Browser (phone)').first().click();
+    await button(page, 'Sign out').click();
     await button(sheet(page), 'Sign out').click();
 };
 

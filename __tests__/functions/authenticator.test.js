@@ -2,6 +2,7 @@ import { beginSignIn, enrolAuthenticator, swapKey, wrongCodeFor } from '../../de
 import { createCompany, withNewSession } from '../../dev/company/index.mjs';
 import { MINUTE } from '../../functions/domain/days';
 import { codeAt } from '../../functions/domain/totp';
+import { auth } from '../../functions/lib/admin';
 import { factorsRef } from '../../functions/lib/factors';
 import { unseal } from '../../functions/lib/secrets';
 import { accountRef } from '../../functions/lib/store';
@@ -210,4 +211,14 @@ describe("HR's reset", () => {
             'security.nothingToReset',
         );
     });
+});
+
+test("the operator's documented steps recover a sole HR admin", async () => {
+    const { hr } = await createCompany();
+    await enrolAuthenticator(hr);
+    await auth.deleteUser(hr.authUserId);
+
+    await auth.createUser({ uid: hr.authUserId, email: hr.email, emailVerified: true });
+    await factorsRef(hr.authUserId).delete();
+    expect((await beginSignIn(hr)).grant.account).toMatchObject({ employeeId: hr.id, role: 'hr_admin' });
 });

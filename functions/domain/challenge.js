@@ -22,12 +22,16 @@ export const isPastClaiming = ({ expiresAt }, now) => now >= expiresAt + CLAIM_G
 export const placeOfTimezone = (timezone) =>
     /^(?!Etc\/)\w+\//i.test(timezone) ? timezone.split('/').at(-1).replaceAll('_', ' ') : null;
 
-/** `silent` asks no approval phone, for someone who is about to enter a code. */
+/**
+ * `silent` asks no approval phone, for someone who is about to enter a code. `asLeaver` opens a leaver's
+ * payslips although an invitation is waiting for them.
+ */
 export const startInput = v.object({
     deviceName: text(80),
     timezone: optional(text(64)),
     phone: optional(phoneCredential),
     silent: flag,
+    asLeaver: flag,
 });
 
 /** The secret is known only to the device that began the challenge. */

@@ -7,10 +7,11 @@ import { useSecurityStore } from '../context/securityStore';
 import {
     approveOwnSignIn,
     claimApproval,
+    restartChallenge,
     signInByCode,
     signInByKeptKey,
 } from '../services/secondFactor.service';
-import { abandonSignIn, continueSignIn } from '../services/signIn.service';
+import { abandonSignIn } from '../services/signIn.service';
 import { watchSource } from '../services/store.service';
 import { useAction } from './data';
 import { useActionForm } from './form';
@@ -58,7 +59,7 @@ export const useChallengeProgress = ({ challengeId, expiresAt, approval }) => {
 
 export const useIsLockedOut = ({ lockedUntil }) => useClock((now) => lockedUntil > now);
 
-export const useNewRequest = () => useAction(continueSignIn);
+export const useNewRequest = () => useAction(restartChallenge);
 
 export const useOwnApproval = () => useAction(notingLock(approveOwnSignIn));
 

@@ -5,8 +5,11 @@ import { useSecurityStore } from '../context/securityStore';
 import { serverNow } from '../context/sessionStore';
 import { callAction, callFunction } from './call.service';
 import { beginSession } from './session.service';
-import { startChallenge } from './signIn.service';
+import { continueSignIn } from './signIn.service';
 import { authenticatorKey, passDeviceLock, readBehindLock } from './thisPhone.service';
+
+// A leaver who has come this far has already passed over any invitation.
+export const restartChallenge = (options) => continueSignIn({ ...options, asLeaver: true });
 
 const finish = async (send) => {
     const { challengeId, secret } = useSecurityStore.getState().attempt;
@@ -21,7 +24,7 @@ const finishAtLeisure = async (send) => {
         if (refusal.code !== 'security.expired') {
             throw refusal;
         }
-        if ((await startChallenge({ silent: true })).step !== 'done') {
+        if ((await restartChallenge({ silent: true })).step !== 'done') {
             await finish(send);
         }
     }

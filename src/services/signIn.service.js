@@ -26,9 +26,15 @@ export const provePassword = ({ email, password }) =>
         ),
     );
 
-export const startChallenge = async ({ silent }) => {
+/** Call once the password is proven. Gives `{ step }`: `done`, `join` or `secondFactor`. */
+export const continueSignIn = async ({ silent, asLeaver } = {}) => {
     const phone = await approvalCredential.read();
-    const answer = await callFunction('startChallenge', { ...device.identity.describe(), phone, silent });
+    const answer = await callFunction('startChallenge', {
+        ...device.identity.describe(),
+        phone,
+        silent,
+        asLeaver,
+    });
     if (answer.step === 'done') {
         await beginSession(answer.grant);
     } else if (answer.step === 'secondFactor') {
@@ -37,9 +43,6 @@ export const startChallenge = async ({ silent }) => {
     }
     return answer;
 };
-
-/** Call once the password is proven. Gives `{ step }`: `done`, `join` or `secondFactor`. */
-export const continueSignIn = () => startChallenge({ silent: false });
 
 export const signIn = async (credentials) => {
     await provePassword(credentials);

@@ -9,7 +9,9 @@ import {
 } from '../../domain/challenge.js';
 import { DAY } from '../../domain/days.js';
 import { approvingPhones, hasSecondFactor, lockedUntil, registeredPhones } from '../../domain/factors.js';
+import { LEAVER } from '../../domain/roles.js';
 import { latestPrompt } from '../../domain/sources/challenges.js';
+import { invitationsTo } from '../../domain/sources/people.js';
 import { db } from '../../lib/admin.js';
 import { saveFactors } from '../../lib/factors.js';
 import { notify } from '../../lib/notify.js';
@@ -17,6 +19,7 @@ import { PASSWORD } from '../../lib/perform.js';
 import { countUse } from '../../lib/rateLimit.js';
 import { hashSecret, newSecret } from '../../lib/secrets.js';
 import { addSession, readMembership } from '../../lib/sessions.js';
+import { readList } from '../../lib/store.js';
 import { isTimezone } from '../../lib/zone.js';
 import { challengeRef, challengeSecretRef } from './challengeStore.js';
 import { phoneHolding } from './codes.js';
@@ -24,7 +27,12 @@ import { withFactors } from './withFactors.js';
 
 const KEPT_FOR = 30 * DAY;
 
-/** Whether approval phones are `asked`. If not, the person can still sign in with a code. */
+const isLeaverInvited = async ({ tx, user, input }, { role }) =>
+    role === LEAVER &&
+    !input.asLeaver &&
+    (await readList(tx, invitationsTo({ email: user.email }))).length > 0;
+
+/** Gives `asked`, or why no approval phone is. The person can then still sign in with a code. */
 const approvalFor = ({ factors, input, now }, ownPhone) => {
     const others = approvingPhones(factors).filter((phone) => phone !== ownPhone);
     if (others.length === 0) {
@@ -76,7 +84,7 @@ export const startChallenge = {
     run: withFactors(async (context) => {
         const { tx, user, factors, input, now } = context;
         const membership = await readMembership(tx, user.uid, now);
-        if (!membership) {
+        if (!membership || (await isLeaverInvited(context, membership))) {
             return { step: 'join' };
         }
         if (!hasSecondFactor(factors)) {

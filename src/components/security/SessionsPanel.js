@@ -2,53 +2,62 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useRevokeSession } from '../../hooks/security';
-import { useAccount, useSignOut } from '../../hooks/session';
+import { useAccount } from '../../hooks/session';
 import { formatMoment } from '../../utils/format';
 import { Callout, ConfirmSheet, IconButton, ListRow, Panel, StatusLabel } from '../kit';
+
+/** Asks about one `session`, or without it about all the `others`. */
+const RevokeSheet = ({ session, others, phones, onClose }) => {
+    const { t } = useTranslation();
+    const revoke = useRevokeSession();
+    const ending = session ? [session] : others;
+    const suspendsPhone = phones.some(({ sessionId }) => ending.some(({ id }) => id === sessionId));
+    return (
+        <ConfirmSheet
+            destructive
+            title={
+                session
+                    ? t('security.sessions.askOne', { name: session.deviceName })
+                    : t('security.sessions.askOthers')
+            }
+            message={t('security.sessions.message')}
+            confirmLabel={t('security.sessions.confirm')}
+            onConfirm={() => revoke.mutateAsync(session ? { id: session.id } : { allOthers: true })}
+            onClose={onClose}
+        >
+            {suspendsPhone ? <Callout tone="warning" message={t('security.sessions.suspends')} /> : null}
+        </ConfirmSheet>
+    );
+};
 
 const SessionsPanel = ({ security: { sessions, phones } }) => {
     const { t } = useTranslation();
     const { sessionId } = useAccount();
-    const revoke = useRevokeSession();
-    const signOut = useSignOut();
     const [question, setQuestion] = useState(null);
-    const own = sessions.filter(({ id }) => id === sessionId);
-    const others = sessions.filter(({ id }) => id !== sessionId);
-
-    const askToRevoke = (title, ending, which) =>
-        setQuestion({
-            title,
-            onConfirm: () => revoke.mutateAsync(which),
-            suspendsPhone: phones.some((phone) => ending.some(({ id }) => id === phone.sessionId)),
-        });
-    const askAbout = (session) =>
-        session.id === sessionId
-            ? setQuestion({ title: t('security.sessions.askOwn'), onConfirm: signOut.mutateAsync })
-            : askToRevoke(t('security.sessions.askOne', { name: session.deviceName }), [session], {
-                  id: session.id,
-              });
-
+    const own = sessions.find(({ id }) => id === sessionId);
+    const others = sessions.filter((session) => session !== own);
     return (
         <>
             <Panel title={t('security.sessions.heading')}>
-                {[...own, ...others].map((session) => (
+                {own ? (
+                    <ListRow
+                        icon="cellphone"
+                        title={own.deviceName}
+                        below={<StatusLabel tone="success" label={t('security.thisPhone')} />}
+                    />
+                ) : null}
+                {others.map((session) => (
                     <ListRow
                         key={session.id}
                         icon="cellphone"
                         title={session.deviceName}
-                        {...(session.id === sessionId
-                            ? { below: <StatusLabel tone="success" label={t('security.thisPhone')} /> }
-                            : {
-                                  subtitle: t('security.sessions.lastUsed', {
-                                      time: formatMoment(session.lastUsedAt),
-                                  }),
-                              })}
+                        subtitle={t('security.sessions.lastUsed', { time: formatMoment(session.lastUsedAt) })}
                         trailing={
                             <IconButton
                                 icon="logout"
                                 tone="muted"
                                 label={t('security.sessions.signOutOne', { name: session.deviceName })}
-                                onPress={() => askAbout(session)}
+                                onPress={() => setQuestion({ session })}
                             />
                         }
                     />
@@ -59,25 +68,17 @@ const SessionsPanel = ({ security: { sessions, phones } }) => {
                         tone="danger"
                         title={t('security.sessions.signOutOthers')}
                         chevron={false}
-                        onPress={() =>
-                            askToRevoke(t('security.sessions.askOthers'), others, { allOthers: true })
-                        }
+                        onPress={() => setQuestion({ session: null })}
                     />
                 ) : null}
             </Panel>
             {question ? (
-                <ConfirmSheet
-                    destructive
-                    title={question.title}
-                    message={t('security.sessions.message')}
-                    confirmLabel={t('security.sessions.confirm')}
-                    onConfirm={question.onConfirm}
+                <RevokeSheet
+                    {...question}
+                    others={others}
+                    phones={phones}
                     onClose={() => setQuestion(null)}
-                >
-                    {question.suspendsPhone ? (
-                        <Callout tone="warning" message={t('security.sessions.suspends')} />
-                    ) : null}
-                </ConfirmSheet>
+                />
             ) : null}
         </>
     );

@@ -56,8 +56,10 @@ const Attempt = ({ attempt, backButton }) => {
             </StepPage>
         );
     }
+    const needsRequest =
+        name === 'approval' && (attempt.approval !== 'asked' || progress.status === 'expired');
     return (
-        <StepPage name={name}>
+        <StepPage name={needsRequest ? 'newRequest' : name}>
             {attempt.isSuspendedPhone ? <Callout message={t('security.secondFactor.suspended')} /> : null}
             <Step key={name} way={name} attempt={attempt} {...progress} />
             <View>

@@ -1,6 +1,7 @@
 // The account's second factors, password and sessions.
 import { useTranslation } from 'react-i18next';
 import { Callout, ListRow, Page, Panel, QueryState } from '../../../components/kit';
+import SignOutButton from '../../../components/profile/SignOutButton';
 import ApprovalPhonesPanel from '../../../components/security/ApprovalPhonesPanel';
 import AuthenticatorPanel from '../../../components/security/AuthenticatorPanel';
 import SessionsPanel from '../../../components/security/SessionsPanel';
@@ -50,6 +51,7 @@ const SecurityScreen = ({ navigation }) => {
                             ) : null}
                         </Panel>
                         <SessionsPanel security={security} />
+                        <SignOutButton />
                     </>
                 )}
             </QueryState>
