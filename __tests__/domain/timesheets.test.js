@@ -44,7 +44,6 @@ test.each(['25', '-1', '24.01', '24:01', '7:60', '7:3', '1e1', '0x8', '7.5.5', '
         expect(problemIn(gridOf('1', text))).toEqual({
             code: 'timesheets.hours',
             field: 'rows.1.hours.0',
-            params: { day: weekStart },
         });
     },
 );

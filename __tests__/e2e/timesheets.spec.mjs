@@ -25,8 +25,8 @@ test('Acceptance 8: 25 h on one day is rejected, and a submitted week is read-on
     const monday = field(page, 'Atlas, Monday');
     expect((await monday.boundingBox()).width).toBeGreaterThanOrEqual(44);
 
-    await monday.pressSequentially('25');
-    await expect(page.getByRole('alert')).toContainText('enter 0 to 24 hours');
+    await monday.fill('25');
+    await expect(page.getByRole('alert')).toContainText('Enter 0 to 24 hours');
     await expect(monday).toHaveValue('25');
     await expect(button(page, 'Submit week')).toBeDisabled();
 
@@ -84,6 +84,7 @@ test('rows come from earlier weeks, and typed hours survive a lost connection an
 
     await page.context().setOffline(true);
     await field(page, 'Birch, Friday').fill('2:15');
+    await expect(text(page, 'Kept on this phone')).toBeVisible();
     await page.goto('about:blank');
     await page.context().setOffline(false);
     await page.goto('/');
@@ -94,4 +95,25 @@ test('rows come from earlier weeks, and typed hours survive a lost connection an
     await button(page, 'Remove row').click();
     await button(sheet(page), 'Remove').click();
     await expect.poll(storedHours).toBe(6);
+});
+
+test('a closed month’s days are read-only, and hours that arrive too late are not dropped unasked', async ({
+    phone,
+    team,
+}) => {
+    await team.employee.act('saveTimesheet', weekOf('2025-03-31', { Atlas: ['8'] }));
+    await team.org.ref.update({ closedMonths: ['2025-03'] });
+    const page = await phone(team.employee);
+    await page.goto('/timesheet/2025-03-31');
+    await expect(text(page, 'March 2025 is closed')).toBeVisible();
+    await expect(field(page, 'Atlas, Monday')).not.toBeEditable();
+
+    await page.context().setOffline(true);
+    await field(page, 'Atlas, Tuesday').fill('5');
+    await team.employee.act('submitTimesheet', weekOf('2025-03-31', { Atlas: ['8', '6'] }));
+    await page.context().setOffline(false);
+    await expect(page.getByRole('alert')).toContainText('This week has been submitted');
+    await button(page, 'Discard unsaved changes').click();
+    await expect(page.getByRole('alert')).toBeHidden();
+    await expect(field(page, 'Atlas, Tuesday')).toHaveValue('6');
 });

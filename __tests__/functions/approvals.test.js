@@ -163,6 +163,11 @@ test('a long inbox comes in pages, and approving several passes over those that 
         ...(await idsIn(manager, { view: 'pending', after: next })),
     ]).toEqual(ids);
 
+    const teammate = await addPerson({ managerId: manager.id });
+    ids.push(await ask(teammate));
+    await manager.act('nameStandIn', { standInId: employee.id, from: today, to: addDays(today, 1) });
+    expect(await inboxOf(employee)).toEqual(ids.slice(-1));
+
     const notTheirs = await ask(colleague);
     const { refused } = await manager.act('approveSeveral', { ids: [ids[0], notTheirs, 'gone', ids[1]] });
     expect(refused).toMatchObject([

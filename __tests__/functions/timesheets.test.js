@@ -96,3 +96,39 @@ test('a week that straddles a closed month keeps the closed days, and can still 
     await expect(save('2024-12-09')).rejects.toMatchObject(closed);
     await expect(decide(inside, 'approved')).rejects.toMatchObject(closed);
 });
+
+test('the approver sees each day’s clocked hours, leave and holiday, across the turn of a year', async () => {
+    const {
+        hr,
+        manager: approver,
+        employee: person,
+    } = await createTeam({ timezone: 'UTC', now: midnightOf('2025-01-01') });
+    const at = (moment) => ({ now: Date.parse(`${moment}Z`) });
+    const before = at('2025-12-01T09:00');
+    await hr.act('saveLeaveType', { id: 'annual', name: 'Days off', annualDays: 10 }, before);
+    await hr.act('saveHolidayCalendar', { id: 'main', name: 'Main', isDefault: true }, before);
+    await hr.act(
+        'saveHolidays',
+        { calendarId: 'main', holidays: [{ date: '2026-01-01', name: 'New Year' }] },
+        before,
+    );
+    const halfDay = {
+        leaveTypeId: 'annual',
+        startDate: '2025-12-31',
+        endDate: '2025-12-31',
+        startHalf: true,
+    };
+    await hr.act('recordLeave', { id: 'eve', employeeId: person.id, ...halfDay }, before);
+    const place = { note: 'At home', fix: { lat: 51, lng: 0, accuracyM: 10, ageMs: 0 } };
+    await person.act('recordClockEvent', { id: 'in', type: 'in', ...place }, at('2026-01-02T09:00'));
+    await person.act('recordClockEvent', { id: 'out', type: 'out', ...place }, at('2026-01-02T15:30'));
+
+    const { approvalId } = await person.act('submitTimesheet', weekOf('2025-12-29'));
+    const { details } = await approver.act('showApproval', { id: approvalId });
+    expect(details.days.slice(2, 6)).toEqual([
+        { day: '2025-12-31', kind: 'working', holiday: null, leave: 0.5, clocked: 0 },
+        { day: '2026-01-01', kind: 'holiday', holiday: 'New Year', leave: 0, clocked: 0 },
+        { day: '2026-01-02', kind: 'working', holiday: null, leave: 0, clocked: 6.5 * HOUR },
+        { day: '2026-01-03', kind: 'restDay', holiday: null, leave: 0, clocked: 0 },
+    ]);
+});

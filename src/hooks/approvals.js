@@ -100,15 +100,17 @@ export const useReassignmentForm = ({ id, assigneeId }, onDone) =>
         onDone,
     });
 
-/** Its data is `{ named, covering }`: one's own stand-in, and those for whom one stands in, until they end. */
+/** Its data has the stand-in one has `named` and the queues one is `covering`, each until its last day. */
 export const useStandIns = () => {
-    const { employeeId } = useAccount();
+    const { employeeId: id, role } = useAccount();
     const today = useToday();
+    const isOwn = (queue) => queue.id === id;
     const select = (queues) => {
         const current = queues.filter(({ standIn }) => standIn?.to >= today);
         return {
-            named: current.find(({ id }) => id === employeeId)?.standIn ?? null,
-            covering: current.filter(({ id }) => id !== employeeId),
+            hasTeam: isApprover({ id, role }, queues.filter(isOwn), today),
+            named: current.find(isOwn)?.standIn ?? null,
+            covering: current.filter((queue) => !isOwn(queue)),
         };
     };
     return useLive(watchedQueues, {}, { select });

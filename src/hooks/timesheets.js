@@ -13,8 +13,9 @@ import {
     rowsOf,
 } from '@staffroom/functions/domain/timesheets/grid';
 import { closedDaysOf, daysOfWeek, isLocked, weekEndOf } from '@staffroom/functions/domain/timesheets/week';
+import { replaceEqualDeep } from '@tanstack/react-query';
 import { t } from 'i18next';
-import { useCallback, useEffect, useMemo } from 'react';
+import { useCallback, useEffect, useMemo, useRef } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 import { useDraftStore } from '../context/timesheetDraftStore';
 import { discardDraft, keepDraft, keepSavingDrafts, submitWeek } from '../services/timesheets.service';
@@ -43,12 +44,16 @@ export const useWeekDays = (weekStart) => {
         [monthOf(weekEnd)]: useLive(attendanceMonth, { month: monthOf(weekEnd) }).data,
     };
     const closedDays = organization ? closedDaysOf(organization, weekStart) : [];
-    return daysOfWeek(weekStart).map((day) => ({
+    const days = daysOfWeek(weekStart).map((day) => ({
         day,
         isClosed: closedDays.includes(day),
         clocked: workedOn(months[monthOf(day)], day),
         ...calendar?.[day],
     }));
+    // The list stays the same object until a day changes, so that a save redraws no row.
+    const shown = useRef();
+    shown.current = replaceEqualDeep(shown.current, days);
+    return shown.current;
 };
 
 export const isEditable = ({ week }, days) => !isLocked(week) && days.some(({ isClosed }) => !isClosed);
@@ -74,22 +79,29 @@ export const useDraftProgress = ({ weekStart }) =>
         }),
     );
 
-export const useSheetEditor = (sheet) =>
-    useMemo(() => {
-        const edit = (change) => keepDraft(sheet.weekStart, change(rowsNow(sheet)));
-        const editRow = (id, change) =>
-            edit((rows) => rows.map((row) => (row.id === id ? { ...row, ...change(row) } : row)));
-        const blank = ({ project, task }) => ({ id: newId(), project, task, hours: NO_HOURS });
-        return {
-            type: (id, column, text) =>
-                editRow(id, ({ hours }) => ({ hours: hours.map((old, at) => (at === column ? text : old)) })),
-            add: (names) =>
-                edit((rows) => [...rows, ...missingFrom(rows, names).map(blank)].slice(0, MOST_ROWS)),
-            rename: (id, name) => editRow(id, () => name),
-            remove: (id) => edit((rows) => rows.filter((row) => row.id !== id)),
-            discard: () => discardDraft(sheet.weekStart),
-        };
-    }, [sheet]);
+const blankRow = ({ project, task }) => ({ id: newId(), project, task, hours: NO_HOURS });
+
+const editorOf = (sheetRef) => {
+    const edit = (change) => keepDraft(sheetRef.current.weekStart, change(rowsNow(sheetRef.current)));
+    const editRow = (id, change) =>
+        edit((rows) => rows.map((row) => (row.id === id ? { ...row, ...change(row) } : row)));
+    return {
+        type: (id, column, text) =>
+            editRow(id, ({ hours }) => ({ hours: hours.map((old, at) => (at === column ? text : old)) })),
+        add: (names) =>
+            edit((rows) => [...rows, ...missingFrom(rows, names).map(blankRow)].slice(0, MOST_ROWS)),
+        rename: (id, name) => editRow(id, () => name),
+        remove: (id) => edit((rows) => rows.filter((row) => row.id !== id)),
+        discard: () => discardDraft(sheetRef.current.weekStart),
+    };
+};
+
+/** Its functions never change, and act on the latest `sheet`. */
+export const useSheetEditor = (sheet) => {
+    const latest = useRef();
+    latest.current = sheet;
+    return useMemo(() => editorOf(latest), []);
+};
 
 /** Names `row`, or a new one without it. */
 export const useRowForm = (sheet, row, onDone) => {

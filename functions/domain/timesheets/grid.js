@@ -38,22 +38,24 @@ export const dayTotalsOf = (rows) =>
 
 /** The first reason why the grid cannot be saved, as `{ code, field, params }`, or null. */
 export const problemIn = ({ weekStart, rows }) => {
-    const days = daysOfWeek(weekStart);
     for (const [index, row] of rows.entries()) {
         const column = row.hours.map(parseHours).indexOf(null);
         if (column >= 0) {
-            const field = `rows.${index}.hours.${column}`;
-            return { code: 'timesheets.hours', field, params: { day: days[column] } };
+            return { code: 'timesheets.hours', field: `rows.${index}.hours.${column}` };
         }
     }
     const overfull = dayTotalsOf(rows).findIndex((total) => total > DAY);
     if (overfull >= 0) {
-        return { code: 'timesheets.dayTooLong', field: 'rows', params: { day: days[overfull] } };
+        return {
+            code: 'timesheets.dayTooLong',
+            field: 'rows',
+            params: { day: daysOfWeek(weekStart)[overfull] },
+        };
     }
     const isRepeated = [workKeyOf, (row) => row.id].some(
         (keyOf) => new Set(rows.map(keyOf)).size < rows.length,
     );
-    return isRepeated ? { code: 'timesheets.repeatedRow', field: 'rows', params: {} } : null;
+    return isRepeated ? { code: 'timesheets.repeatedRow', field: 'rows' } : null;
 };
 
 const entryIdOf = (row, date) => `${row.id}_${date}`;

@@ -1,6 +1,7 @@
 // Approving and rejecting, one request or several.
 import { decisionInput, severalInput } from '../../domain/approvalInputs.js';
 import { mayDecide } from '../../domain/approvers.js';
+import { HOUR } from '../../domain/days.js';
 import { Refusal, forbid, found, refuse } from '../../domain/refusal.js';
 import { STAFF } from '../../domain/roles.js';
 import { db } from '../../lib/admin.js';
@@ -63,6 +64,7 @@ export const decideApproval = {
 export const approveSeveral = {
     access: STAFF,
     input: severalInput,
+    limit: { count: 120, per: HOUR },
     transaction: false,
     run: async (context) => {
         const refused = [];

@@ -18,6 +18,13 @@ const readPage = async (source, after) => {
     return { items, next: last ? [last[orderedBy], last.id] : null };
 };
 
+// One's own requests may wait in a queue that one serves, and even fill a page of it.
+const readOthersPage = async (source, after, me) => {
+    const { items, next } = await readPage(source, after);
+    const others = items.filter(({ employeeId }) => employeeId !== me.id);
+    return others.length === 0 && next ? readOthersPage(source, next, me) : { items: others, next };
+};
+
 const VIEWS = {
     pending: async (context) => {
         const { org, me, input } = context;
@@ -27,8 +34,7 @@ const VIEWS = {
             return { items: [], next: null };
         }
         const source = waitingApprovals({ orgId: org.id, queueIds, kind: input.kind });
-        const { items, next } = await readPage(source, input.after);
-        return { items: items.filter(({ employeeId }) => employeeId !== me.id), next };
+        return readOthersPage(source, input.after, me);
     },
     history: ({ org, me, input: { kind, after } }) =>
         readPage(decidedApprovals({ orgId: org.id, ownerIds: ownerIdsOf(me), kind }), after),

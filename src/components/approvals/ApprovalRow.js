@@ -8,14 +8,18 @@ import PersonPortrait from '../people/PersonPortrait';
 import ApprovalStatus from './ApprovalStatus';
 import { KINDS } from './kinds';
 
-const Standing = ({ approval: { status, submittedAt, ownerName }, showsOwner }) => {
+const Standing = ({ approval: { kind, status, submittedAt, ownerName }, showsOwner }) => {
     const { t } = useTranslation();
-    if (status !== 'pending') {
-        return <ApprovalStatus status={status} />;
-    }
     const sent = t('approvals.sent', { when: formatInstant(submittedAt, 'short') });
     const owner = ownerName ? t('approvals.with', { name: ownerName }) : t('approvals.withHr');
-    return <Text variant="caption">{joinFacts(sent, showsOwner && owner)}</Text>;
+    return (
+        <>
+            <Text variant="caption">
+                {joinFacts(t(`approvals.kinds.${kind}.name`), sent, showsOwner && owner)}
+            </Text>
+            {status === 'pending' ? null : <ApprovalStatus status={status} />}
+        </>
+    );
 };
 
 const ApprovalRow = ({ approval, showsOwner, isSelected, onSelect, onOpen }) => {

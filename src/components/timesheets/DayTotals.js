@@ -1,6 +1,7 @@
 // A band of figures under the grid: the hours entered, or those clocked, on each day.
 import { DAY } from '@staffroom/functions/domain/days';
 import { sumOf } from '@staffroom/functions/domain/timesheets/hours';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { formatDay } from '../../utils/format';
@@ -11,6 +12,24 @@ import { hoursFigure, hoursInWords } from './wording';
 
 const NONE = '–';
 
+const DayTotal = memo(({ title, day, total, isWrong }) => (
+    <View
+        accessible
+        role="group"
+        aria-label={`${title}, ${formatDay(day, 'weekdayLong')}: ${hoursInWords(total)}`}
+    >
+        <Text
+            variant="detail"
+            tone={isWrong ? 'danger' : 'muted'}
+            centered
+            tabular
+            maxFontSizeMultiplier={MOST_COLUMN_SCALE}
+        >
+            {total > 0 ? hoursFigure(total) : NONE}
+        </Text>
+    </View>
+));
+
 const DayTotals = ({ title, days, totals, wrongColumn, problem }) => (
     <GridBand
         title={title}
@@ -18,21 +37,7 @@ const DayTotals = ({ title, days, totals, wrongColumn, problem }) => (
         problem={problem}
         days={days}
         renderDay={({ day }, column) => (
-            <View
-                accessible
-                role="group"
-                aria-label={`${title}, ${formatDay(day, 'weekdayLong')}: ${hoursInWords(totals[column])}`}
-            >
-                <Text
-                    variant="detail"
-                    tone={column === wrongColumn ? 'danger' : 'muted'}
-                    centered
-                    tabular
-                    maxFontSizeMultiplier={MOST_COLUMN_SCALE}
-                >
-                    {totals[column] > 0 ? hoursFigure(totals[column]) : NONE}
-                </Text>
-            </View>
+            <DayTotal title={title} day={day} total={totals[column]} isWrong={column === wrongColumn} />
         )}
     />
 );

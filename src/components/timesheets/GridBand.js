@@ -47,14 +47,14 @@ const GridBand = ({ days, renderDay, problem, ...heading }) => {
 };
 
 const styles = StyleSheet.create({
-    band: { paddingBottom: spacing.sm, borderBottomWidth: StyleSheet.hairlineWidth },
+    band: { paddingBottom: spacing.md, borderBottomWidth: StyleSheet.hairlineWidth },
     heading: {
         minHeight: sizes.target,
         flexDirection: 'row',
         alignItems: 'center',
         gap: spacing.sm,
         paddingHorizontal: spacing.lg,
-        paddingTop: spacing.xs,
+        paddingVertical: spacing.sm,
     },
     title: { flexShrink: 1 },
     total: { marginLeft: 'auto', flexShrink: 0 },

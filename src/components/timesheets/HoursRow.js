@@ -1,6 +1,6 @@
 // One project or task across the week. Without `onType` it is read-only.
 import { parseHours, totalOf } from '@staffroom/functions/domain/timesheets/hours';
-import { useMemo, useRef, useState } from 'react';
+import { memo, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { formatDay } from '../../utils/format';
 import GridBand from './GridBand';
@@ -27,7 +27,6 @@ const HoursRow = ({ row, days, onType, onEdit }) => {
         (text, column) =>
             parseHours(text) === null && (column !== focused || parseHours(`${text}0`) === null),
     );
-    const wrongDay = days[wrong.indexOf(true)]?.day;
     const name = rowInWords(row);
 
     return (
@@ -36,7 +35,7 @@ const HoursRow = ({ row, days, onType, onEdit }) => {
             subtitle={row.task}
             total={hoursInWords(totalOf(row.hours))}
             action={onEdit && { label: t('timesheets.row.edit', { name }), onPress: () => onEdit(row) }}
-            problem={wrongDay && t('timesheets.refusals.hours', { day: wrongDay })}
+            problem={wrong.includes(true) && t('timesheets.refusals.hours')}
             days={days}
             renderDay={({ day, kind, isClosed }, column) => (
                 <HoursCell
@@ -54,4 +53,4 @@ const HoursRow = ({ row, days, onType, onEdit }) => {
     );
 };
 
-export default HoursRow;
+export default memo(HoursRow);

@@ -1,7 +1,7 @@
 // A submitted week in the approvals inbox: its grid, entered against clocked.
 import { dayTotalsOf } from '@staffroom/functions/domain/timesheets/grid';
 import { sumOf } from '@staffroom/functions/domain/timesheets/hours';
-import { t } from 'i18next';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../theme';
 import { joinFacts } from '../../utils/format';
@@ -13,6 +13,7 @@ import HoursRow from './HoursRow';
 import { hoursInWords, weekInWords } from './wording';
 
 const Details = ({ approval: { firstDay, summary }, details: { days } }) => {
+    const { t } = useTranslation();
     const clocked = sumOf(days.map((day) => day.clocked));
     const difference = summary.total - clocked;
     const figures = [
@@ -43,7 +44,6 @@ const styles = StyleSheet.create({
     edgeToEdge: { marginHorizontal: -spacing.lg },
 });
 
-const summarize = ({ firstDay, summary }) =>
-    joinFacts(t('timesheets.title'), weekInWords(firstDay), hoursInWords(summary.total));
+const summarize = ({ firstDay, summary }) => joinFacts(weekInWords(firstDay), hoursInWords(summary.total));
 
 export default { summarize, Details };

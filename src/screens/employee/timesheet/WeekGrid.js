@@ -1,7 +1,7 @@
 // The week's rows and totals, and the ways to add and change rows.
 import { MOST_ROWS, dayTotalsOf, missingFrom } from '@staffroom/functions/domain/timesheets/grid';
 import { addWeeks } from '@staffroom/functions/domain/timesheets/week';
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button, Placeholder } from '../../../components/kit';
@@ -57,10 +57,11 @@ const AddRows = ({ sheet, isEmpty, onAdd }) => {
 const WeekGrid = ({ sheet, days }) => {
     const ids = useRows(sheet, (rows) => rows.map(({ id }) => id));
     const [naming, setNaming] = useState(null);
+    const rename = useCallback((row) => setNaming({ row }), []);
     return (
         <>
             {ids.map((id) => (
-                <LiveRow key={id} sheet={sheet} id={id} days={days} onEdit={(row) => setNaming({ row })} />
+                <LiveRow key={id} sheet={sheet} id={id} days={days} onEdit={rename} />
             ))}
             {isEditable(sheet, days) && ids.length < MOST_ROWS ? (
                 <AddRows sheet={sheet} isEmpty={ids.length === 0} onAdd={() => setNaming({})} />

@@ -46,7 +46,7 @@ const ApprovalScreen = ({ navigation, route }) => {
     const { t } = useTranslation();
     const query = useApproval(route.params.id);
     const [isReassigning, setIsReassigning] = useState(false);
-    const { approval, canDecide } = (!query.isError && query.data) || {};
+    const { approval, canDecide } = (query.error?.code !== 'notPermitted' && query.data) || {};
     const canReassign = useIsHr() && approval?.status === 'pending';
     const reassign = (
         <Button

@@ -3,7 +3,7 @@ import { MOST_AT_ONCE } from '@staffroom/functions/domain/approvalInputs';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import ApprovalRow from '../../../components/approvals/ApprovalRow';
-import { Button, Callout, ListPage } from '../../../components/kit';
+import { Button, Callout, IconButton, ListPage } from '../../../components/kit';
 import { useInbox } from '../../../hooks/approvals';
 import ApproveSeveral from './ApproveSeveral';
 import InboxFilters from './InboxFilters';
@@ -51,7 +51,16 @@ const ApprovalsScreen = ({ navigation, route }) => {
     return (
         <ListPage
             title={t('approvals.title')}
-            actions={selectable.length > 0 ? selectAll : null}
+            actions={
+                <>
+                    {selectable.length > 0 ? selectAll : null}
+                    <IconButton
+                        icon="account-switch-outline"
+                        label={t('approvals.standIn.yours')}
+                        onPress={() => navigation.navigate('StandIn')}
+                    />
+                </>
+            }
             toolbar={
                 <InboxFilters
                     view={view}
