@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { presenceOf } from '../../functions/domain/attendance/clock';
 import { coordinatesText, parseCoordinates } from '../../functions/domain/attendance/coordinates';
 import { demandOrder } from '../../functions/domain/attendance/corrections';
-import { placeOf } from '../../functions/domain/attendance/fix';
+import { placeForEvent } from '../../functions/domain/attendance/fix';
 import { summarizeMonth } from '../../functions/domain/attendance/month';
 import { flagsOf, withEvents } from '../../functions/domain/attendance/shifts';
 import { metresBetween, nearestSite } from '../../functions/domain/attendance/sites';
@@ -26,7 +26,7 @@ const shift = (from, to) => ({ id: from, in: { at: instant(from) }, out: to ? { 
 
 describe('the place of an event', () => {
     const place = (fix, sites, note = null) =>
-        placeOf({ fix: { ...HERE, accuracyM: 10, ageMs: 0, ...fix }, note }, sites);
+        placeForEvent({ fix: { ...HERE, accuracyM: 10, ageMs: 0, ...fix }, note }, sites);
 
     test('distances follow the great circle, across the date line too', () => {
         expect(metresBetween({ lat: 51.5074, lng: -0.1278 }, { lat: 48.8566, lng: 2.3522 })).toBeCloseTo(

@@ -1,7 +1,7 @@
 // The sites, and everyone's attendance since the start of last month.
 import { randomUUID } from 'node:crypto';
 import { readFileSync } from 'node:fs';
-import { placeOf } from '../../functions/domain/attendance/fix.js';
+import { placeForEvent } from '../../functions/domain/attendance/fix.js';
 import { wallClockOf } from '../../functions/domain/attendance/shifts.js';
 import {
     DAY,
@@ -54,7 +54,7 @@ const planShift = ({ timezone }, { day, portion, spot, number }) => {
         accuracyM: 6 + scatter(number, 20),
         ageMs: 0,
     };
-    const place = placeOf({ fix, note: spot.note ?? null }, sites);
+    const place = placeForEvent({ fix, note: spot.note ?? null }, sites);
     const events = Object.entries({ in: arrival, out: departure })
         .filter(([, at]) => at < Date.now())
         .map(([type, at]) => ({

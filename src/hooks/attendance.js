@@ -1,25 +1,23 @@
-// Reading attendance: a person's month and day, the team, and the missing clock-outs.
+// Reading one person's attendance, by month and by day.
 import { summarizeMonth } from '@staffroom/functions/domain/attendance/month';
 import { firstDayOf, lastDayOf, monthOf } from '@staffroom/functions/domain/days';
 import {
     attendanceMonth,
     correctionsOfDay,
     eventsOfDay,
-    peopleMissingClockOuts,
-    teamClocks,
 } from '@staffroom/functions/domain/sources/attendance';
 import { employee } from '@staffroom/functions/domain/sources/organization';
 import { useState } from 'react';
 import { combined } from './combined';
-import { useLive, useLivePages } from './data';
-import { useAccount, useIsHr, useToday } from './session';
+import { useLive } from './data';
+import { useToday, useUtcOffset } from './session';
 import { useNow } from './time';
 import { useWorkCalendar } from './workCalendar';
 
 const personOf = (employeeId) => (employeeId ? { employeeId } : {});
 
-/** The `{ today, now }` that running times and flags are worked out for. It moves on each minute. */
-export const usePresent = () => ({ today: useToday(), now: useNow() });
+/** The moment that running times and flags are worked out for. It moves on each minute. */
+export const usePresent = () => ({ today: useToday(), now: useNow(), utcOffset: useUtcOffset() });
 
 /** Its data is what `summarizeMonth` gives, with the `employee`: the signed-in one, without an `employeeId`. */
 export const useAttendanceMonth = ({ employeeId, month }) => {
@@ -43,10 +41,6 @@ export const useMonthBrowser = (employeeId) => {
     return { month, onMonthChange, query: useAttendanceMonth({ employeeId, month }) };
 };
 
-/** Its data is a fraction, or null while there has been no working day. */
-export const useAttendanceRate = (month) =>
-    combined({ summary: useAttendanceMonth({ month }) }, ({ summary }) => summary.rate);
-
 /** Its data is the month's entry for that day, with its `events` and `corrections`. */
 export const useAttendanceDay = ({ employeeId, day }) => {
     const queries = {
@@ -62,11 +56,3 @@ export const useAttendanceDay = ({ employeeId, day }) => {
 
 /** The employee whose attendance a screen shows, or null if there is no such person. */
 export const useAttendee = (employeeId) => useLive(employee, personOf(employeeId));
-
-/** A manager's reports or, for HR, everyone, each with their `clock`. */
-export const useTeamClocks = () => {
-    const { employeeId } = useAccount();
-    return useLivePages(teamClocks, { managerId: useIsHr() ? null : employeeId });
-};
-
-export const usePeopleMissingClockOuts = () => useLivePages(peopleMissingClockOuts, { today: useToday() });

@@ -1,5 +1,5 @@
 // Clocking and asking for corrections. The server's answer is shown at once, without waiting for a listener.
-import { placeOf } from '@staffroom/functions/domain/attendance/fix';
+import { placeForEvent } from '@staffroom/functions/domain/attendance/fix';
 import { employee } from '@staffroom/functions/domain/sources/organization';
 import { queryClient } from '../context/queryClient';
 import { useSessionStore } from '../context/sessionStore';
@@ -19,7 +19,7 @@ const actOnClock = async (action, input) => {
 export const sendClockEvent = async (event, sites) => {
     const input = { ...event, fix: await takeFix() };
     if (sites) {
-        placeOf(input, sites);
+        placeForEvent(input, sites);
     }
     return actOnClock('recordClockEvent', input);
 };

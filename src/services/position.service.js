@@ -1,5 +1,5 @@
 // Finds the phone's position. The receiver runs for a short while at a time, ahead of a likely tap.
-import { isAccurate } from '@staffroom/functions/domain/attendance/fix';
+import { OLDEST_FIX, isAccurate } from '@staffroom/functions/domain/attendance/fix';
 import { refuse } from '@staffroom/functions/domain/refusal';
 import { device } from '../context/handedIn';
 import { usePositionStore } from '../context/positionStore';
@@ -86,6 +86,10 @@ export const takeFix = async () => {
         const cameUpShort = obstacle === 'unavailable' || (fix && !isAccurate(fix));
         await search(cameUpShort ? PATIENCE.again : PATIENCE.first);
     }
-    const { takenAt, ...position } = getState().fix ?? refuse('attendance.unavailable');
-    return { ...position, ageMs: ageOf({ takenAt }) };
+    const best = getState().fix;
+    if (!best || ageOf(best) > OLDEST_FIX) {
+        refuse('attendance.unavailable');
+    }
+    const { takenAt, ...position } = best;
+    return { ...position, ageMs: ageOf(best) };
 };

@@ -7,7 +7,8 @@ export const NO_VALUE = '–';
 
 /** A stamp that is not on the given `day` gets its weekday too. */
 export const stampTime = (stamp, day) => {
-    const time = formatTime(stamp.at, stamp.utcOffset);
+    // No line may break between a time and its AM or PM.
+    const time = formatTime(stamp.at, stamp.utcOffset).replace(' ', '\u00a0');
     const stampDay = wallClockOf(stamp).day;
     return day && day !== stampDay ? `${formatDay(stampDay, 'weekday')} ${time}` : time;
 };

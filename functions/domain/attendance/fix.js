@@ -15,7 +15,7 @@ export const fixInput = v.object({ ...coordinates, accuracyM: measure, ageMs: me
 export const isAccurate = (fix) => fix.accuracyM <= WORST_ACCURACY_M;
 
 /** The fields that say where an event took place. Refuses a poor fix, and an offsite event without a note. */
-export const placeOf = ({ fix: { ageMs, ...position }, note }, sites) => {
+export const placeForEvent = ({ fix: { ageMs, ...position }, note }, sites) => {
     if (ageMs > OLDEST_FIX) {
         refuse('attendance.staleFix');
     }

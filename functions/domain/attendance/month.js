@@ -8,19 +8,17 @@ export const shiftsOn = (attendanceMonth, day) => attendanceMonth?.days[day]?.sh
 /** Milliseconds credited to that day. */
 export const workedOn = (attendanceMonth, day) => timeWorked(shiftsOn(attendanceMonth, day));
 
-const isEmployedOn = ({ startDate, createdAt, leftOn }, day) =>
-    day >= (startDate ?? dayAt(createdAt)) && !(leftOn && day > leftOn);
-
 /**
  * Gives each day of `month`, and its totals. `calendar` maps a day to `{ kind, holiday, leave }`, where
  * `leave` is the approved portion. Today counts towards the rate once it is attended, and the rate is null
  * until a day counts.
  */
-export const summarizeMonth = ({ month, attendanceMonth, calendar, employee, today, now }) => {
+export const summarizeMonth = ({ month, attendanceMonth, calendar, employee, today, now, utcOffset }) => {
+    const firstDay = employee.startDate ?? dayAt(employee.createdAt, utcOffset);
     const days = daysOfMonth(month).map((day) => {
         const { kind, holiday, leave } = calendar[day];
         const shifts = shiftsOn(attendanceMonth, day);
-        const isEmployed = isEmployedOn(employee, day);
+        const isEmployed = day >= firstDay && day <= (employee.leftOn ?? day);
         const isExpected = isEmployed && kind === 'working' && leave < 1;
         return {
             day,

@@ -21,10 +21,14 @@ export const correctionsOfDay = (params) => ({
 });
 
 /** A manager's reports, who come whole in all but the largest teams, or everyone a page at a time. */
-export const teamClocks = ({ orgId, managerId }) => ({
+export const teamClocks = ({ orgId, managerId, searchKey }) => ({
     collection: `orgs/${orgId}/employees`,
-    where: [['status', '==', 'active'], ...(managerId ? [['managerId', '==', managerId]] : [])],
-    orderBy: [['fullName']],
+    where: [
+        ['status', '==', 'active'],
+        ...(managerId ? [['managerId', '==', managerId]] : []),
+        ...(searchKey ? [['searchKeys', 'array-contains', searchKey]] : []),
+    ],
+    orderBy: [['sortName']],
     limit: managerId ? 250 : 60,
     mirror: true,
 });

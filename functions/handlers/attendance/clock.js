@@ -1,6 +1,6 @@
 // Clocking in and out: one read and one commit, of the employee's own documents alone.
 import { clockInput, slotFor } from '../../domain/attendance/clock.js';
-import { placeOf } from '../../domain/attendance/fix.js';
+import { placeForEvent } from '../../domain/attendance/fix.js';
 import { itemsOf } from '../../domain/catalog.js';
 import { STAFF } from '../../domain/roles.js';
 import { dayIn, utcOffsetAt } from '../../lib/zone.js';
@@ -41,7 +41,7 @@ export const recordClockEvent = {
             shiftId,
             at,
             utcOffset: utcOffsetAt(organization.timezone, at),
-            ...placeOf(input, itemsOf(docs.sites)),
+            ...placeForEvent(input, itemsOf(docs.sites)),
         };
         return { clock: recordEvents(context, { employee: me, ...slot, events: [event] }) };
     },

@@ -3,6 +3,7 @@ import { coordinatesText } from '@staffroom/functions/domain/attendance/coordina
 import { WORST_ACCURACY_M, isAccurate } from '@staffroom/functions/domain/attendance/fix';
 import { nearestSite } from '@staffroom/functions/domain/attendance/sites';
 import { useTranslation } from 'react-i18next';
+import { device } from '../../context/handedIn';
 import { useLocating, usePosition } from '../../hooks/position';
 import { useCatalogItems, useUtcOffset } from '../../hooks/session';
 import { accuracyText, nearestSiteText } from '../../utils/attendanceText';
@@ -26,12 +27,14 @@ const FixRow = ({ fix, trailing }) => {
 
 const NoFixRow = ({ obstacle, trailing }) => {
     const { t } = useTranslation();
+    const lacksPermission = obstacle && obstacle !== 'unavailable';
     return (
         <ListRow
             icon={obstacle ? 'crosshairs-off' : 'crosshairs'}
             title={t(`attendance.position.${obstacle ?? 'searching'}`)}
             subtitle={obstacle ? t(`attendance.position.${obstacle}Hint`) : null}
             lines={3}
+            onPress={lacksPermission ? device.location.openSettings : undefined}
             trailing={trailing}
         />
     );

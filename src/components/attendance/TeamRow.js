@@ -1,4 +1,5 @@
 // How one person stands today.
+import { presenceOf } from '@staffroom/functions/domain/attendance/clock';
 import { flagsOf } from '@staffroom/functions/domain/attendance/shifts';
 import { spanText } from '../../utils/attendanceText';
 import { formatDuration, joinFacts } from '../../utils/format';
@@ -8,8 +9,8 @@ import FlagLabels from './FlagLabels';
 import PresenceLabel from './PresenceLabel';
 
 const TeamRow = ({ person, present, onPress }) => {
-    const { clock, presence } = person;
-    const { status, shifts, worked } = presence;
+    const { clock } = person;
+    const { status, shifts, worked } = presenceOf(clock, present);
     const hasAttended = status === 'in' || status === 'out';
     const flags = new Set(hasAttended ? flagsOf(clock, present) : []);
     if (status !== 'missingOut' && clock?.unsettledDays.some((day) => day < present.today)) {

@@ -4,7 +4,7 @@ import SiteFormScreen from '../../screens/admin/attendance/SiteFormScreen';
 import SitesScreen from '../../screens/admin/attendance/SitesScreen';
 import AttendanceDayScreen from '../../screens/employee/attendance/AttendanceDayScreen';
 import CorrectionScreen from '../../screens/employee/attendance/CorrectionScreen';
-import EmployeeAttendanceScreen from '../../screens/manager/attendance/EmployeeAttendanceScreen';
+import PersonMonthsScreen from '../../screens/manager/attendance/PersonMonthsScreen';
 import { HR, STAFF } from './access';
 
 export default [
@@ -14,7 +14,7 @@ export default [
         name: 'EmployeeAttendance',
         path: 'attendance/people/:id',
         access: STAFF,
-        screen: () => EmployeeAttendanceScreen,
+        screen: () => PersonMonthsScreen,
     },
     {
         name: 'MissingClockOuts',

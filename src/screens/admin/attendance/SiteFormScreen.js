@@ -49,10 +49,15 @@ const CentreField = ({ form }) => {
     );
 };
 
-const DeleteButton = ({ site, onDeleted }) => {
+const DeleteButton = ({ site, form, onDeleted }) => {
     const { t } = useTranslation();
     const deletion = useDeleteSite();
     const [isAsking, setIsAsking] = useState(false);
+    const remove = () => {
+        // Leaving must not ask about unsaved changes to a site that is gone.
+        form.reset();
+        return deletion.mutateAsync(site.id).then(onDeleted);
+    };
     return (
         <>
             <IconButton
@@ -66,7 +71,7 @@ const DeleteButton = ({ site, onDeleted }) => {
                 title={t('attendance.sites.deleteTitle', { name: site.name })}
                 message={t('attendance.sites.deleteMessage')}
                 confirmLabel={t('common.delete')}
-                onConfirm={() => deletion.mutateAsync(site.id).then(onDeleted)}
+                onConfirm={remove}
                 onClose={() => setIsAsking(false)}
             />
         </>
@@ -80,7 +85,7 @@ const SiteForm = ({ site, onDone }) => {
         <FormPage
             form={form}
             title={t(site ? 'attendance.sites.edit' : 'attendance.sites.add')}
-            actions={site && !form.formState.isDirty ? <DeleteButton site={site} onDeleted={onDone} /> : null}
+            actions={site ? <DeleteButton site={site} form={form} onDeleted={onDone} /> : null}
         >
             <FormText form={form} name="name" next="centre" label={t('attendance.sites.name')} />
             <CentreField form={form} />
@@ -100,7 +105,11 @@ const SiteFormScreen = ({ navigation, route }) => {
     const { t } = useTranslation();
     const id = route.params?.id;
     const sites = useCatalog('sites');
-    const site = id ? itemOf(sites.data, id) : null;
+    // The site is kept as it was opened, so that deleting it does not pull the form from under its sheet.
+    const [site, setSite] = useState(null);
+    if (id && !site && itemOf(sites.data, id)) {
+        setSite(itemOf(sites.data, id));
+    }
     return site || !id ? (
         <SiteForm site={site} onDone={navigation.goBack} />
     ) : (

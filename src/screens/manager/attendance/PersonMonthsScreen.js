@@ -15,8 +15,8 @@ const Months = ({ employee }) => {
     );
 };
 
-const EmployeeAttendanceScreen = ({ route }) => (
+const PersonMonthsScreen = ({ route }) => (
     <AttendeeGate employeeId={route.params.id}>{(employee) => <Months employee={employee} />}</AttendeeGate>
 );
 
-export default EmployeeAttendanceScreen;
+export default PersonMonthsScreen;
