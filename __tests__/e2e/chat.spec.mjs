@@ -1,13 +1,13 @@
 import { randomUUID } from 'node:crypto';
+import { restartOffline } from '../../dev/drive/offline.mjs';
 import { directIdOf } from '../../functions/domain/chat/conversation.js';
 import { messages } from '../../functions/domain/sources/chat.js';
 import { db } from '../../functions/lib/admin.js';
 import { readList } from '../../functions/lib/store.js';
-import { button, expect, field, openTab, sheet, test, text } from './fixtures.mjs';
+import { button, expect, field, openTab, row, sheet, test, text } from './fixtures.mjs';
 
 const thread = (page) => page.getByRole('log', { name: 'Messages' });
 const message = (page, body) => thread(page).getByRole('article').filter({ hasText: body });
-const row = (page, name) => page.getByRole('button', { name: new RegExp(`^${name}`) });
 const alert = (page) => row(page, 'Alert: ');
 
 const send = async (page, body) => {
@@ -79,6 +79,8 @@ test('Acceptance 12: a message sent offline shows "sending", and is delivered on
         await send(page, body);
         await expect(message(page, body)).toContainText('Sending');
     }
+    await restartOffline(page, page.url());
+    await expect(thread(page).getByText('Sending')).toHaveCount(3);
     expect(await storedBodies(team)).toEqual([]);
 
     await page.context().setOffline(false);
@@ -180,13 +182,17 @@ test('a thread of 10,000 messages pages as it scrolls, with a bounded number of 
     const { org, employee, colleague } = team;
     const { conversationId, sentAt } = await tell(colleague, employee, 'Note 10000.');
     const line = { conversationId, senderId: colleague.id, senderName: colleague.fullName, event: null };
-    const batch = db.batch();
-    for (let age = 1; age < 10_000; age += 1) {
+    let batch = db.batch();
+    for (let age = 9999; age > 0; age -= 1) {
         const earlier = { ...line, body: `Note ${10_000 - age}.`, sentAt: sentAt - age * 1000 };
         batch.create(org.doc('conversations', conversationId, 'messages', `note${age}`), earlier);
+        if (age % 500 === 1) {
+            await batch.commit();
+            batch = db.batch();
+        }
     }
-    const [page] = await Promise.all([phone(employee), batch.commit()]);
 
+    const page = await phone(employee);
     await openTab(page, 'Chat');
     await row(page, 'Cleo Abara').click();
     await expect(message(page, 'Note 10000.')).toBeInViewport();

@@ -5,7 +5,7 @@ import { focusManager, useQuery } from '@tanstack/react-query';
 import { t } from 'i18next';
 import { useContext, useEffect, useEffectEvent } from 'react';
 import { device } from '../context/handedIn';
-import { serverNow } from '../context/sessionStore';
+import { onSignOut, serverNow } from '../context/sessionStore';
 import { act } from '../services/action.service';
 import { writeOwn } from '../services/store.service';
 import { showToast } from '../utils/toast';
@@ -81,9 +81,12 @@ export const useAlerts = () => {
 
     useEffect(() => {
         device.alerts.askOnce();
-        const stops = [device.pushGateway.onMessage(show), device.pushGateway.onOpen(open)];
-        // The next person to sign in on this phone must find no alert of the last.
-        return () => [...stops, device.alerts.dismissAll].forEach((stop) => stop());
+        const stops = [
+            device.pushGateway.onMessage(show),
+            device.pushGateway.onOpen(open),
+            onSignOut(device.alerts.dismissAll),
+        ];
+        return () => stops.forEach((stop) => stop());
     }, []);
 };
 

@@ -37,6 +37,11 @@ export const alerts = {
     dismissAll,
     onPress: (handler) => {
         pressHandler = handler;
+        // Set before the page loads, this is the alert whose press launched the app.
+        if (window.launchingPush) {
+            handler(window.launchingPush);
+            delete window.launchingPush;
+        }
         return () => {
             pressHandler = null;
         };

@@ -1,10 +1,9 @@
 // The scrolling part of a thread. It opens at the first unread message, or else at the newest.
-import { FlashList } from '@shopify/flash-list';
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { column, spacing, usePalette } from '../../theme';
-import { IconButton, QueryState } from '../kit';
+import { IconButton, LongList, QueryState } from '../kit';
 
 const FOLLOW_THE_END = {
     startRenderingFromBottom: true,
@@ -40,7 +39,7 @@ const MessageList = ({ rows, older, renderRow }) => {
 
     return (
         <View style={styles.column}>
-            <FlashList
+            <LongList
                 ref={list}
                 tabIndex={0}
                 role="log"
@@ -51,7 +50,6 @@ const MessageList = ({ rows, older, renderRow }) => {
                 getItemType={typeOf}
                 initialScrollIndex={firstUnread < 0 ? undefined : firstUnread}
                 maintainVisibleContentPosition={FOLLOW_THE_END}
-                keyboardShouldPersistTaps="handled"
                 contentContainerStyle={styles.content}
                 onScroll={({ nativeEvent }) => setIsScrolledUp(isFarFromEnd(nativeEvent))}
                 onStartReached={older?.load}

@@ -25,6 +25,7 @@ const ConversationsScreen = ({ navigation }) => {
             }
             query={conversations}
             items={conversations.data?.filter(({ name }) => matches(foldText(name)))}
+            scrollsToTopOn={search}
             renderRow={(conversation) => (
                 <ConversationRow
                     conversation={conversation}

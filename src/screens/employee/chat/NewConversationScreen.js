@@ -1,26 +1,19 @@
 // Choosing whom to write to.
-import { foldText, matcherFor } from '@staffroom/functions/domain/search';
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import ConversationPortrait from '../../../components/chat/ConversationPortrait';
 import { ListPage, ListRow, Panel, SearchBox } from '../../../components/kit';
 import PersonPortrait from '../../../components/people/PersonPortrait';
-import ConversationPortrait from '../../../components/chat/ConversationPortrait';
 import { useMessagePerson } from '../../../hooks/chat';
-import { useDirectory } from '../../../hooks/directory';
+import { useDirectorySearch } from '../../../hooks/directory';
 import { useAccount } from '../../../hooks/session';
 
 const NewConversationScreen = ({ navigation }) => {
     const { t } = useTranslation();
     const { employeeId } = useAccount();
-    const directory = useDirectory();
     const messagePerson = useMessagePerson({ replacesScreen: true });
     const [search, setSearch] = useState('');
-    const people = directory.data?.people;
-    const folded = useMemo(
-        () => people?.map(({ fullName, title }) => foldText(`${fullName} ${title ?? ''}`)),
-        [people],
-    );
-    const matches = matcherFor(search);
+    const { directory, people } = useDirectorySearch(search);
     return (
         <ListPage
             title={t('chat.new')}
@@ -37,7 +30,7 @@ const NewConversationScreen = ({ navigation }) => {
                 )
             }
             query={directory}
-            items={people?.filter(({ id }, index) => id !== employeeId && matches(folded[index]))}
+            items={people.filter(({ id }) => id !== employeeId)}
             scrollsToTopOn={search}
             renderRow={(person) => (
                 <ListRow

@@ -68,6 +68,7 @@ const NotificationsScreen = () => {
             }
             query={notifications}
             items={underDayHeadings(notifications.data ?? [], today)}
+            scrollsToTopOn={view}
             renderRow={(each) => <NotificationRow notification={each} onPress={() => open(each)} />}
             empty={{
                 icon: 'bell-outline',
