@@ -4,8 +4,6 @@ import { itemOf, itemsOf } from '../catalog.js';
 import { flag, id, optional, text } from '../input.js';
 import { dayAmount } from './amounts.js';
 
-export { dayAmount };
-
 export const MOST_LEAVE_TYPES = 40;
 
 export const leaveTypeInput = v.pipe(

@@ -4,17 +4,13 @@ import { refundOf } from '../../domain/leave/holidays.js';
 import { leaveChargedOn } from '../../domain/sources/leave.js';
 import { db } from '../../lib/admin.js';
 import { amendApproval, withdrawApproval } from '../../lib/approvals/index.js';
+import { chunksOf } from '../../lib/chunks.js';
 import { readEach, readList, readNamed } from '../../lib/store.js';
 import { bookRefs, inboxSummaryOf, requestRefs, writeRequest } from './books.js';
 import { daysInWords } from './words.js';
 
 const DATES_PER_QUERY = 30;
 const PEOPLE_AT_ONCE = 50;
-
-const chunksOf = (items, size) =>
-    Array.from({ length: Math.ceil(items.length / size) }, (_, index) =>
-        items.slice(index * size, (index + 1) * size),
-    );
 
 /** Gives `{ employee, refunds }` for each person who gets days back; a refund is `{ request, dates, days }`. */
 export const findAffected = async ({ org, organization }, change) => {

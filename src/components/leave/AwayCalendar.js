@@ -1,6 +1,7 @@
 // A month in which each day shows how many people are away. Tapping a day picks it, or lets it go.
-import { addDays, daysOfMonth, eachDay, monthOf, weekdayOf } from '@staffroom/functions/domain/days';
+import { daysOfMonth, monthOf } from '@staffroom/functions/domain/days';
 import { awayOn } from '@staffroom/functions/domain/leave/absences';
+import { daysOfWeek, weekStartOf } from '@staffroom/functions/domain/timesheets/week';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useToday } from '../../hooks/session';
@@ -10,10 +11,7 @@ import { Dot, Tappable, Text } from '../kit';
 
 const MOST_DOTS = 3;
 
-const weeksOf = (month) => {
-    const mondays = daysOfMonth(month).map((date) => addDays(date, -((weekdayOf(date) + 6) % 7)));
-    return [...new Set(mondays)].map((monday) => eachDay(monday, addDays(monday, 6)));
-};
+const weeksOf = (month) => [...new Set(daysOfMonth(month).map(weekStartOf))].map(daysOfWeek);
 
 const DayCell = ({ date, workday, count, isToday, isPicked, onPick }) => {
     const { t } = useTranslation();

@@ -10,7 +10,7 @@ const AwayRow = ({ person }) => {
         joinFacts(
             formatDayRange(dates[0], dates.at(-1), 'withWeekday'),
             half && t(`leave.half.${half}`),
-            isPending && t('leave.status.pending'),
+            isPending && t('approvals.status.pending'),
         ),
     );
     return (

@@ -5,9 +5,9 @@ import { useTranslation } from 'react-i18next';
 import { useLeaveRequests } from '../../hooks/leave';
 import { useCatalog } from '../../hooks/session';
 import { joinFacts } from '../../utils/format';
+import ApprovalStatus from '../approvals/ApprovalStatus';
 import { ListPage, ListRow } from '../kit';
 import BalancePanel from './BalancePanel';
-import LeaveStatus from './LeaveStatus';
 import { formatLeaveDates, formatDayCount } from './format';
 
 const LeavePage = ({ employeeId, emptyHint, children, ...page }) => {
@@ -34,7 +34,7 @@ const LeavePage = ({ employeeId, emptyHint, children, ...page }) => {
                         itemOf(leaveTypes.data, request.leaveTypeId)?.name,
                         formatDayCount(request.days),
                     )}
-                    trailing={<LeaveStatus status={request.status} />}
+                    trailing={<ApprovalStatus status={request.status} />}
                     onPress={() => navigation.navigate('LeaveRequest', { id: request.id, employeeId })}
                 />
             )}

@@ -8,7 +8,7 @@ import RequestFacts from './RequestFacts';
 import { formatDayCount } from './format';
 
 const summarize = ({ summary, firstDay, lastDay }) =>
-    joinFacts(summary.typeName, formatDayRange(firstDay, lastDay), formatDayCount(summary.days));
+    joinFacts(summary.typeName, formatDayCount(summary.days), formatDayRange(firstDay, lastDay));
 
 const Details = ({ details: { request, typeName, balances, othersOut } }) => (
     <>

@@ -1,7 +1,7 @@
 // The organization's holiday calendars.
 import { itemsOf } from '@staffroom/functions/domain/catalog';
 import { holidaysIn } from '@staffroom/functions/domain/leave/holidays';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import CalendarSheet from '../../../components/holidays/CalendarSheet';
 import { Button, ListRow, Page, Panel, Placeholder, QueryState, StatusLabel } from '../../../components/kit';
@@ -11,15 +11,32 @@ import { useCatalog } from '../../../hooks/session';
 const HolidaysScreen = ({ navigation }) => {
     const { t } = useTranslation();
     const [isAdding, setIsAdding] = useState(false);
+    const [wantedId, setWantedId] = useState(null);
     const year = useThisYear();
     const holidays = useCatalog('holidays');
     const calendars = itemsOf(holidays.data);
-    const open = (id) => navigation.navigate('HolidayCalendar', { id });
+
+    // A new calendar opens only once the listener has it, or it would first show as gone.
+    const canOpen = calendars.some(({ id }) => id === wantedId);
+    useEffect(() => {
+        if (canOpen) {
+            setWantedId(null);
+            navigation.navigate('HolidayCalendar', { id: wantedId });
+        }
+    }, [canOpen, wantedId, navigation]);
+
     return (
         <Page
             title={t('leave.calendars.title')}
             refreshes={holidays}
-            footer={<Button icon="plus" label={t('leave.calendars.add')} onPress={() => setIsAdding(true)} />}
+            footer={
+                <Button
+                    icon="plus"
+                    label={t('leave.calendars.add')}
+                    disabled={holidays.data === undefined}
+                    onPress={() => setIsAdding(true)}
+                />
+            }
         >
             <QueryState query={holidays}>
                 {() =>
@@ -44,7 +61,7 @@ const HolidaysScreen = ({ navigation }) => {
                                             <StatusLabel tone="accent" label={t('leave.calendars.default')} />
                                         ) : null
                                     }
-                                    onPress={() => open(id)}
+                                    onPress={() => setWantedId(id)}
                                 />
                             ))}
                         </Panel>
@@ -54,7 +71,7 @@ const HolidaysScreen = ({ navigation }) => {
             {isAdding ? (
                 <CalendarSheet
                     offersDefault={calendars.length > 0}
-                    onSaved={open}
+                    onSaved={setWantedId}
                     onClose={() => setIsAdding(false)}
                 />
             ) : null}

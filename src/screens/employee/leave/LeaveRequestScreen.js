@@ -3,10 +3,10 @@ import { itemOf } from '@staffroom/functions/domain/catalog';
 import { holdsDays } from '@staffroom/functions/domain/leave/books';
 import { mayCancel } from '@staffroom/functions/domain/leave/request';
 import { useTranslation } from 'react-i18next';
+import ApprovalStatus from '../../../components/approvals/ApprovalStatus';
 import ApproverNote from '../../../components/approvals/ApproverNote';
 import { Page, QueryState, Text } from '../../../components/kit';
 import CancelLeaveButton from '../../../components/leave/CancelLeaveButton';
-import LeaveStatus from '../../../components/leave/LeaveStatus';
 import RequestFacts from '../../../components/leave/RequestFacts';
 import RequestHistory from '../../../components/leave/RequestHistory';
 import { useLeaveRequest, useLeaveTaker } from '../../../hooks/leave';
@@ -49,7 +49,7 @@ const LeaveRequestScreen = ({ route }) => {
                         <RequestFacts
                             request={request}
                             typeName={itemOf(leaveTypes, request.leaveTypeId)?.name}
-                            trailing={<LeaveStatus status={request.status} />}
+                            trailing={<ApprovalStatus status={request.status} />}
                         />
                         {request.status === 'pending' ? (
                             <ApproverNote approvalId={request.approvalId} />
