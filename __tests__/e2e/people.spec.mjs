@@ -60,6 +60,16 @@ test('Acceptance 1: HR creates an organization and invites an employee, who sign
     await expect(text(hr, /^Active$/)).toBeVisible();
 });
 
+test('a forgotten password is replaced through a mailed link', async ({ phone, team }) => {
+    const page = await phone(null);
+    await field(page, 'Work e-mail').fill(team.employee.email);
+    await button(page, 'Forgot password').click();
+    await button(page, 'Send link').click();
+    await expect(text(page, 'Check your e-mail')).toBeVisible();
+    await choosePassword(page, (await mailsTo(team.employee.email))[0]);
+    await expect(page.getByRole('tab', { name: 'Home' })).toBeVisible();
+});
+
 test('HR nests departments, moves people and hands a leaver over', async ({ phone, team }) => {
     await team.hr.act('saveDepartment', { id: 'works', name: 'Works' });
     const page = await phone(team.hr);

@@ -96,6 +96,44 @@ describe('an invitation', () => {
         expect(await invitersOf(token)).toEqual(['Alder Works']);
     });
 
+    test('that could not be mailed stays marked as unsent, until a resend succeeds', async () => {
+        const { AUTH_API_URL } = process.env;
+        process.env.AUTH_API_URL = `${AUTH_API_URL}/missing`;
+        const log = jest.spyOn(console, 'error').mockImplementation(() => {});
+        let ivy;
+        try {
+            ivy = await invite(hr);
+            await expect(hr.act('resendInvitation', ivy)).rejects.toMatchObject({
+                code: 'people.mailFailed',
+            });
+            expect(log).toHaveBeenCalledTimes(2);
+        } finally {
+            log.mockRestore();
+            process.env.AUTH_API_URL = AUTH_API_URL;
+        }
+        expect(await stored(ivy)).toMatchObject({ status: 'invited', invitedAt: null });
+        await hr.act('resendInvitation', ivy);
+        expect(await mailsTo(ivy.email)).toHaveLength(1);
+    });
+
+    test("reaches another organization's leaver, who may open their old payslips first", async () => {
+        const leaver = await rival.addPerson();
+        const token = passwordTokenOf(leaver.authUserId);
+        const signIn = (input) => actAs(token, 'startChallenge', { deviceName: 'Phone', ...input });
+        await rival.hr.act('markLeaver', { id: leaver.id, leftOn: '2024-05-31', keepsPayslips: true });
+        const invited = await invite(hr, { email: leaver.email });
+
+        expect(await signIn()).toEqual({ step: 'join' });
+        expect(await actAs(token, 'listInvitations')).toMatchObject({ isLeaver: true });
+        const { account } = (await signIn({ asLeaver: true })).grant;
+        expect(account.role).toBe('leaver');
+        await accept(token, invited);
+        expect((await signIn()).grant.account).toMatchObject({ orgId: company.org.id, role: 'employee' });
+        expect(await readOne(db, rival.org.doc('sessions', account.sessionId))).toMatchObject({
+            status: 'ended',
+        });
+    });
+
     test('can be resent, but not twice in a minute', async () => {
         const now = Date.now();
         const ivy = await invite(hr, {}, { now });

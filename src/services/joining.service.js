@@ -19,6 +19,7 @@ export const requestPasswordLink = ({ email }) =>
 export const listInvitations = async () =>
     firebase.auth.currentUser ? callAction('listInvitations') : demandSignIn();
 
-export const acceptInvitation = (input) => callAction('acceptInvitation', input).then(continueSignIn);
+export const acceptInvitation = (input) => callAction('acceptInvitation', input).then(() => continueSignIn());
 
-export const createOrganization = (input) => callAction('createOrganization', input).then(continueSignIn);
+export const createOrganization = (input) =>
+    callAction('createOrganization', input).then(() => continueSignIn());

@@ -1,5 +1,4 @@
 // Inviting an employee, for the first time or again. The mail goes to the stored address and no other.
-import { error as logError } from 'firebase-functions/logger';
 import { MINUTE } from '../../domain/days.js';
 import { idInput } from '../../domain/input.js';
 import { refuse } from '../../domain/refusal.js';
@@ -11,14 +10,14 @@ import { demandNotDisabled } from './checks.js';
 import { employeeAction } from './employeeAction.js';
 
 export const refuseFailedMail = (error) => {
-    logError(error);
+    console.error(error);
     refuse('people.mailFailed');
 };
 
 /** A mail that fails does not undo the change: the employee's page shows it as not sent. */
 export const inviteIfDue = (context, employee) => {
     if (awaitsMail(employee)) {
-        context.afterCommit(() => sendInvitation(context, employee).catch(logError));
+        context.afterCommit(() => sendInvitation(context, employee).catch(console.error));
     }
 };
 

@@ -6,7 +6,7 @@ import { LEAVER } from '../../domain/roles.js';
 import { invitationsTo } from '../../domain/sources/people.js';
 import { db } from '../../lib/admin.js';
 import { PASSWORD } from '../../lib/perform.js';
-import { readMembership } from '../../lib/sessions.js';
+import { endSession, readLiveSessions, readMembership } from '../../lib/sessions.js';
 import { accountRef, orgRefs, readEach, readList, readNamed, readOne } from '../../lib/store.js';
 import { changeEmployees } from './changeEmployees.js';
 
@@ -49,12 +49,15 @@ export const joinOrganization = async ({ user, now }, orgId, enter) => {
     }
     await db.runTransaction(async (tx) => {
         const membership = await readMembership(tx, user.uid, now);
-        if (membership?.employee.status !== 'active') {
-            const employeeId = await enter({ tx, org: orgRefs(orgId), now });
-            tx.set(accountRef(user.uid), { orgId, employeeId }, { merge: true });
-        } else if (membership.org.id !== orgId) {
-            refuse('people.alreadyMember');
+        if (membership?.employee.status === 'active') {
+            return membership.org.id === orgId || refuse('people.alreadyMember');
         }
+        // A leaver's sessions could be neither seen nor ended from the new organization.
+        const former = { tx, org: membership?.org, now };
+        const sessions = membership ? await readLiveSessions(former, membership.employee.id) : [];
+        const employeeId = await enter({ tx, org: orgRefs(orgId), now });
+        tx.set(accountRef(user.uid), { orgId, employeeId }, { merge: true });
+        sessions.forEach(({ id }) => endSession(former, id));
     });
 };
 

@@ -1,13 +1,17 @@
 // Picks the days of a work week, where 0 is Sunday.
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, useWindowDimensions } from 'react-native';
 import { corners, sizes, usePalette } from '../../theme';
 import { formatWeekday } from '../../utils/format';
 import { Labelled, Tappable, Text } from '../kit';
 
 export const WEEKDAYS = [1, 2, 3, 4, 5, 6, 0];
 
+// A narrower phone has no room for seven targets in one row.
+const WIDE_ENOUGH = 360;
+
 const WorkWeekBox = ({ value, onChange, ...field }) => {
     const palette = usePalette();
+    const share = useWindowDimensions().width < WIDE_ENOUGH ? styles.fiveInRow : styles.sevenInRow;
     const on = { backgroundColor: palette.accent, borderColor: palette.accent };
     const off = { backgroundColor: palette.surface, borderColor: palette.inputBorder };
     const toggle = (weekday, isOn) =>
@@ -24,7 +28,7 @@ const WorkWeekBox = ({ value, onChange, ...field }) => {
                             aria-checked={isOn}
                             aria-label={formatWeekday(weekday, 'weekdayLong')}
                             onPress={() => toggle(weekday, isOn)}
-                            style={[styles.day, isOn ? on : off]}
+                            style={[styles.day, share, isOn ? on : off]}
                         >
                             <Text
                                 variant="label"
@@ -43,11 +47,10 @@ const WorkWeekBox = ({ value, onChange, ...field }) => {
 };
 
 const styles = StyleSheet.create({
-    week: { flexDirection: 'row', flexWrap: 'wrap', gap: 4 },
+    week: { flexDirection: 'row', flexWrap: 'wrap', gap: 3 },
+    sevenInRow: { flex: 1 },
+    fiveInRow: { width: '19%' },
     day: {
-        flexGrow: 1,
-        flexBasis: sizes.target,
-        maxWidth: 56,
         minHeight: sizes.target,
         alignItems: 'center',
         justifyContent: 'center',
