@@ -6,6 +6,7 @@ test('a colleague is found, with their card and their place in the tree', async 
     const { hr, manager, employee, colleague } = team;
     await hr.act('saveDepartment', { id: 'works', name: 'Works', headEmployeeId: manager.id });
     await hr.act('saveDepartment', { id: 'paint', name: 'Paint Shop', parentId: 'works' });
+    await hr.act('saveDepartment', { id: 'sales', name: 'Sales' });
     await team.changePerson(manager, { departmentId: 'works' });
     await team.changePerson(employee, {
         fullName: 'Émile Novák',
@@ -27,6 +28,9 @@ test('a colleague is found, with their card and their place in the tree', async 
     await expect(text(page, '1 direct report')).toBeVisible();
     await row(page, 'Works').click();
     await expect(button(page, 'Works · Led by Mara Lindgren · 2 people')).toBeVisible();
+    await expect(text(page, 'Sales')).toBeHidden();
+    await button(page, 'See all').click();
+    await expect(text(page, 'Sales')).toBeVisible();
     await button(page, 'Paint Shop · 1 person').click();
     await row(page, 'Émile Novák').click();
 

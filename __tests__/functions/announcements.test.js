@@ -56,13 +56,14 @@ const toldOf = async (announcement) =>
     new Set((await noticesOf(announcement)).map((notice) => notice.employeeId));
 const idsOf = (...groups) => new Set(groups.flat().map(({ id }) => id));
 
-test('everyone is told once, however often the call is repeated', async () => {
+test('everyone but the author is told once, however often the call is repeated', async () => {
     const announcement = await publish([]);
     await noticeRef(crowd[0], announcement).update({ readAt: 1 });
     await settle('publishAnnouncement', announcement);
 
     const notices = await noticesOf(announcement);
     expect(notices).toHaveLength(crowd.length);
+    expect(await readOne(db, noticeRef(hr, announcement))).toBeNull();
     expect(notices[0]).toMatchObject({
         title: 'Fire drill',
         targetRoute: 'Announcement',

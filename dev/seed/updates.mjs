@@ -3,6 +3,9 @@ import { randomUUID } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 import sharp from 'sharp';
 import { addDays } from '../../functions/domain/days.js';
+import { runNextBatch } from '../../functions/handlers/updates/fanOut.js';
+import { db } from '../../functions/lib/admin.js';
+import { readOne } from '../../functions/lib/store.js';
 import { instantIn } from '../../functions/lib/zone.js';
 import { gorge, harbour, tourer } from './art/pictures.mjs';
 
@@ -14,13 +17,30 @@ const BANNERS = [
     [harbour, 'Our Harbourside showroom is open'],
 ];
 
-export const seedUpdates = async ({ hr, today, timezone }) => {
+const readUpTo = async (org, reader, readAt) => {
+    const told = await org
+        .employee(reader.id)
+        .collection('notifications')
+        .where('kind', '==', 'updates.published')
+        .where('createdAt', '<', readAt)
+        .get();
+    const batch = db.batch().set(org.employee(reader.id, 'markers', 'updates'), { readAt });
+    told.forEach(({ ref }) => batch.update(ref, { readAt }));
+    await batch.commit();
+};
+
+export const seedUpdates = async ({ org, employee, manager, hr, today, timezone }) => {
     const morningOf = (daysAgo) => ({ now: instantIn(timezone, addDays(today, -daysAgo), '09:20') });
     for (const [svg, caption] of BANNERS) {
         const image = (await sharp(Buffer.from(svg)).png().toBuffer()).toString('base64');
         await hr.act('addBanner', { id: randomUUID(), image, caption }, morningOf(18));
     }
     for (const { daysAgo, ...announcement } of announcements) {
-        await hr.act('publishAnnouncement', { id: randomUUID(), ...announcement }, morningOf(daysAgo));
+        const id = randomUUID();
+        await hr.act('publishAnnouncement', { id, ...announcement }, morningOf(daysAgo));
+        while (await readOne(db, org.doc('fanOuts', id))) {
+            await runNextBatch(org, id);
+        }
     }
+    await Promise.all([employee, manager].map((reader) => readUpTo(org, reader, morningOf(2).now)));
 };

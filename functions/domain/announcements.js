@@ -24,7 +24,8 @@ export const audienceOf = (departments, audienceDepartmentIds) =>
 /** The audiences that a person is part of. */
 export const audiencesWith = ({ departmentId }) => (departmentId ? [EVERYONE, departmentId] : [EVERYONE]);
 
-export const reaches = (announcement, person) =>
+export const isNewsTo = (announcement, person) =>
+    announcement.authorId !== person.id &&
     audiencesWith(person).some((audience) => announcement.audience.includes(audience));
 
 /** How many people an announcement to these departments reaches, or to everyone if there are none. */

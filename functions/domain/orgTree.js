@@ -1,6 +1,7 @@
 // The organization's structure, as the tree and the headcount chart show it.
-import { itemsOf } from './catalog.js';
-import { departmentTree } from './departments.js';
+import { itemOf, itemsOf } from './catalog.js';
+import { departmentTree, withDescendants } from './departments.js';
+import { ancestorsOf } from './hierarchy.js';
 
 /** Stands for those who are in no department, as it does in the headcount. */
 const NO_DEPARTMENT = { id: 'none', name: null, depth: 0 };
@@ -24,6 +25,13 @@ export const branchesOf = (departments, people) => {
         }
     }
     return branches.filter(({ name, headcount }) => name || headcount > 0);
+};
+
+/** Only that department, those above it and those under it. */
+export const branchesAround = (branches, departments, departmentId) => {
+    const above = ancestorsOf(departmentId, (id) => itemOf(departments, id)?.parentId);
+    const kept = new Set([...above, ...withDescendants(departments, [departmentId])]);
+    return branches.filter(({ id }) => kept.has(id));
 };
 
 /** One row for each branch, followed by its people while its id is among `openIds`. */

@@ -19,4 +19,4 @@ export const skies = {
 };
 
 /** Darkens a photo under white text. */
-export const shade = { solid: '#0B0D21', soft: 'rgba(11, 13, 33, 0.6)' };
+export const shade = { solid: '#120F3D', soft: 'rgba(18, 15, 61, 0.62)' };

@@ -12,7 +12,7 @@ const hanger = (index) => {
 
 export const gorge = picture(
     ['#5B6EE1', '#E9A0C0', '#FFD9A0'],
-    `${sun({ x: 760, y: 430 })}${cloud({ x: 90, y: 230 })}${cloud({ x: 1010, y: 190, scale: 0.8 })}
+    `${sun({ x: 880, y: 345 })}${cloud({ x: 90, y: 230 })}${cloud({ x: 1010, y: 190, scale: 0.8 })}
     ${balloon({ x: 730, y: 140, scale: 1.45, colors: ['#E4572E', '#FFE8B8'] })}
     ${balloon({ x: 900, y: 200, scale: 0.75, colors: ['#1B998B', '#FFF'] })}
     ${balloon({ x: 570, y: 185, scale: 0.55, colors: ['#FFC145', '#E4572E'] })}
@@ -48,8 +48,8 @@ export const harbour = picture(
     ['#4E9BE8', '#A9DAF7', '#EAF7FF'],
     `${cloud({ x: 130, y: 210, scale: 1.1 })}${cloud({ x: 590, y: 90, scale: 0.9 })}
     <path d="M0 380q300-40 520-130t680-90V520H0Z" fill="#6FB88A"/>
-    ${terrace({ x: 560, y: 215, count: 7, firstPaint: 3 })}
-    ${terrace({ x: 310, y: 375, count: 9, firstPaint: 0 })}
+    ${terrace({ x: 700, y: 225, count: 5, firstPaint: 3 })}
+    ${terrace({ x: 540, y: 355, count: 7, firstPaint: 0 })}
     ${repeat(17, (bush) => `<circle cx="${bush * 75}" cy="${505 - bush * 1.5 + (bush % 3) * 9}" r="56" fill="${bush % 2 ? '#2F7D5B' : '#3C9169'}"/>`)}
     <path d="M0 492H1200V660H0Z" fill="#1F5C99"/><path d="M0 496H1200" stroke="#44506B" stroke-width="16"/>
     <path d="${repeat(16, ripple)}" stroke="#A9DAF7" stroke-width="5" opacity="0.3"/>

@@ -1,7 +1,7 @@
 // Brings everyone's notifications in line with an announcement, one shard of the directory at a time.
 // A batch commits together with the fan-out's place, and that write sets off the next batch. So a batch
 // that is cut short, or set off twice, tells nobody twice.
-import { reaches } from '../../domain/announcements.js';
+import { isNewsTo } from '../../domain/announcements.js';
 import { nextShard } from '../../domain/sources/directory.js';
 import { db } from '../../lib/admin.js';
 import { notify } from '../../lib/notify.js';
@@ -18,11 +18,11 @@ export const resumeFanOut = ({ tx, org, now }, fanOut) =>
 const settleShard = async (context, { fanOut, announcement }, shard) => {
     const { tx, org } = context;
     const id = `announcement-${fanOut.id}`;
-    const people = Object.entries(shard.people);
-    const refs = people.map(([employeeId]) => org.employee(employeeId, 'notifications', id));
+    const people = Object.entries(shard.people).map(([employeeId, entry]) => ({ id: employeeId, ...entry }));
+    const refs = people.map((person) => org.employee(person.id, 'notifications', id));
     const earlier = fanOut.isFirst ? [] : await readEach(tx, refs);
-    people.forEach(([employeeId, person], index) => {
-        const title = announcement && reaches(announcement, person) ? announcement.title : null;
+    people.forEach((person, index) => {
+        const title = announcement && isNewsTo(announcement, person) ? announcement.title : null;
         if (title === (earlier[index]?.title ?? null)) {
             return;
         }
@@ -32,7 +32,7 @@ const settleShard = async (context, { fanOut, announcement }, shard) => {
             tx.update(refs[index], { title });
         } else {
             const target = { targetRoute: 'Announcement', targetId: announcement.id };
-            notify(context, employeeId, { id, kind: 'updates.published', title, ...target });
+            notify(context, person.id, { id, kind: 'updates.published', title, ...target });
         }
     });
 };

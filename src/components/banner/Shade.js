@@ -12,7 +12,7 @@ const Shade = () => {
         <View aria-hidden style={StyleSheet.absoluteFill}>
             <Svg width="100%" height="100%">
                 <Defs>
-                    <LinearGradient id={id} x1="0.3" y1="0" x2="0" y2="0.9">
+                    <LinearGradient id={id} x1="0.45" y1="0.08" x2="0" y2="0.88">
                         {OPACITIES.map((opacity, index) => (
                             <Stop
                                 key={index}

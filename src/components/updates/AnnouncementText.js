@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { useCatalog } from '../../hooks/session';
 import { formatMoment, joinFacts } from '../../utils/format';
 import { Hairline, Panel, Text } from '../kit';
+import LinkedText from './LinkedText';
 
 const AnnouncementText = ({ announcement }) => {
     const { t } = useTranslation();
@@ -29,9 +30,7 @@ const AnnouncementText = ({ announcement }) => {
                 {audience ? <Text variant="detail">{t('updates.to', { audience })}</Text> : null}
             </View>
             <Hairline inset={0} />
-            <Text selectable style={styles.body}>
-                {body}
-            </Text>
+            <LinkedText text={body} style={styles.body} />
         </Panel>
     );
 };

@@ -7,7 +7,7 @@ import { Button, IconButton, ListPage, ListRow } from '../../../components/kit';
 import { useMessagePerson } from '../../../hooks/chat';
 import { useDirectory } from '../../../hooks/directory';
 import { useAccount, useCatalog, useIsHr } from '../../../hooks/session';
-import { call, writeTo } from '../../../utils/contact';
+import { call, writeTo } from '../../../utils/links';
 
 const LEAVES_THE_APP = { tone: 'accent', chevron: false };
 
