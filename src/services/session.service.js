@@ -77,7 +77,7 @@ const renew = async (session) => {
     }
 };
 
-export const renewAccess = () => {
+export const renewAccess = async () => {
     const session = current ?? demandSignIn();
     session.renewal ??= renew(session);
     return session.renewal;
