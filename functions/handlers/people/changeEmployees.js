@@ -69,6 +69,7 @@ const record = (context, { before, after, kind = before ? 'people.changed' : 'pe
 /**
  * Applies each `{ before, after, kind?, reason? }`, where `before` is null for someone new, and refuses to
  * leave no HR admin. It reads and then writes, so call it once, before the transaction's other writes.
+ * `kind` and `reason` go to the audit log, and a leaver's change also names their `successorId`.
  */
 export const changeEmployees = async (context, headcount, proposed) => {
     const changes = proposed.filter(({ before, after }) => !isDeepStrictEqual(before, after));
