@@ -18,7 +18,7 @@ export const OWN = `${ORG}/employees/owner`;
 
 /** `filter` is the one with which the collection is listed. */
 export const DOCUMENTS = {
-    ...each(['accounts/owner', 'factors/owner', 'challengeSecrets/one'], {}),
+    ...each(['accounts/owner', 'factors/owner', 'challengeSecrets/one', 'signUpLimits/one'], {}),
     'challenges/one': {
         data: { authUserId: 'owner' },
         get: ['passwordOnly', 'owner', 'leaver', 'revoked', 'disabled', 'expired', 'outdated'],
