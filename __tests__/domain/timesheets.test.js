@@ -9,7 +9,7 @@ import {
     rowsOf,
     timesheetInput,
 } from '../../functions/domain/timesheets/grid.js';
-import { hoursText, parseHours } from '../../functions/domain/timesheets/hours.js';
+import { parseHours, writeHours } from '../../functions/domain/timesheets/hours.js';
 import { weekStartOf } from '../../functions/domain/timesheets/week.js';
 
 const weekStart = '2027-03-01';
@@ -62,8 +62,8 @@ test('whatever can be typed is shown again as the same duration, in a text that 
         .integer({ min: 0, max: 240_000 })
         .map((count) => parseHours((count / 10_000).toFixed(4)));
     const roundTrips = (duration) => {
-        expect(parseHours(hoursText(duration))).toBe(duration);
-        expect(checkInput(timesheetInput, gridOf(hoursText(duration))).problems).toEqual([]);
+        expect(parseHours(writeHours(duration))).toBe(duration);
+        expect(checkInput(timesheetInput, gridOf(writeHours(duration))).problems).toEqual([]);
     };
     fc.assert(fc.property(fc.oneof(minutes, decimals), roundTrips), { seed: 4, numRuns: 500 });
 });

@@ -1,7 +1,7 @@
 import { createTeam } from '../../dev/company/index.mjs';
 import { weekOf } from '../../dev/company/timesheets.mjs';
 import { HOUR, midnightOf } from '../../functions/domain/days.js';
-import { stageOf } from '../../functions/domain/timesheets/week.js';
+import { weekStageOf } from '../../functions/domain/timesheets/week.js';
 import { db } from '../../functions/lib/admin.js';
 import { readList, readOne } from '../../functions/lib/store.js';
 
@@ -58,7 +58,7 @@ test('a week is locked by submitting, returned with a comment, and locked for go
     await decide(first, 'rejected', 'Tuesday was a full day');
     const returned = await stored(week);
     expect(returned).toMatchObject({ status: 'draft', comment: 'Tuesday was a full day' });
-    expect(stageOf(returned)).toBe('returned');
+    expect(weekStageOf(returned)).toBe('returned');
 
     const second = await submit(week, corrected);
     await expect(decide(first, 'approved')).rejects.toMatchObject({ code: 'approvals.decided' });

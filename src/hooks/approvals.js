@@ -66,10 +66,10 @@ export const useApproval = (id) => {
 
 export const useApprovers = (id) => useAnswer('findApprovers', { id });
 
-const decide = (decision) => act('decideApproval', decision);
+const sendDecision = (decision) => act('decideApproval', decision);
 
 export const useApprove = (id, onDone) =>
-    useAction(() => decide({ id, status: 'approved' }).then(onDone), {
+    useAction(() => sendDecision({ id, status: 'approved' }).then(onDone), {
         success: t('approvals.approved', { count: 1 }),
         outdates: ANSWERS,
     });
@@ -82,7 +82,7 @@ export const useRejectionForm = (id, onDone) =>
     useActionForm({
         schema: decisionInput,
         defaults: { id, status: 'rejected', comment: '' },
-        send: decide,
+        send: sendDecision,
         success: t('approvals.rejection.done'),
         outdates: ANSWERS,
         asksBeforeLeaving: false,

@@ -2,7 +2,7 @@
 import * as v from 'valibot';
 import { DAY, HOUR } from '../days.js';
 import { day, id, list, optional, text } from '../input.js';
-import { hoursText, parseHours, sumOf, totalOf } from './hours.js';
+import { parseHours, sumOf, totalOf, writeHours } from './hours.js';
 import { daysOfWeek, weekStartOf } from './week.js';
 
 export const MOST_ROWS = 30;
@@ -85,7 +85,7 @@ export const contentOf = ({ weekStart, rows }) => {
 
 /** The grid of a stored week, which is null until something is saved. */
 export const rowsOf = (week) => {
-    const texts = new Map(week?.entries.map((entry) => [entry.id, hoursText(entry.duration)]));
+    const texts = new Map(week?.entries.map((entry) => [entry.id, writeHours(entry.duration)]));
     return (week?.rows ?? []).map((row) => ({
         ...row,
         hours: daysOfWeek(week.weekStart).map((date) => texts.get(entryIdOf(row, date)) ?? ''),

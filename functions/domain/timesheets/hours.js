@@ -19,7 +19,7 @@ export const parseHours = (text) => {
 };
 
 /** What `parseHours` reads back exactly: a decimal, or `7:20` where a decimal would never end. */
-export const hoursText = (duration) =>
+export const writeHours = (duration) =>
     duration % (HOUR / 10_000) === 0
         ? String(duration / HOUR)
         : `${Math.floor(duration / HOUR)}:${String((duration % HOUR) / MINUTE).padStart(2, '0')}`;

@@ -19,7 +19,7 @@ export const furthestWeekOn = (today) => addWeeks(weekStartOf(today), WEEKS_AHEA
 export const isLocked = (week) => Boolean(week) && week.status !== 'draft';
 
 /** Its status, but `returned` for a draft that an approver sent back. */
-export const stageOf = (week) => {
+export const weekStageOf = (week) => {
     if (isLocked(week)) {
         return week.status;
     }

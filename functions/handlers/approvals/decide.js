@@ -31,7 +31,7 @@ export const demandWaiting = ({ status, deciderName }) => {
     }
 };
 
-const decide = async (context, approval, { status, comment }) => {
+const settleApproval = async (context, approval, { status, comment }) => {
     const { me, now } = context;
     if (approval.status === status && approval.deciderId === me.id) {
         return;
@@ -57,7 +57,7 @@ export const decideApproval = {
     access: STAFF,
     input: decisionInput,
     reads: approvalInInput,
-    run: (context) => decide(context, found(context.docs.approval), context.input),
+    run: (context) => settleApproval(context, found(context.docs.approval), context.input),
 };
 
 /** Each request has its own transaction, so that one refusal does not hold back the rest. */
@@ -72,7 +72,7 @@ export const approveSeveral = {
             try {
                 await db.runTransaction(async (tx) => {
                     const approval = found(await readOne(tx, context.org.doc('approvals', id)));
-                    await decide({ ...context, tx }, approval, { status: 'approved', comment: null });
+                    await settleApproval({ ...context, tx }, approval, { status: 'approved', comment: null });
                 });
             } catch (error) {
                 if (!(error instanceof Refusal)) {

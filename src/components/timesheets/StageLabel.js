@@ -1,5 +1,5 @@
 // Where a week stands: draft, returned, submitted or approved.
-import { stageOf } from '@staffroom/functions/domain/timesheets/week';
+import { weekStageOf } from '@staffroom/functions/domain/timesheets/week';
 import { useTranslation } from 'react-i18next';
 import { StatusLabel } from '../kit';
 
@@ -7,7 +7,7 @@ const TONES = { draft: 'neutral', returned: 'danger', submitted: 'warning', appr
 
 const StageLabel = ({ week }) => {
     const { t } = useTranslation();
-    const stage = stageOf(week);
+    const stage = weekStageOf(week);
     return <StatusLabel label={t(`timesheets.stages.${stage}`)} tone={TONES[stage]} />;
 };
 

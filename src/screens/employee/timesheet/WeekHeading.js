@@ -1,6 +1,11 @@
 // Above the grid: the way to other weeks, where this one stands, and why any of it cannot be changed.
 import { monthOf, yearOf } from '@staffroom/functions/domain/days';
-import { addWeeks, furthestWeekOn, stageOf, weekEndOf } from '@staffroom/functions/domain/timesheets/week';
+import {
+    addWeeks,
+    furthestWeekOn,
+    weekStageOf,
+    weekEndOf,
+} from '@staffroom/functions/domain/timesheets/week';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import ApproverNote from '../../../components/approvals/ApproverNote';
@@ -14,7 +19,7 @@ import { spacing, usePalette } from '../../../theme';
 
 const StageNote = ({ week }) => {
     const { t } = useTranslation();
-    const stage = stageOf(week);
+    const stage = weekStageOf(week);
     if (stage === 'submitted') {
         return <ApproverNote approvalId={week.approvalId} />;
     }
