@@ -45,6 +45,9 @@ export const searchOver = (people, departments) => {
     );
     return (query) => {
         const words = wordsOf(query);
+        if (words.length === 0) {
+            return people;
+        }
         const matches = matcherFor(query);
         const isNamed = (name) => words.every((word) => name.startsWith(word) || name.includes(` ${word}`));
         const named = [];
