@@ -27,6 +27,7 @@ export const audit = (
         actorName: me.fullName,
         subjectId: subject?.id ?? null,
         subjectName: subject?.fullName ?? null,
+        personIds: [...new Set([me.id, subject?.id ?? me.id])],
         label,
         before: valuesOf(before, fields),
         after: valuesOf(after, fields),

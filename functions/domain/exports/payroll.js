@@ -1,0 +1,64 @@
+// The payroll summary: a row for each person who was employed, or has hours, in the month.
+import { summarizeMonth } from '../attendance/month.js';
+import { daysOfMonth, firstDayOf, lastDayOf, monthOf } from '../days.js';
+import { approvedLeaveOn, approvedPortionOn, sumDays } from '../leave/days.js';
+import { typesOf } from '../leave/types.js';
+import { kindOfDay, scheduleOf } from '../workdays.js';
+import { employmentColumns, identityColumns, inHours, wasEmployed } from './columns.js';
+
+const summaryOf = ({ employee, attendanceMonth, leaveYear }, scope) => {
+    const schedule = scheduleOf({ ...scope, employee });
+    const calendar = Object.fromEntries(
+        daysOfMonth(scope.month).map((day) => [
+            day,
+            { kind: kindOfDay(schedule, day), leave: approvedPortionOn(leaveYear, day) },
+        ]),
+    );
+    return summarizeMonth({ ...scope, attendanceMonth, calendar, employee });
+};
+
+const approvedTimeIn = (month, weeks) =>
+    weeks
+        .filter((week) => week?.status === 'approved')
+        .flatMap(({ dayTotals }) => Object.entries(dayTotals))
+        .filter(([day]) => monthOf(day) === month)
+        .reduce((sum, [, time]) => sum + time, 0);
+
+const linesOf = (person, scope) => {
+    const { employee, leaveYear, weeks } = person;
+    const { month } = scope;
+    const summary = summaryOf(person, scope);
+    const approvedTime = approvedTimeIn(month, weeks);
+    // Leave that was booked for after someone's last day was never taken.
+    const leave = summary.days
+        .filter(({ day }) => wasEmployed(employee, day))
+        .flatMap(({ day }) => approvedLeaveOn(leaveYear, day));
+    const hasWorked = summary.daysAttended > 0 || approvedTime > 0;
+    return hasWorked || wasEmployed(employee, firstDayOf(month), lastDayOf(month))
+        ? [{ ...summary, employee, leave, approvedTime }]
+        : [];
+};
+
+const daysWhere = (holds) => (line) => line.days.filter(holds).length;
+
+const leaveColumn = ({ id, name }) => [
+    `${name} (days)`,
+    ({ leave }) =>
+        sumDays(leave.filter(({ leaveTypeId }) => leaveTypeId === id).map(({ portion }) => portion)),
+];
+
+export const payroll = {
+    needs: ['attendanceMonth', 'leaveYear', 'weeks'],
+    linesOf,
+    columnsOf: (scope) => [
+        ...identityColumns(scope),
+        ...employmentColumns,
+        ['Working days', daysWhere(({ isEmployed, kind }) => isEmployed && kind === 'working')],
+        ['Days attended', ({ daysAttended }) => daysAttended],
+        ['Days absent', ({ daysAbsent }) => daysAbsent],
+        ['Hours clocked', ({ worked }) => inHours(worked)],
+        ['Missing clock-outs', daysWhere(({ flags }) => flags.includes('missingOut'))],
+        ['Approved timesheet hours', ({ approvedTime }) => inHours(approvedTime)],
+        ...typesOf(scope.leaveTypes).map(leaveColumn),
+    ],
+};
