@@ -31,6 +31,7 @@ const startApplying = async (page) => {
     await button(page, 'Apply').click();
 };
 
+// A picked date must be stored as that date, on a phone in Los Angeles as on one in Auckland.
 const storedDates = async ({ org, employee }) =>
     (await org.employee(employee.id).collection('leaveRequests').get()).docs.map((request) => [
         request.get('startDate'),
