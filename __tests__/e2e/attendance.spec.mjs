@@ -55,8 +55,16 @@ test('Acceptance 2: clock-in at a site', async ({ phone, team }) => {
     await expect(button(page, 'Clock In')).toBeEnabled();
     expect(await eventsOf(team)).toMatchObject([{ type: 'in' }, { type: 'out', accuracyM: 100 }]);
 
+    // After a lost reply, a Retry left on screen would clock the person out again.
+    const lostReply = page.waitForEvent('requestfailed', (request) => request.url().endsWith('/act'));
+    await page.route('**/act', (route) => route.fetch().then(() => route.abort()), { times: 1 });
+    await button(page, 'Clock In').click();
+    await lostReply;
+    await expect(button(page, 'Clock Out')).toBeEnabled();
+    await expect(button(page, 'Retry')).toBeHidden();
+
     await page.context().setOffline(true);
-    await expect(button(page, 'Clock In')).toBeDisabled();
+    await expect(button(page, 'Clock Out')).toBeDisabled();
 });
 
 test('Acceptance 3: clock-in offsite', async ({ phone, team }) => {

@@ -29,10 +29,14 @@ const ask = async (fields) =>
     worker.act('requestCorrection', await inputFor(fields), team.at(`${TUESDAY} 09:00`));
 
 const correctAsHr = async (fields) =>
-    team.hr.act('correctAttendance', await inputFor({ employeeId: worker.id, ...fields }));
+    team.hr.act(
+        'correctAttendance',
+        await inputFor({ employeeId: worker.id, ...fields }),
+        team.at(`${TUESDAY} 09:30`),
+    );
 
 const decide = ({ approvalId }, status = 'approved', comment = null) =>
-    team.manager.act('decideApproval', { id: approvalId, status, comment });
+    team.manager.act('decideApproval', { id: approvalId, status, comment }, team.at(`${TUESDAY} 09:30`));
 
 describe('a forgotten clock-out', () => {
     beforeEach(() => worker.clock('in', `${MONDAY} 09:00`));

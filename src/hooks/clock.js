@@ -1,6 +1,6 @@
 // Clocking in and out, and the two questions that a tap can lead to.
 import { needsLeavingTime, noteText, openShiftOf } from '@staffroom/functions/domain/attendance/clock';
-import { correctionInput, timeOfDay } from '@staffroom/functions/domain/attendance/corrections';
+import { endedShiftInput } from '@staffroom/functions/domain/attendance/corrections';
 import { t } from 'i18next';
 import { useState } from 'react';
 import * as v from 'valibot';
@@ -61,11 +61,9 @@ const noteInput = v.object({ note: noteText });
 export const useOffsiteNoteForm = (send) =>
     useActionForm({ schema: noteInput, defaults: { note: '' }, send, asksBeforeLeaving: false });
 
-const leavingTimeInput = v.object({ ...correctionInput.entries, outTime: timeOfDay });
-
 export const useLeavingTimeForm = (clock) =>
     useActionForm({
-        schema: leavingTimeInput,
+        schema: endedShiftInput,
         defaults: {
             ...correctionDefaults(clock.day, openShiftOf(clock)),
             reason: t('attendance.leaving.reason'),

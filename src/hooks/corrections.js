@@ -1,5 +1,5 @@
 // Correcting attendance.
-import { correctionInput } from '@staffroom/functions/domain/attendance/corrections';
+import { correctionInput, endedShiftInput } from '@staffroom/functions/domain/attendance/corrections';
 import { wallClockOf } from '@staffroom/functions/domain/attendance/shifts';
 import { t } from 'i18next';
 import { act } from '../services/action.service';
@@ -24,7 +24,7 @@ export const correctionDefaults = (day, shift) => {
 /** One's own correction is a request. With someone else's `employeeId`, it is HR's and applies at once. */
 export const useCorrectionForm = ({ day, shift, employeeId, onDone }) =>
     useActionForm({
-        schema: correctionInput,
+        schema: shift && !shift.out ? correctionInput : endedShiftInput,
         defaults: correctionDefaults(day, shift),
         send: employeeId ? (input) => act('correctAttendance', { ...input, employeeId }) : requestCorrection,
         success: t(employeeId ? 'attendance.correction.saved' : 'attendance.correction.sent'),

@@ -5,10 +5,12 @@ import { formatDay, formatNumber, formatTime } from './format';
 
 export const NO_VALUE = '–';
 
+/** Keeps a time or a duration on one line. */
+export const unbroken = (text) => text.replaceAll(' ', '\u00a0');
+
 /** A stamp that is not on the given `day` gets its weekday too. */
 export const stampTime = (stamp, day) => {
-    // No line may break between a time and its AM or PM.
-    const time = formatTime(stamp.at, stamp.utcOffset).replace(' ', '\u00a0');
+    const time = unbroken(formatTime(stamp.at, stamp.utcOffset));
     const stampDay = wallClockOf(stamp).day;
     return day && day !== stampDay ? `${formatDay(stampDay, 'weekday')} ${time}` : time;
 };

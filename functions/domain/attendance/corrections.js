@@ -6,7 +6,7 @@ import { refuse } from '../refusal.js';
 import { noteText } from './clock.js';
 import { wallClockOf } from './shifts.js';
 
-export const timeOfDay = v.pipe(text(5), v.regex(/^([01]\d|2[0-3]):[0-5]\d$/));
+const timeOfDay = v.pipe(text(5), v.regex(/^([01]\d|2[0-3]):[0-5]\d$/));
 
 /** Without a `shiftId` it adds a shift. Only a shift that is still open may go without an `outTime`. */
 export const correctionInput = v.object({
@@ -18,6 +18,8 @@ export const correctionInput = v.object({
     outTime: optional(timeOfDay),
     reason: noteText,
 });
+
+export const endedShiftInput = v.object({ ...correctionInput.entries, outTime: timeOfDay });
 
 export const directCorrectionInput = v.object({ ...correctionInput.entries, employeeId: id });
 

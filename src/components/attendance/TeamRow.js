@@ -1,7 +1,7 @@
 // How one person stands today.
 import { presenceOf } from '@staffroom/functions/domain/attendance/clock';
 import { flagsOf } from '@staffroom/functions/domain/attendance/shifts';
-import { spanText } from '../../utils/attendanceText';
+import { spanText, unbroken } from '../../utils/attendanceText';
 import { formatDuration, joinFacts } from '../../utils/format';
 import { ListRow } from '../kit';
 import PersonPortrait from '../people/PersonPortrait';
@@ -22,7 +22,7 @@ const TeamRow = ({ person, present, onPress }) => {
             title={person.fullName}
             subtitle={
                 hasAttended
-                    ? joinFacts(spanText(shifts, present.today), formatDuration(worked))
+                    ? joinFacts(spanText(shifts, present.today), unbroken(formatDuration(worked)))
                     : person.title
             }
             below={
