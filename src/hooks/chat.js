@@ -105,8 +105,8 @@ export const useConversation = ({ id, personId }) => {
     const known = useKnownConversations().find((each) => each.id === id);
     const unwritten =
         personId && personId !== employeeId ? newDirectConversation(employeeId, personId) : null;
-    const offline = (live.isPaused && unwritten) || undefined;
-    const data = live.data ? (live.data[0] ?? unwritten) : (known ?? offline);
+    const meanwhile = known ?? (live.isPaused && unwritten ? unwritten : undefined);
+    const data = live.data ? (live.data[0] ?? unwritten) : meanwhile;
     return combined({ found: { ...live, data }, marker }, ({ found }) => found && describe(found));
 };
 
@@ -121,6 +121,7 @@ export const useChatBadge = () => {
     if (count === 0 || marker.data === undefined) {
         return undefined;
     }
+    // Others may lie unseen between the few that are watched and those that the tab last showed.
     const mayBeMore =
         newest[sources.newestConversations({}).limit - 1]?.updatedAt > (known[0]?.updatedAt ?? 0);
     return mayBeMore ? `${count}+` : count;

@@ -9,9 +9,9 @@ import { useDirectory } from '../../hooks/directory';
 import { useAccount } from '../../hooks/session';
 import { spacing } from '../../theme';
 import { joinFacts } from '../../utils/format';
-import { ConfirmSheet, FormField, FormSheet, IconButton, ListRow, Panel } from '../kit';
-import PersonBox from '../people/PersonBox';
+import { ConfirmSheet, FormSheet, IconButton, ListRow, Panel } from '../kit';
 import PersonPortrait from '../people/PersonPortrait';
+import MembersField from './MembersField';
 
 const AddSheet = ({ group, onClose }) => {
     const { t } = useTranslation();
@@ -23,15 +23,7 @@ const AddSheet = ({ group, onClose }) => {
             submitLabel={t('chat.group.add')}
             onClose={onClose}
         >
-            <FormField
-                multiple
-                as={PersonBox}
-                form={form}
-                name="memberIds"
-                label={t('chat.group.people')}
-                hint={t('chat.group.addHint')}
-                except={group.memberIds}
-            />
+            <MembersField form={form} hint={t('chat.group.addHint')} except={group.memberIds} />
         </FormSheet>
     );
 };

@@ -1,7 +1,7 @@
 // Starting a group.
 import { useTranslation } from 'react-i18next';
-import { FormField, FormPage, FormText } from '../../../components/kit';
-import PersonBox from '../../../components/people/PersonBox';
+import MembersField from '../../../components/chat/MembersField';
+import { FormPage, FormText } from '../../../components/kit';
 import { useNewGroupForm } from '../../../hooks/chatGroup';
 import { useAccount } from '../../../hooks/session';
 
@@ -12,15 +12,7 @@ const NewGroupScreen = ({ navigation }) => {
     return (
         <FormPage form={form} title={t('chat.group.new')} submitLabel={t('chat.group.create')}>
             <FormText autoFocus form={form} name="title" label={t('chat.group.name')} enterKeyHint="done" />
-            <FormField
-                multiple
-                as={PersonBox}
-                form={form}
-                name="memberIds"
-                label={t('chat.group.people')}
-                hint={t('chat.privacy')}
-                except={[employeeId]}
-            />
+            <MembersField form={form} hint={t('chat.privacy')} except={[employeeId]} />
         </FormPage>
     );
 };
