@@ -1,0 +1,26 @@
+// One audit entry: what happened, to whose record, and who did it.
+import { useTranslation } from 'react-i18next';
+import { useAccount } from '../../hooks/session';
+import { changesLine, kindText, labelText } from '../../utils/auditText';
+import { formatTime, joinFacts } from '../../utils/format';
+import { ListRow, Text } from '../kit';
+
+const EntryRow = ({ entry, namesSubject, onPress }) => {
+    const { t } = useTranslation();
+    const isMine = entry.actorId === useAccount().employeeId;
+    const actor = isMine ? t('audit.byYou') : t('audit.by', { name: entry.actorName });
+    return (
+        <ListRow
+            title={kindText(entry.kind)}
+            subtitle={joinFacts(
+                namesSubject && entry.subjectName,
+                labelText(entry.label),
+                entry.isEdit && changesLine(entry),
+            )}
+            below={<Text variant="caption">{joinFacts(formatTime(entry.at, entry.utcOffset), actor)}</Text>}
+            onPress={onPress}
+        />
+    );
+};
+
+export default EntryRow;

@@ -1,0 +1,81 @@
+// Audit entries in words. The kind `leave.approved` is the string `leave.audit.approved`.
+import { wallClockOf } from '@staffroom/functions/domain/attendance/shifts';
+import { firstDayOf, isDay } from '@staffroom/functions/domain/days';
+import { t } from 'i18next';
+import { formatDay, formatMonth, formatNumber, formatTimeOfDay, formatWeekday } from './format';
+
+export const kindText = (kind) => t([kind.replace('.', '.audit.'), 'audit.otherKind']);
+
+/** Every topic, and then every kind, as a filter's options. */
+export const kindOptions = () => {
+    const entriesOf = (key) => Object.entries(t(key, { returnObjects: true }));
+    const topics = entriesOf('audit.topics');
+    return [
+        ...topics.map(([value, label]) => ({ value, label, detail: t('audit.filter.wholeTopic') })),
+        ...topics.flatMap(([topic, detail]) =>
+            entriesOf(`${topic}.audit`).map(([verb, label]) => ({
+                value: `${topic}.${verb}`,
+                label,
+                detail,
+            })),
+        ),
+    ];
+};
+
+/** A label is a name, a day or a month. */
+export const labelText = (label) => {
+    if (isDay(label)) {
+        return formatDay(label);
+    }
+    return isDay(firstDayOf(label)) ? formatMonth(label) : label;
+};
+
+const nameText = (name) => name || t('audit.deletedSince');
+
+const VALUE_TEXTS = {
+    text: (text) => text,
+    number: (number) => formatNumber(number, { maximumFractionDigits: 6 }),
+    day: (day) => formatDay(day),
+    wallClock: (moment) => {
+        const [day, time] = moment.split(' ');
+        return `${formatDay(day)}, ${formatTimeOfDay(time)}`;
+    },
+    flag: (isOn) => t(isOn ? 'audit.yes' : 'audit.no'),
+    status: (status) => t([`people.standing.${status}`, `audit.requestStatus.${status}`]),
+    role: (role) => t(`people.roles.${role}`),
+    timezone: (name) => name.replaceAll('_', ' '),
+    workWeek: (weekdays) => weekdays.map((weekday) => formatWeekday(weekday)).join(', '),
+    employee: nameText,
+    department: nameText,
+    calendar: nameText,
+};
+
+/** Gives `{ name, before, after }` for each field of an edit, and `{ name, value }` for anything else. */
+export const changeTexts = ({ topic, isEdit, changes }) =>
+    changes.map(({ field, type, before, after }) => {
+        const name = isDay(field) ? formatDay(field) : t(`audit.fields.${field}`, { context: topic });
+        const textOf = (value) =>
+            value === null ? t([`audit.unset.${field}`, 'common.none']) : VALUE_TEXTS[type](value);
+        return isEdit
+            ? { name, before: textOf(before), after: textOf(after) }
+            : { name, value: textOf(after ?? before) };
+    });
+
+export const changesLine = (entry) =>
+    changeTexts(entry)
+        .map((change) => t(entry.isEdit ? 'audit.edit' : 'audit.fact', change))
+        .join('; ');
+
+/** The rows of the exported log, headers first. */
+export const auditTableOf = (entries) => [
+    ['at', 'kind', 'actor', 'subject', 'label', 'changes', 'reason'].map((part) => t(`audit.parts.${part}`)),
+    ...entries.map((entry) => [
+        Object.values(wallClockOf(entry)).join(' '),
+        kindText(entry.kind),
+        entry.actorName,
+        entry.subjectName,
+        labelText(entry.label),
+        changesLine(entry),
+        entry.reason,
+    ]),
+];
