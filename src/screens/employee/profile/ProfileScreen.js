@@ -34,7 +34,11 @@ const ProfileScreen = ({ navigation }) => {
                     title={t('profile.standIn')}
                     onPress={() => navigation.navigate('StandIn')}
                 />
-<ListRow icon="history" title={t('audit.own.title')} onPress={() => navigation.navigate('MyChanges')} />
+                <ListRow
+                    icon="history"
+                    title={t('audit.own.title')}
+                    onPress={() => navigation.navigate('MyChanges')}
+                />
             </Panel>
             {me.data ? <EmploymentPanel employee={me.data} /> : null}
             <SignOutButton />
