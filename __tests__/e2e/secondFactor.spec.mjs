@@ -1,4 +1,4 @@
-import { beginSignIn, wrongCodeFor } from '../../dev/company/factors.mjs';
+import { beginSignIn, enrolAuthenticator, wrongCodeFor } from '../../dev/company/factors.mjs';
 import { STEP, codeAt } from '../../functions/domain/totp.js';
 import { button, enterPassword, expect, field, openTab, sheet, test, text } from './fixtures.mjs';
 
@@ -152,4 +152,18 @@ test('a phone that scanned the key shows codes offline behind its lock, and sign
     await button(page, 'Use the code on this phone').click();
     await button(page, 'Unlock').click();
     await expect(home(page)).toBeVisible();
+});
+
+test('the payslip re-check takes an authenticator code in place of the device lock', async ({
+    phone,
+    team,
+}) => {
+    const page = await phone(team.employee);
+    const { key } = await enrolAuthenticator(team.employee);
+    await page.goto('/payslips/any');
+    await button(page, 'Use authenticator code').click();
+    await enterCode(page, wrongCodeFor(key));
+    await expect(text(page, '4 tries left')).toBeVisible();
+    await enterCode(page, codeAt(key, Date.now()));
+    await expect(text(page, 'Confirm it’s you')).toHaveCount(0);
 });
