@@ -59,6 +59,11 @@ const WAYS_OF_SAVING = {
     'dates day first': (rows) => asText(replaced(rows, /^(\d{4})-(\d\d)-(\d\d)$/, '$3/$2/$1')),
     'dates month first': (rows) => asText(replaced(rows, /^(\d{4})-0(\d)-(\d\d)$/, '$2/$3/$1')),
     'formulas escaped': (rows) => asText(replaced(rows, /^\+/, "'+")),
+    'a cover sheet': (rows) =>
+        asWorkbook([
+            { sheet: 'About', data: [['Made by', 'Finance'], ['Draft']] },
+            { sheet: 'Data', data: rows },
+        ]),
     'a workbook with typed cells': (rows) => {
         const typed = (cell) => (/^\d+\.\d+$/.test(cell) ? Number(cell) * (1 + Number.EPSILON) : cell);
         return asWorkbook(
@@ -97,6 +102,14 @@ describe.each(Object.entries(TABLES))('a file of %s', (kind, table) => {
         expect([problems, questions]).toEqual([[], {}]);
         expect(rows).toEqual((await read(kind, asText(table))).rows);
     });
+});
+
+test('leading zeros stay where a workbook only formats a number with them', async () => {
+    const workbook = await asWorkbook([
+        ['Name', 'Email', 'Staff number'],
+        ['Ada', 'a@example.com', { value: 41, format: '0000' }],
+    ]);
+    expect((await read('employees', workbook)).rows[0].employeeNumber).toBe('0041');
 });
 
 test('amounts in any other order are told apart by name, and hours are no pay', async () => {

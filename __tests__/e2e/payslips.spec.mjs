@@ -1,7 +1,7 @@
 import { publishPayroll } from '../../dev/company/imports.mjs';
 import { unlock } from '../../dev/drive/pay.mjs';
 import { DAY } from '../../functions/domain/days.js';
-import { button, choose, enterPassword, expect, field, sheet, test, text } from './fixtures.mjs';
+import { button, choose, enterPassword, expect, field, row, sheet, test, text } from './fixtures.mjs';
 
 const PAY_FIGURES = /4,?321\.87|876\.54|3,?445\.33/;
 
@@ -21,8 +21,6 @@ const publishFor = async (team, period, gross = 4321.87, net = 3445.33) => {
     });
     await publishPayroll(team.hr, period);
 };
-
-const row = (page, name) => page.getByRole('button', { name });
 
 const amount = (scope, name) => scope.getByRole('group', { name, exact: true });
 
@@ -135,6 +133,9 @@ test('HR types a payslip, publishes it, corrects it and withdraws it', async ({ 
         'Net pay': '3445.35',
     });
     await expect(text(page, /Net must be gross less deductions/)).toBeVisible();
+    await setVisibility(page, 'hidden');
+    await expect(field(page, 'Gross pay')).toHaveCount(0);
+    await setVisibility(page, 'visible');
     await fill({ 'Net pay': '3445.33' });
     await expect(row(page, /Emil Novak/)).toContainText('A$3,445.33');
     expect(await everythingStored(page)).not.toMatch(PAY_FIGURES);

@@ -95,7 +95,13 @@ test('a change sets only the filled cells, and an entitlement includes its adjus
 
     const rows = rowsWith("'+44 117 496 0000", 30);
     expect((await preview(rows)).changed.first).toMatchObject([
-        { row: 2, fields: ['phone'], leaveTypes: ['Annual'] },
+        {
+            row: 2,
+            changes: [
+                { role: 'phone', value: '+44 117 496 0000' },
+                { name: 'Annual', value: 30 },
+            ],
+        },
     ]);
     await run(rows);
     expect(await named('Emil Novak')).toMatchObject({

@@ -1,4 +1,5 @@
 // HR's payroll: a month's drafts and issued payslips, and the changes to them.
+import { decimalsOf } from '@staffroom/functions/domain/money';
 import { draftInput, withdrawalInput } from '@staffroom/functions/domain/payslip';
 import { employee } from '@staffroom/functions/domain/sources/organization';
 import {
@@ -34,6 +35,16 @@ export const usePayrollEntry = ({ period, employeeId }) =>
 
 export const blankLine = (kind) => ({ kind, label: '', amount: '' });
 
+const asTyped = ({ currency, gross, net, lines }) => {
+    const typed = (amount) => amount.toFixed(decimalsOf(currency));
+    return {
+        currency,
+        gross: typed(gross),
+        net: typed(net),
+        lines: lines.map((line) => ({ ...line, amount: typed(line.amount) })),
+    };
+};
+
 export const usePayslipForm = ({ period, employeeId, draft, currency, onDone }) => {
     const { t } = useTranslation();
     const [id] = useState(() => draft?.draftId ?? newId());
@@ -45,7 +56,13 @@ export const usePayslipForm = ({ period, employeeId, draft, currency, onDone }) 
     };
     return useActionForm({
         schema: draftInput,
-        defaults: { ...(draft ?? blank), id, period, employeeId, reason: draft?.reason ?? '' },
+        defaults: {
+            ...(draft ? asTyped(draft) : blank),
+            id,
+            period,
+            employeeId,
+            reason: draft?.reason ?? '',
+        },
         send: (input) => act('savePayslipDraft', input),
         success: t('payslips.form.saved'),
         onDone,

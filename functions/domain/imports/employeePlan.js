@@ -97,7 +97,7 @@ export const planEmployees = (fileRows, state) => {
         });
 
     const entries = rows.map((values) => {
-        const { row, id, before, fullName, department } = values;
+        const { id, before, department } = values;
         const fields = changedFields(before, {
             ...values,
             departmentId: department && departments.named(department).id,
@@ -106,7 +106,7 @@ export const planEmployees = (fileRows, state) => {
         const leave = changedLeave(values, fields);
         const isChanged = Object.keys(fields).length + leave.length > 0;
         const outcome = (!before && 'new') || (isChanged ? 'changed' : 'unchanged');
-        return { row, id, fullName, outcome, before, fields, leave };
+        return { ...values, outcome, fields, leave };
     });
     return {
         entries,

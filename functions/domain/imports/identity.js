@@ -1,5 +1,4 @@
 // Telling who a row is about.
-import { foldText } from '../search.js';
 
 export const IDENTITY_HEADERS = {
     email: 'work email, email, email address, work email address, employee email',
@@ -11,15 +10,15 @@ export const IDENTITY_HEADERS = {
 export const finderBy = (people, field) => {
     const holders = new Map();
     for (const person of people.filter((each) => each[field])) {
-        const key = foldText(person[field]);
+        const key = person[field].toLowerCase();
         // Two are enough to show that a value is shared.
         holders.set(key, [...(holders.get(key) ?? []), person].slice(0, 2));
     }
-    return (value) => (value && holders.get(foldText(value))) || [];
+    return (value) => holders.get(value?.toLowerCase()) ?? [];
 };
 
 /** A problem for each row whose key an earlier row has too. */
-export const repeatsAmong = (rows, field, keyOf = (row) => row[field]) => {
+export const repeatsAmong = (rows, field, keyOf = (row) => row[field]?.toLowerCase()) => {
     const firstRows = new Map();
     return rows.filter(keyOf).flatMap((each) => {
         const first = firstRows.get(keyOf(each));

@@ -33,14 +33,15 @@ export const findHeader = (sheet, fieldNamed) =>
         (best, row, index) => {
             const names = row.slice(0, MOST_COLUMNS).map(tidyCell).filter(saysSomething);
             const known = new Set(names.map(fieldNamed).filter(Boolean)).size;
-            const score = (known > 1 ? known * MOST_COLUMNS : 0) + names.length;
-            return score > best.score ? { index, score } : best;
+            const isKnown = known > 1;
+            const score = (isKnown ? known * MOST_COLUMNS : 0) + names.length;
+            return score > best.score ? { index, score, isKnown } : best;
         },
         { index: 0, score: 0 },
     );
 
 const isTotals = ({ cells }) =>
-    cells.some((cell) => /^((grand)?totals?|sum)$/.test(keyOf(cell))) &&
+    /^(grand)?totals?$/.test(keyOf(cells.find(saysSomething))) &&
     !cells.some((cell) => String(cell).includes('@'));
 
 /** Gives the `headers`, and the `rows` as `{ number, cells }`, numbered as a spreadsheet shows them. */

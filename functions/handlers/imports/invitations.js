@@ -6,23 +6,30 @@ import { db } from '../../lib/admin.js';
 import { awaitsMail, mailPasswordLink, prepareAccount } from '../../lib/invitations.js';
 import { readEach } from '../../lib/store.js';
 
-/** Whoever's mail was refused is marked as waiting again, for the next import or for HR to invite. */
-const mailAll = async ({ org, jobRef }, people) => {
-    const results = await Promise.allSettled(people.map(({ email }) => mailPasswordLink(email)));
-    const unsent = people.filter((_, index) => results[index].status === 'rejected');
-    if (unsent.length > 0) {
-        logError(results.find(({ reason }) => reason).reason);
-        const batch = db.batch();
-        unsent.forEach(({ id }) => batch.update(org.employee(id), { invitedAt: null }));
-        await batch.update(jobRef, { unsentCount: FieldValue.increment(unsent.length) }).commit();
-    }
+/** Gives the people for whose address the task succeeded, so that one bad address stops nobody else. */
+const tryForEach = async (people, task) => {
+    const attempt = (person) => task(person.email).then(() => person, logError);
+    return (await Promise.all(people.map(attempt))).filter(Boolean);
+};
+
+/** They wait again, for the next import or for HR to invite them. */
+const markUnsent = ({ org, jobRef }, people) => {
+    const batch = db.batch();
+    people.forEach(({ id }) => batch.update(org.employee(id), { invitedAt: null }));
+    return batch.update(jobRef, { unsentCount: FieldValue.increment(people.length) }).commit();
 };
 
 export const sendInvitations = async (context, employeeIds) => {
     const { tx, org, now, afterCommit } = context;
     const refs = employeeIds.map((id) => org.employee(id));
-    const people = (await readEach(tx, refs)).filter((employee) => employee && awaitsMail(employee));
-    await Promise.all(people.map(({ email }) => prepareAccount(email)));
-    people.forEach(({ id }) => tx.update(org.employee(id), { invitedAt: now }));
-    afterCommit(() => mailAll(context, people));
+    const waiting = (await readEach(tx, refs)).filter((employee) => employee && awaitsMail(employee));
+    const prepared = await tryForEach(waiting, prepareAccount);
+    prepared.forEach(({ id }) => tx.update(org.employee(id), { invitedAt: now }));
+    afterCommit(async () => {
+        const mailed = await tryForEach(prepared, mailPasswordLink);
+        const unsent = waiting.filter((person) => !mailed.includes(person));
+        if (unsent.length > 0) {
+            await markUnsent(context, unsent);
+        }
+    });
 };

@@ -26,12 +26,18 @@ const readLedgers = async (org, employees, rows) => {
     return new Map(people.map(({ id }, index) => [id, ledgers[index]]));
 };
 
-const shownPartOf = ({ row, fullName, outcome, fields, leave }) => ({
-    row,
-    fullName,
-    outcome,
-    ...(outcome === 'changed' && { fields: Object.keys(fields), leaveTypes: leave.map(({ name }) => name) }),
-});
+// A department or manager is shown as the file names it, not by its id.
+const changesOf = (entry) => [
+    ...Object.keys(entry.fields)
+        .map((field) => field.replace(/Id$/, ''))
+        .map((role) => ({ role, value: entry[role] })),
+    ...entry.leave.map(({ name, days }) => ({ name, value: days })),
+];
+
+const shownPartOf = (entry) => {
+    const { row, fullName, email, outcome } = entry;
+    return { row, fullName, outcome, ...(outcome === 'changed' ? { changes: changesOf(entry) } : { email }) };
+};
 
 export const planEmployeeImport = async ({ org, me, organization, docs, now }, rows, { isWholeFile }) => {
     const employees = await readEveryEmployee(org, [

@@ -50,7 +50,6 @@ const MatchStep = ({ flow, bar }) => {
                 {columns.map(({ sample }, index) => (
                     <ListRow
                         key={index}
-                        lines={1}
                         title={headerOf(index)}
                         subtitle={sample}
                         value={choices.find(({ value }) => value === roles[index])?.label}

@@ -1,10 +1,10 @@
 // Shows what a sound file would add and change, and takes the confirmation.
-import { useNavigation } from '@react-navigation/native';
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Callout, ChipBar, ListPage, ListRow, Portrait } from '../../../components/kit';
-import { joinFacts } from '../../../utils/format';
+import { Callout, ChipBar, ListPage } from '../../../components/kit';
 import Consequences from './Consequences';
+import EntryRow from './EntryRow';
 import { listOf } from './listOf';
 import OutcomeCounts, { OUTCOMES } from './OutcomeCounts';
 import StepFooter from './StepFooter';
@@ -17,15 +17,8 @@ const PreviewStep = ({ flow, bar }) => {
     const [chosen, setChosen] = useState(null);
     const shown = present.includes(chosen) ? chosen : present[0];
     const count = preview.new.count + preview.changed.count || preview.extras.invitationCount;
+    usePreventRemove(count > 0 && !flow.isBusy, flow.backToColumns);
 
-    const factsOf = ({ row, fields = [], leaveTypes = [], corrects }) =>
-        joinFacts(
-            t('imports.preview.row', { row }),
-            [...fields.map((field) => t(`imports.roles.${field.replace(/Id$/, '')}`)), ...leaveTypes].join(
-                ', ',
-            ),
-            corrects && t('imports.preview.correction'),
-        );
     const header = (
         <>
             <OutcomeCounts countOf={(outcome) => preview[outcome].count} />
@@ -52,13 +45,7 @@ const PreviewStep = ({ flow, bar }) => {
             {...bar}
             query={listOf(preview[shown], flow.recheck)}
             header={header}
-            renderRow={(entry) => (
-                <ListRow
-                    leading={<Portrait name={entry.fullName} />}
-                    title={entry.fullName}
-                    subtitle={factsOf(entry)}
-                />
-            )}
+            renderRow={(entry) => <EntryRow {...entry} />}
             footer={
                 <StepFooter
                     flow={flow}

@@ -11,8 +11,7 @@ import { spacing } from '../../../theme';
 import { formatMoney } from '../../../utils/payText';
 
 // A refund is a negative line, and the iPhone's decimal pad has no minus.
-const KEYPAD =
-    Platform.OS === 'ios' ? { keyboardType: 'numbers-and-punctuation' } : { keyboardType: 'numeric' };
+const KEYPAD = { keyboardType: Platform.select({ ios: 'numbers-and-punctuation', default: 'numeric' }) };
 
 const typedOrZero = (typed) => {
     const { value, problems } = checkInput(amount, typed);

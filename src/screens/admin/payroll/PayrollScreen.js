@@ -33,7 +33,7 @@ const PayrollScreen = ({ navigation, route }) => {
                 label={t('payslips.payroll.find')}
                 onPress={() => setPayeeRoute('PayrollEntry')}
             />
-            <IconButton icon="file-import-outline" label={t('imports.payslips.title')} onPress={importFile} />
+            <IconButton icon="file-upload-outline" label={t('imports.payslips.title')} onPress={importFile} />
             <IconButton
                 icon="plus"
                 label={t('payslips.payroll.add')}

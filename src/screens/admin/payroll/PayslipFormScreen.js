@@ -16,7 +16,7 @@ const PayslipForm = ({ navigation, params, entry: { person, draft, issued }, cur
     const form = usePayslipForm({ ...params, draft, currency, onDone });
     const bar = { title: person?.fullName, subtitle: formatMonth(period) };
     return (
-        <PayShield {...bar}>
+        <PayShield {...bar} leaveQuestion={form.leaveQuestion}>
             <FormPage {...bar} form={form} submitLabel={t('payslips.form.submit')}>
                 {isLive(issued) ? (
                     <FormText
