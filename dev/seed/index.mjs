@@ -1,35 +1,7 @@
-// Seeds the demo company through the server's own actions, with history up to today.
-import '../stack/attach.mjs';
-import { dayIn } from '../../functions/lib/zone.js';
+// Seeds the demo company, and ends the sessions that the seeding opened.
 import { actAs } from '../company/index.mjs';
-import { seedAttendance } from './attendance.mjs';
-import { seedChat } from './chat.mjs';
-import { seedLeave } from './leave.mjs';
-import { seedPayslips } from './payslips.mjs';
-import { seedPeople } from './people.mjs';
-import { seedSecurity } from './security.mjs';
-import { seedTimesheets } from './timesheets.mjs';
-import { seedUpdates } from './updates.mjs';
+import { seedDemo } from './demo.mjs';
 
-const STEPS = {
-    'leave and holidays': seedLeave,
-    attendance: seedAttendance,
-    timesheets: seedTimesheets,
-    payslips: seedPayslips,
-    'news and banners': seedUpdates,
-    chat: seedChat,
-    'second factors': seedSecurity,
-};
+const { people } = await seedDemo((topic) => console.log(`Seeding ${topic}…`));
 
-const timezone = 'Europe/London';
-const today = dayIn(timezone, Date.now());
-
-console.log('Seeding people…');
-const demo = { timezone, today, ...(await seedPeople({ timezone, today })) };
-
-for (const [topic, seed] of Object.entries(STEPS)) {
-    console.log(`Seeding ${topic}…`);
-    await seed(demo);
-}
-
-await Promise.all(demo.people.map(({ grant }) => actAs(null, 'signOut', grant.refreshToken)));
+await Promise.all(people.map(({ grant }) => actAs(null, 'signOut', grant.refreshToken)));
