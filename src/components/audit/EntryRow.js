@@ -12,12 +12,17 @@ const EntryRow = ({ entry, namesSubject, onPress }) => {
     return (
         <ListRow
             title={kindText(entry.kind)}
-            subtitle={joinFacts(
-                namesSubject && entry.subjectName,
-                labelText(entry.label),
-                entry.isEdit && changesLine(entry),
-            )}
-            below={<Text variant="caption">{joinFacts(formatTime(entry.at, entry.utcOffset), actor)}</Text>}
+            subtitle={joinFacts(namesSubject && entry.subjectName, labelText(entry.label))}
+            below={
+                <>
+                    {entry.isEdit ? (
+                        <Text variant="detail" numberOfLines={2}>
+                            {changesLine(entry)}
+                        </Text>
+                    ) : null}
+                    <Text variant="caption">{joinFacts(formatTime(entry.at, entry.utcOffset), actor)}</Text>
+                </>
+            }
             onPress={onPress}
         />
     );
