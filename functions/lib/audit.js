@@ -13,10 +13,11 @@ const changedFields = (before, after) =>
 /**
  * Adds an entry to the context's transaction, keeping only the fields that changed.
  * `kind` is `topic.verb`, `subject` is the employee whose record it is, if any, and `label` names the thing changed.
+ * A request is told from others like it by its `span`, the days `{ from, to }`.
  */
 export const audit = (
     { tx, org, me, now },
-    { kind, subject = null, label = null, before = null, after = null, reason = null },
+    { kind, subject = null, label = null, span = null, before = null, after = null, reason = null },
 ) => {
     const fields = changedFields(before, after);
     tx.create(org.doc('audit', randomUUID()), {
@@ -29,6 +30,7 @@ export const audit = (
         subjectName: subject?.fullName ?? null,
         personIds: [...new Set([me.id, subject?.id ?? me.id])],
         label,
+        span,
         before: valuesOf(before, fields),
         after: valuesOf(after, fields),
         reason,

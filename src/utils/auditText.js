@@ -2,7 +2,15 @@
 import { wallClockOf } from '@staffroom/functions/domain/attendance/shifts';
 import { firstDayOf, isDay } from '@staffroom/functions/domain/days';
 import { t } from 'i18next';
-import { formatDay, formatMonth, formatNumber, formatTimeOfDay, formatWeekday } from './format';
+import {
+    formatDay,
+    formatDayRange,
+    formatMonth,
+    formatNumber,
+    formatTimeOfDay,
+    formatWeekday,
+    joinFacts,
+} from './format';
 
 export const kindText = (kind) => t([kind.replace('.', '.audit.'), 'audit.otherKind']);
 
@@ -23,12 +31,16 @@ export const kindOptions = () => {
 };
 
 /** A label is a name, a day or a month. */
-export const labelText = (label) => {
+const labelText = (label) => {
     if (isDay(label)) {
         return formatDay(label);
     }
     return isDay(firstDayOf(label)) ? formatMonth(label) : label;
 };
+
+/** What was changed, such as a site's name or a leave request's type and days. */
+export const aboutText = ({ label, span }) =>
+    joinFacts(labelText(label), span && formatDayRange(span.from, span.to, 'medium'));
 
 const nameText = (name) => name || t('audit.deletedSince');
 
@@ -74,7 +86,7 @@ export const auditTableOf = (entries) => [
         kindText(entry.kind),
         entry.actorName,
         entry.subjectName,
-        labelText(entry.label),
+        aboutText(entry),
         changesLine(entry),
         entry.reason,
     ]),

@@ -1,7 +1,7 @@
 // One audit entry: what happened, to whose record, and who did it.
 import { useTranslation } from 'react-i18next';
 import { useAccount } from '../../hooks/session';
-import { changesLine, kindText, labelText } from '../../utils/auditText';
+import { aboutText, changesLine, kindText } from '../../utils/auditText';
 import { formatTime, joinFacts } from '../../utils/format';
 import { ListRow, Text } from '../kit';
 
@@ -12,7 +12,7 @@ const EntryRow = ({ entry, namesSubject, onPress }) => {
     return (
         <ListRow
             title={kindText(entry.kind)}
-            subtitle={joinFacts(namesSubject && entry.subjectName, labelText(entry.label))}
+            subtitle={joinFacts(namesSubject && entry.subjectName, aboutText(entry))}
             below={
                 <>
                     {entry.isEdit ? (

@@ -2,7 +2,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../theme';
-import { changeTexts, kindText, labelText } from '../../utils/auditText';
+import { aboutText, changeTexts, kindText } from '../../utils/auditText';
 import { formatMoment } from '../../utils/format';
 import { BottomSheet, Panel, Text } from '../kit';
 
@@ -28,7 +28,7 @@ const EntrySheet = ({ entry, onClose }) => {
     const changes = changeTexts(entry);
     const about = factsOf({
         subject: entry.subjectName,
-        label: labelText(entry.label),
+        label: aboutText(entry),
         actor: entry.actorName,
         at: formatMoment(entry.at, entry.utcOffset),
         reason: entry.reason,
