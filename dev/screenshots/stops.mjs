@@ -6,7 +6,7 @@ import { dayIn } from '../../functions/lib/zone.js';
 // A record that a company does not have yet is asked for all the same, which shows its "gone" state.
 const MISSING = { id: 'missing' };
 
-/** The newest record of each kind that this employee may open. */
+/** A record of each kind that this employee may open. */
 export const findRecords = async ({ orgId, id }) => {
     const org = `orgs/${orgId}`;
     const own = `${org}/employees/${id}`;
@@ -72,6 +72,7 @@ export const staffStops = (records) => ({
     Announcement: `updates/${records.announcement.id}`,
     Notifications: 'notifications',
     Profile: 'profile',
+    MyChanges: 'my-changes',
     Security: 'security',
     AuthenticatorSetup: 'security/authenticator',
     PhoneAuthenticator: 'security/codes',
@@ -105,6 +106,9 @@ export const hrStops = ({ colleagueId, calendarId, period, today }) => ({
     Announcements: 'admin/announcements',
     AnnouncementForm: 'admin/announcements/write',
     Banners: 'admin/banners',
+    MonthEnd: 'admin/month-end',
+    Exports: 'admin/exports',
+    AuditLog: 'admin/audit-log',
 });
 
 /** Gives `{ route, name, path }` for each address. */

@@ -35,6 +35,7 @@ for (const [who, login] of Object.entries(LOGINS)) {
         permissions: ['geolocation'],
     });
     const save = async ({ name }) => {
+        await page.mouse.move(0, 0);
         for (const viewport of VIEWPORTS) {
             await page.setViewportSize(viewport);
             for (const colorScheme of ['light', 'dark']) {
