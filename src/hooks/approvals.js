@@ -3,17 +3,16 @@ import { decisionInput, reassignmentInput, standInInput } from '@staffroom/funct
 import { countWaiting, isApprover } from '@staffroom/functions/domain/approvers';
 import { MINUTE } from '@staffroom/functions/domain/days';
 import { watchedQueues } from '@staffroom/functions/domain/sources/approvals';
-import { useInfiniteQuery } from '@tanstack/react-query';
 import { t } from 'i18next';
 import { useEffect, useRef } from 'react';
 import { queryClient } from '../context/queryClient';
 import { act } from '../services/action.service';
+import { useAnswerPages } from './answerPages';
 import { mirrored, useAction, useAnswer, useLive } from './data';
 import { useActionForm } from './form';
 import { useAccount, useToday } from './session';
 
-const INBOX = ['approvals'];
-const ANSWERS = [INBOX, ['answer', 'showApproval'], ['answer', 'findApprovers']];
+const ANSWERS = ['listApprovals', 'showApproval', 'findApprovers'].map((action) => ['answer', action]);
 
 // Approving several changes a queue once for each.
 const SETTLING_TIME = 300;
@@ -22,49 +21,45 @@ const SETTLING_TIME = 300;
 export const useWaiting = () => {
     const { employeeId: id, role } = useAccount();
     const today = useToday();
-    const queues = useLive(watchedQueues).data ?? [];
+    const { data } = useLive(watchedQueues);
+    const queues = data ?? [];
     const counts = countWaiting({ id, role }, queues, today);
     return {
+        isKnown: Boolean(data),
         hasInbox: isApprover({ id, role }, queues, today),
         counts,
         total: Object.values(counts).reduce((sum, count) => sum + count, 0),
     };
 };
 
-// Only the server reads approvals, so a change to a queue is the sign to ask it again.
-const useFollowQueues = () => {
+// Only the server reads approvals, so a change to a queue is the sign to call the `action` again.
+const useFollowQueues = (action) => {
     const { data } = useLive(watchedQueues);
     const seen = useRef(data);
     useEffect(() => {
         const hasChanged = seen.current && seen.current !== data;
         seen.current = data;
-        const refresh = () => ANSWERS.forEach((queryKey) => queryClient.invalidateQueries({ queryKey }));
+        const refresh = () => queryClient.invalidateQueries({ queryKey: ['answer', action] });
         const timer = hasChanged ? setTimeout(refresh, SETTLING_TIME) : undefined;
         return () => clearTimeout(timer);
-    }, [data]);
+    }, [data, action]);
 };
-
-const allItems = ({ pages }) => pages.flatMap(({ items }) => items);
 
 /** `view` is `pending`, `history` or, for HR, `everyone`. */
 export const useInbox = (view, kind) => {
-    useFollowQueues();
-    return useInfiniteQuery({
-        queryKey: [...INBOX, view, kind],
-        queryFn: ({ pageParam }) => act('listApprovals', { view, kind, after: pageParam }),
-        initialPageParam: null,
-        getNextPageParam: ({ next }) => next,
-        select: allItems,
-        ...mirrored(true),
-    });
+    useFollowQueues('listApprovals');
+    return useAnswerPages('listApprovals', { view, kind }, mirrored(true));
 };
 
 export const useApproval = (id) => {
-    useFollowQueues();
+    useFollowQueues('showApproval');
     return useAnswer('showApproval', { id });
 };
 
-export const useApprovers = (id) => useAnswer('findApprovers', { id });
+export const useApprovers = (id) => {
+    useFollowQueues('findApprovers');
+    return useAnswer('findApprovers', { id });
+};
 
 const sendDecision = (decision) => act('decideApproval', decision);
 

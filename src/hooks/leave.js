@@ -13,8 +13,8 @@ import {
     leaveYear,
 } from '@staffroom/functions/domain/sources/leave';
 import { employee as employeeSource } from '@staffroom/functions/domain/sources/organization';
+import { t } from 'i18next';
 import { useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { act } from '../services/action.service';
 import { newId } from '../utils/newId';
 import { combined } from './combined';
@@ -68,7 +68,6 @@ const WHO_IS_OUT = [['answer', 'listWhoIsOut']];
 
 /** Applies for one's own leave or, for HR, records someone else's. `preview` follows the fields. */
 export const useLeaveForm = ({ records, leaveTypeId, onDone }) => {
-    const { t } = useTranslation();
     const employeeId = records.employee.id;
     const isOwn = useAccount().employeeId === employeeId;
     const form = useActionForm({
@@ -91,17 +90,14 @@ export const useLeaveForm = ({ records, leaveTypeId, onDone }) => {
     return { form, isOwn, preview: usePreview(records, useWatch({ control: form.control })) };
 };
 
-export const useCancelLeave = () => {
-    const { t } = useTranslation();
-    return useAction((id) => act('cancelOwnLeave', { id }), {
+export const useCancelLeave = () =>
+    useAction((id) => act('cancelOwnLeave', { id }), {
         success: t('leave.cancel.done'),
         outdates: WHO_IS_OUT,
     });
-};
 
-export const useRevokeLeaveForm = ({ id, employeeId }, onDone) => {
-    const { t } = useTranslation();
-    return useActionForm({
+export const useRevokeLeaveForm = ({ id, employeeId }, onDone) =>
+    useActionForm({
         schema: revocationInput,
         defaults: { id, employeeId, comment: '' },
         send: (revocation) => act('revokeLeave', revocation),
@@ -109,12 +105,10 @@ export const useRevokeLeaveForm = ({ id, employeeId }, onDone) => {
         outdates: WHO_IS_OUT,
         onDone,
     });
-};
 
 /** A phone's number pad has no minus sign, so `isDeduction` supplies it. */
-export const useAdjustmentForm = ({ employeeId, leaveTypeId, year }, isDeduction, onDone) => {
-    const { t } = useTranslation();
-    return useActionForm({
+export const useAdjustmentForm = ({ employeeId, leaveTypeId, year }, isDeduction, onDone) =>
+    useActionForm({
         schema: adjustmentInput,
         defaults: { id: newId(), employeeId, leaveTypeId, year, days: '', reason: '' },
         send: ({ days, ...adjustment }) =>
@@ -122,10 +116,8 @@ export const useAdjustmentForm = ({ employeeId, leaveTypeId, year }, isDeduction
         success: t('leave.adjust.done'),
         onDone,
     });
-};
 
 export const useLeaveTypeForm = (type, onDone) => {
-    const { t } = useTranslation();
     const typed = (days) => (type && !type.uncapped ? String(days) : '');
     return useActionForm({
         schema: leaveTypeInput,

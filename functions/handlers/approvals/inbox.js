@@ -8,15 +8,9 @@ import { HR_ADMIN, STAFF } from '../../domain/roles.js';
 import { decidedApprovals, waitingApprovals, watchedQueues } from '../../domain/sources/approvals.js';
 import { db } from '../../lib/admin.js';
 import { readApprovers, readRouting, readRoutingOf, todayOf } from '../../lib/approvals/routing.js';
+import { readPage } from '../../lib/pages.js';
 import { readList } from '../../lib/store.js';
 import { approvalInInput, readCase } from './decide.js';
-
-const readPage = async (source, after) => {
-    const items = await readList(db, { ...source, after });
-    const last = items[source.limit - 1];
-    const [[orderedBy]] = source.orderBy;
-    return { items, next: last ? [last[orderedBy], last.id] : null };
-};
 
 // One's own requests may wait in a queue that one serves, and even fill a page of it.
 const readOthersPage = async (source, after, me) => {

@@ -1,6 +1,7 @@
 // Moves waiting requests to the right inbox when the people around them change.
 import { HR_DESK, queueFor } from '../../domain/approvers.js';
 import { queuesCoveredBy, waitingApprovalsInvolving } from '../../domain/sources/approvals.js';
+import { chunksOf } from '../chunks.js';
 import { notify } from '../notify.js';
 import { readEach, readList } from '../store.js';
 import { openQueue, storeApproval, storeStandIn } from './queues.js';
@@ -12,12 +13,12 @@ const ROUTED_BY = ['managerId', 'status', 'fullName', 'photoUrl'];
 const byId = (records) => new Map(records.map((record) => [record.id, record]));
 
 const readForEach = async ({ tx, org }, source, people) => {
-    const ids = people.map(({ id }) => id);
-    const reads = [];
-    while (ids.length > 0) {
-        reads.push(readList(tx, source({ orgId: org.id, ids: ids.splice(0, MOST_VALUES_IN_A_FILTER) })));
-    }
-    return [...byId((await Promise.all(reads)).flat()).values()];
+    const lists = await Promise.all(
+        chunksOf(people, MOST_VALUES_IN_A_FILTER).map((chunk) =>
+            readList(tx, source({ orgId: org.id, ids: chunk.map(({ id }) => id) })),
+        ),
+    );
+    return [...byId(lists.flat()).values()];
 };
 
 const readRerouted = async ({ tx, org }, approvals, changes) => {

@@ -9,7 +9,7 @@ import { CountBadge, ListRow, Panel } from '../kit';
 const InboxRow = ({ heading, kind: firstKind }) => {
     const { t } = useTranslation();
     const navigation = useNavigation();
-    const { hasInbox, counts, total } = useWaiting();
+    const { isKnown, hasInbox, counts, total } = useWaiting();
     if (!hasInbox) {
         return null;
     }
@@ -21,7 +21,7 @@ const InboxRow = ({ heading, kind: firstKind }) => {
             <ListRow
                 icon="checkbox-marked-circle-outline"
                 title={t('approvals.title')}
-                subtitle={joinFacts(...facts) || t('approvals.empty.pending.title')}
+                subtitle={isKnown && total === 0 ? t('approvals.empty.pending.title') : joinFacts(...facts)}
                 trailing={<CountBadge count={total} />}
                 onPress={() =>
                     navigation.navigate('Approvals', counts[firstKind] > 0 ? { kind: firstKind } : {})

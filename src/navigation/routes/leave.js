@@ -1,5 +1,4 @@
 // Leave, who is out, leave types and public holidays.
-import { HR, STAFF } from '@staffroom/functions/domain/roles';
 import EmployeeLeaveScreen from '../../screens/admin/leave/EmployeeLeaveScreen';
 import HolidayCalendarScreen from '../../screens/admin/leave/HolidayCalendarScreen';
 import HolidaysScreen from '../../screens/admin/leave/HolidaysScreen';
@@ -11,6 +10,7 @@ import LeaveRequestScreen from '../../screens/employee/leave/LeaveRequestScreen'
 import LeaveScreen from '../../screens/employee/leave/LeaveScreen';
 import MyHolidaysScreen from '../../screens/employee/leave/MyHolidaysScreen';
 import WhoIsOutScreen from '../../screens/employee/leave/WhoIsOutScreen';
+import { HR, STAFF } from './access';
 
 export default [
     { name: 'Leave', path: 'leave', access: STAFF, screen: () => LeaveScreen },
