@@ -176,7 +176,7 @@ test('invitations that the mail service refuses are counted, and sent by the nex
     const { AUTH_API_URL } = process.env;
     process.env.AUTH_API_URL = `${AUTH_API_URL}/refusing`;
     const job = await run(rows).finally(() => Object.assign(process.env, { AUTH_API_URL }));
-    expect(job.unsentCount).toBe(1);
+    expect(job).toMatchObject({ unsentCount: 1, unconfirmed: [] });
     expect(await run(rows)).toMatchObject({ unsentCount: 0, extras: { invitationCount: 1 } });
     expect(await mailsTo(rows[1][1])).toHaveLength(1);
 });

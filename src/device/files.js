@@ -1,5 +1,5 @@
-// The phone's file picker and save sheet. A file's bytes travel as base64 `data`. Such files hold pay
-// and personal details, so no copy outlasts the call.
+// The phone's file picker and save sheet. Such files hold pay and personal details, so no copy outlasts
+// the call.
 import {
     errorCodes,
     isErrorWithCode,
@@ -30,8 +30,8 @@ const bringIntoCache = async ({ uri }) => {
 
 export const files = {
     /**
-     * Gives `{ name, data }`, or null when cancelled. A file over `mostBytes` is not read, and its `data` is
-     * null. Any type may be picked, because Android's file providers disagree about that of a CSV.
+     * Gives `{ name, data }` in base64, or null when cancelled. A file over `mostBytes` has null `data`.
+     * Any type may be picked, because Android's file providers disagree about that of a CSV.
      */
     pick: async ({ mostBytes }) => {
         const [picked] = await pick().catch(unlessCancelled);
@@ -49,9 +49,9 @@ export const files = {
     },
 
     /** Gives whether the file was saved: false when cancelled. */
-    save: async ({ name, mimeType, data }) => {
+    save: async ({ name, mimeType, text }) => {
         const path = `${BlobUtil.fs.dirs.CacheDir}/${name}`;
-        await BlobUtil.fs.writeFile(path, data, 'base64');
+        await BlobUtil.fs.writeFile(path, text, 'utf8');
         try {
             const [saved] = await saveDocuments({
                 sourceUris: [`file://${encodeURI(path)}`],

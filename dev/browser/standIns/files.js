@@ -22,9 +22,8 @@ export const files = {
         return file ? { name: file.name, data: file.size > mostBytes ? null : await base64Of(file) } : null;
     },
 
-    save: async ({ name, mimeType, data }) => {
-        const bytes = Uint8Array.from(atob(data), (character) => character.charCodeAt(0));
-        const href = URL.createObjectURL(new Blob([bytes], { type: mimeType }));
+    save: async ({ name, mimeType, text }) => {
+        const href = URL.createObjectURL(new Blob([text], { type: mimeType }));
         Object.assign(document.createElement('a'), { href, download: name }).click();
         URL.revokeObjectURL(href);
         return true;

@@ -1,14 +1,10 @@
 // Working through thousands of records in little memory.
 import { everyEmployee } from '../../domain/sources/imports.js';
+import { chunksOf } from '../../lib/chunks.js';
 import { queryOf } from '../../lib/store.js';
 
 const ROWS_PER_BATCH = 100;
 const ROWS_PER_READ = 500;
-
-const chunksOf = (items, size) =>
-    Array.from({ length: Math.ceil(items.length / size) }, (_, at) =>
-        items.slice(at * size, (at + 1) * size),
-    );
 
 /** A batch is what one transaction hands to the named step. */
 export const batchesOf = (step, items, size = ROWS_PER_BATCH) =>

@@ -1,5 +1,6 @@
 // The step that invites imported people. Each is marked as invited in the transaction and mailed straight
 // after it, so no retry can mail anyone twice. All that is slow or repeatable happens before the mark.
+// Until the mails are known to have gone, the import lists them as unconfirmed, so HR learns of a stop between.
 import { FieldValue } from 'firebase-admin/firestore';
 import { error as logError } from 'firebase-functions/logger';
 import { db } from '../../lib/admin.js';
@@ -12,24 +13,32 @@ const tryForEach = async (people, task) => {
     return (await Promise.all(people.map(attempt))).filter(Boolean);
 };
 
-/** They wait again, for the next import or for HR to invite them. */
-const markUnsent = ({ org, jobRef }, people) => {
+const entriesFor = (people) => people.map(({ id, fullName }) => ({ id, fullName }));
+
+/** The `unsent` wait again, for the next import or for HR to invite them. */
+const recordResult = ({ org, jobRef }, waiting, unsent) => {
     const batch = db.batch();
-    people.forEach(({ id }) => batch.update(org.employee(id), { invitedAt: null }));
-    return batch.update(jobRef, { unsentCount: FieldValue.increment(people.length) }).commit();
+    unsent.forEach(({ id }) => batch.update(org.employee(id), { invitedAt: null }));
+    batch.update(jobRef, {
+        unconfirmed: FieldValue.arrayRemove(...entriesFor(waiting)),
+        unsentCount: FieldValue.increment(unsent.length),
+    });
+    return batch.commit();
 };
 
 export const sendInvitations = async (context, employeeIds) => {
-    const { tx, org, now, afterCommit } = context;
+    const { tx, org, now, jobRef, afterCommit } = context;
     const refs = employeeIds.map((id) => org.employee(id));
     const waiting = (await readEach(tx, refs)).filter((employee) => employee && awaitsMail(employee));
+    if (waiting.length === 0) {
+        return;
+    }
     const prepared = await tryForEach(waiting, prepareAccount);
     prepared.forEach(({ id }) => tx.update(org.employee(id), { invitedAt: now }));
+    tx.update(jobRef, { unconfirmed: FieldValue.arrayUnion(...entriesFor(waiting)) });
     afterCommit(async () => {
         const mailed = await tryForEach(prepared, mailPasswordLink);
         const unsent = waiting.filter((person) => !mailed.includes(person));
-        if (unsent.length > 0) {
-            await markUnsent(context, unsent);
-        }
+        await recordResult(context, waiting, unsent);
     });
 };

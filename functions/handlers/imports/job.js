@@ -52,6 +52,7 @@ export const startImport = {
                 batchCount: batches.length,
                 remaining: batches.length,
                 unsentCount: 0,
+                unconfirmed: [],
                 plannedRevision: docs.headcount.revision,
             };
             // Compressed, the largest file's batches fit in one transaction.

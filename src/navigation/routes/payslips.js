@@ -2,13 +2,13 @@
 import PayrollEntryScreen from '../../screens/admin/payroll/PayrollEntryScreen';
 import PayrollScreen from '../../screens/admin/payroll/PayrollScreen';
 import PayslipFormScreen from '../../screens/admin/payroll/PayslipFormScreen';
-import PayslipScreen from '../../screens/employee/payslips/PayslipScreen';
+import PayslipDetailScreen from '../../screens/employee/payslips/PayslipDetailScreen';
 import PayslipsScreen from '../../screens/employee/payslips/PayslipsScreen';
 import { HR, STAFF_AND_LEAVERS } from './access';
 
 export default [
     { name: 'Payslips', path: 'payslips', access: STAFF_AND_LEAVERS, screen: () => PayslipsScreen },
-    { name: 'Payslip', path: 'payslips/:id', access: STAFF_AND_LEAVERS, screen: () => PayslipScreen },
+    { name: 'Payslip', path: 'payslips/:id', access: STAFF_AND_LEAVERS, screen: () => PayslipDetailScreen },
     { name: 'Payroll', path: 'admin/payroll', access: HR, screen: () => PayrollScreen },
     {
         name: 'PayrollEntry',

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Callout, ChipBar, ListPage } from '../../../components/kit';
 import Consequences from './Consequences';
 import EntryRow from './EntryRow';
-import { listOf } from './listOf';
+import { excerptQuery } from './excerptQuery';
 import OutcomeCounts, { OUTCOMES } from './OutcomeCounts';
 import StepFooter from './StepFooter';
 
@@ -43,7 +43,7 @@ const PreviewStep = ({ flow, bar }) => {
     return (
         <ListPage
             {...bar}
-            query={listOf(preview[shown], flow.recheck)}
+            query={excerptQuery(preview[shown], flow.recheck)}
             header={header}
             renderRow={(entry) => <EntryRow {...entry} />}
             footer={

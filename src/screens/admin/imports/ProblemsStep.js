@@ -3,18 +3,18 @@ import { useTranslation } from 'react-i18next';
 import { Callout, ListPage, ListRow } from '../../../components/kit';
 import { refusalText } from '../../../i18n/refusalText';
 import { joinFacts } from '../../../utils/format';
-import { listOf } from './listOf';
+import { excerptQuery } from './excerptQuery';
 import StepFooter from './StepFooter';
 
 const ProblemsStep = ({ flow, bar }) => {
     const { t } = useTranslation();
     const { problems } = flow.preview;
-    const placeOf = ({ row, column }) =>
+    const cellNameOf = ({ row, column }) =>
         joinFacts(row ? t('imports.preview.row', { row }) : t('imports.pick.columns'), column);
     return (
         <ListPage
             {...bar}
-            query={listOf(problems, flow.recheck)}
+            query={excerptQuery(problems, flow.recheck)}
             header={
                 <Callout
                     tone="danger"
@@ -23,7 +23,7 @@ const ProblemsStep = ({ flow, bar }) => {
                 />
             }
             renderRow={(problem) => (
-                <ListRow lines={0} title={placeOf(problem)} subtitle={refusalText(problem)} />
+                <ListRow lines={0} title={cellNameOf(problem)} subtitle={refusalText(problem)} />
             )}
             footer={
                 <StepFooter

@@ -1,16 +1,16 @@
 // An import's progress, and then its result or the way to finish it.
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { Button, Callout, Meter, Page, Panel, Placeholder, Text } from '../../../components/kit';
+import { Button, Callout, ListRow, Meter, Page, Panel, Placeholder, Text } from '../../../components/kit';
 import { useLatestImport } from '../../../hooks/imports';
 import { formatPercent } from '../../../utils/format';
 import OutcomeCounts from './OutcomeCounts';
 import StepFooter from './StepFooter';
 
-const Finished = ({ kind, bar, job: { counts, extras, unsentCount } }) => {
+const Finished = ({ kind, bar, job: { counts, extras, unsentCount, unconfirmed } }) => {
     const { t } = useTranslation();
     const navigation = useNavigation();
-    const sent = extras.invitationCount - unsentCount;
+    const sent = extras.invitationCount - unsentCount - unconfirmed.length;
     const goOn = () =>
         kind === 'payslips'
             ? navigation.popTo('Payroll', { period: extras.periods[0], list: 'drafts' })
@@ -24,6 +24,17 @@ const Finished = ({ kind, bar, job: { counts, extras, unsentCount } }) => {
                 message={sent > 0 ? t('imports.run.invited', { count: sent }) : null}
             />
             <OutcomeCounts countOf={(outcome) => counts[outcome]} />
+            {unconfirmed.length > 0 ? (
+                <Panel title={t('imports.run.unconfirmed')} note={t('imports.run.unconfirmedHint')}>
+                    {unconfirmed.map(({ id, fullName }) => (
+                        <ListRow
+                            key={id}
+                            title={fullName}
+                            onPress={() => navigation.navigate('EmployeeDetail', { id })}
+                        />
+                    ))}
+                </Panel>
+            ) : null}
             {unsentCount > 0 ? (
                 <Callout
                     tone="warning"

@@ -67,7 +67,7 @@ const OpenPayslip = ({ id, title }) => {
     );
 };
 
-const PayslipScreen = ({ route }) => {
+const PayslipDetailScreen = ({ route }) => {
     const title = useTranslation().t('payslips.detail.title');
     return (
         <PayShield title={title}>
@@ -76,4 +76,4 @@ const PayslipScreen = ({ route }) => {
     );
 };
 
-export default PayslipScreen;
+export default PayslipDetailScreen;
