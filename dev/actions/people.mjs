@@ -3,22 +3,21 @@ import { randomUUID } from 'node:crypto';
 import { HOUR, addDays } from '../../functions/domain/days.js';
 import { settingsOf } from '../../functions/domain/organization.js';
 import { db } from '../../functions/lib/admin.js';
-import { sendPasswordLink } from '../../functions/lib/invitations.js';
 import { hashSecret } from '../../functions/lib/secrets.js';
 import { readOne } from '../../functions/lib/store.js';
 import { newEmail } from '../company/index.mjs';
-import { followPasswordLink } from '../company/invitations.mjs';
 import { HOST } from '../stack/settings.mjs';
 import {
     SIGNED_OUT,
     actFreely,
     addReport,
     byHr,
+    choosePassword,
     create,
+    newFounder,
     privately,
     today,
     unique,
-    withPasswordOnly,
 } from './setUp.mjs';
 
 const invitee = ({ manager }) => ({
@@ -32,18 +31,6 @@ const invitee = ({ manager }) => ({
     startDate: today(),
     workWeek: [1, 2, 3],
 });
-
-const choosePassword = async (email) => {
-    const password = unique('amber meadow');
-    const { uid } = await followPasswordLink(email, password);
-    return withPasswordOnly({ authUserId: uid, email, password });
-};
-
-const newFounder = async () => {
-    const email = newEmail();
-    await sendPasswordLink(email);
-    return choosePassword(email);
-};
 
 const byInvitee = (inputFor) => ({
     who: 'password',

@@ -23,7 +23,7 @@ export const removeAuthenticator = withAuthenticator();
 
 export const regenerateRecovery = withAuthenticator();
 
-export const recheckByCode = privately(withAuthenticator((code) => ({ code })));
+export const recheckByCode = withAuthenticator((code) => ({ code }));
 
 export const confirmIdentity = withAuthenticator((code, { password }) => ({ password, code }));
 

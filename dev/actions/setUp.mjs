@@ -4,9 +4,11 @@ import { randomBytes, randomUUID } from 'node:crypto';
 import sharp from 'sharp';
 import { dayAt } from '../../functions/domain/days.js';
 import { weekStartOf } from '../../functions/domain/timesheets/week.js';
+import { sendPasswordLink } from '../../functions/lib/invitations.js';
 import { orgRefs } from '../../functions/lib/store.js';
 import { callAuth } from '../company/http.mjs';
-import { allActions, passwordTokenOf } from '../company/index.mjs';
+import { allActions, newEmail, passwordTokenOf } from '../company/index.mjs';
+import { followPasswordLink } from '../company/invitations.mjs';
 import { weekOf } from '../company/timesheets.mjs';
 
 export const SIGNED_OUT = { token: undefined, idToken: async () => undefined };
@@ -19,6 +21,19 @@ export const withPasswordOnly = ({ authUserId, email, password }) => {
         idToken: async () =>
             (await (signedIn ??= callAuth('signInWithPassword', { email, password }))).idToken,
     };
+};
+
+export const choosePassword = async (email) => {
+    const password = unique('amber meadow');
+    const { uid } = await followPasswordLink(email, password);
+    return withPasswordOnly({ authUserId: uid, email, password });
+};
+
+/** The holder of a verified account that belongs to no organization. */
+export const newFounder = async () => {
+    const email = newEmail();
+    await sendPasswordLink(email);
+    return choosePassword(email);
 };
 
 export const liftLimit = async (person, name) => {
