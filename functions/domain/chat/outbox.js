@@ -68,15 +68,18 @@ export const createOutbox = ({ saved, save, send, isOnline, wait, onChange }) =>
     /** Resolves once nothing more can be sent for now. Call it on reconnecting. */
     const flush = () => (flushing = flushing.then(sendAll));
 
+    const retry = (conversationId) => {
+        change(inThread(conversationId, 'failed'), FRESH);
+        return flush();
+    };
+
     return {
         flush,
+        retry,
+        /** Any that failed in its thread go again ahead of it, so that it cannot overtake them. */
         add: (message) => {
-            replaceQueue([...queue, { ...message, ...FRESH }]);
-            return flush();
-        },
-        retry: (conversationId) => {
-            change(inThread(conversationId, 'failed'), FRESH);
-            return flush();
+            queue = [...queue, { ...message, ...FRESH }];
+            return retry(message.conversationId);
         },
         remove: (ids) => replaceQueue(queue.filter(({ id }) => !ids.includes(id))),
         close: () => {
