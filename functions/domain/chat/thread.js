@@ -19,12 +19,6 @@ export const isStored = (queued, messages) =>
 export const readByOf = ({ senderId, sentAt }, readers) =>
     readers.filter(({ id, readAt }) => id !== senderId && readAt >= sentAt).map(({ id }) => id);
 
-// The punctuation that ends a sentence is no part of an address.
-const WEB_ADDRESS = /(https?:\/\/\S*[^\s.,;:!?)'"”。])/;
-
-export const splitLinks = (body) =>
-    body.split(WEB_ADDRESS).map((text, index) => ({ text, isLink: index % 2 === 1 }));
-
 const continues = (earlier, later) =>
     earlier?.senderId === later.senderId &&
     !earlier.event &&

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { corners, spacing, usePalette } from '../../theme';
 import { formatTime } from '../../utils/format';
 import { Icon, Text } from '../kit';
-import MessageText from './MessageText';
+import LinkedText from '../updates/LinkedText';
 
 const MARKS = { sending: 'clock-outline', failed: 'alert-circle-outline', sent: 'check', read: 'check-all' };
 
@@ -32,7 +32,7 @@ const MessageBubble = ({ message, author, isRead }) => {
                 </Text>
             ) : null}
             <View style={styles.content}>
-                <MessageText body={body} tone={ink} />
+                <LinkedText body={body} tone={ink} style={styles.body} />
                 <View style={styles.aside}>
                     <Text variant="caption" tone={aside} tabular>
                         {status === 'sent' ? formatTime(sentAt) : stateWord}
@@ -60,6 +60,7 @@ const styles = StyleSheet.create({
     rightTail: { borderTopRightRadius: corners.sm },
     // The time sits beside a short message and under a long one.
     content: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-end', columnGap: spacing.sm },
+    body: { maxWidth: '100%' },
     aside: { flexDirection: 'row', alignItems: 'center', gap: 3, marginLeft: 'auto' },
 });
 

@@ -30,7 +30,7 @@ const AnnouncementText = ({ announcement }) => {
                 {audience ? <Text variant="detail">{t('updates.to', { audience })}</Text> : null}
             </View>
             <Hairline inset={0} />
-            <LinkedText text={body} style={styles.body} />
+            <LinkedText body={body} style={styles.body} />
         </Panel>
     );
 };

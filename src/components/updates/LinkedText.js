@@ -1,26 +1,24 @@
-// Selectable text whose web addresses open when tapped.
+// Selectable text whose web addresses open when tapped. With a `tone`, the links take it too.
+import { splitLinks } from '@staffroom/functions/domain/links';
 import { StyleSheet } from 'react-native';
 import { openLink } from '../../utils/links';
 import { Text } from '../kit';
 
-// Punctuation at the end belongs to the sentence. Splitting keeps each address, at an odd place.
-const ADDRESS = /(https?:\/\/\S*[^\s.,;:!?)"'])/;
-
-const LinkedText = ({ text, style }) => (
-    <Text selectable style={style}>
-        {text.split(ADDRESS).map((part, place) =>
-            place % 2 === 0 ? (
-                part
-            ) : (
+const LinkedText = ({ body, tone, style }) => (
+    <Text selectable tone={tone} style={style}>
+        {splitLinks(body).map(({ text, isLink }, index) =>
+            isLink ? (
                 <Text
-                    key={place}
+                    key={index}
                     role="link"
-                    tone="accent"
+                    tone={tone ?? 'accent'}
                     style={[style, styles.link]}
-                    onPress={() => openLink(part)}
+                    onPress={() => openLink(text)}
                 >
-                    {part}
+                    {text}
                 </Text>
+            ) : (
+                text
             ),
         )}
     </Text>
