@@ -38,7 +38,10 @@ test('a colleague is found, with their card and their place in the tree', async 
     await expect(text(page, 'Not in the directory')).toBeVisible();
 });
 
-test("one's own photo and phone number reach the directory", async ({ phone, team }) => {
+test("one's own photo and phone number reach the directory, where HR can remove the photo", async ({
+    phone,
+    team,
+}) => {
     const page = await phone(team.employee);
     await openTab(page, 'Profile');
     await pickPhoto(page, 'Add photo', await plainPhoto('teal'));
@@ -52,6 +55,14 @@ test("one's own photo and phone number reach the directory", async ({ phone, tea
     await expect(row(page, 'Emil Novak').locator('img')).toHaveAttribute('src', /^data:image\/jpeg/);
     await row(page, 'Emil Novak').click();
     await expect(row(page, '+44 117 496 0042')).toBeVisible();
+
+    const hr = await phone(team.hr);
+    await openTab(hr, 'Directory');
+    await row(hr, 'Emil Novak').click();
+    await button(hr, 'Remove photo').click();
+    await button(sheet(hr), 'Remove').click();
+    await button(page, 'Alert: HR removed your profile photo').click();
+    await expect(button(page, 'Add photo')).toBeVisible();
 });
 
 /** Only the directory's shards, which is all that its screen reads. */

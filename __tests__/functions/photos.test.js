@@ -3,8 +3,9 @@ import sharp from 'sharp';
 import { createCompany } from '../../dev/company/index.mjs';
 import { BANNER_SIZE, MOST_BANNERS, bannersOf } from '../../functions/domain/banners';
 import { photoIdOf } from '../../functions/domain/photos';
+import { notifications } from '../../functions/domain/sources/notifications';
 import { db } from '../../functions/lib/admin';
-import { readOne } from '../../functions/lib/store';
+import { readList, readOne } from '../../functions/lib/store';
 
 let org, hr, addPerson;
 
@@ -93,7 +94,7 @@ describe('banner photos', () => {
     });
 });
 
-describe("one's own profile", () => {
+describe('profiles', () => {
     const entryOf = async (person) => (await readOne(db, org.doc('directory', '0'))).people[person.id];
 
     test('a new photo gets a new URL in the directory, and a removed one is deleted', async () => {
@@ -108,6 +109,22 @@ describe("one's own profile", () => {
         await person.act('removeOwnPhoto');
         expect((await entryOf(person)).photoUrl).toBeNull();
         expect(await readPhoto(second)).toBeNull();
+    });
+
+    test("only HR removes someone else's photo, and they are told once", async () => {
+        const [person, colleague] = [await addPerson(), await addPerson()];
+        await person.act('setOwnPhoto', { image: await smallPhoto() });
+        const { photoUrl } = await entryOf(person);
+        const removeAs = (caller) => caller.act('removeEmployeePhoto', { id: person.id });
+        await expect(removeAs(colleague)).rejects.toMatchObject({ code: 'notPermitted' });
+
+        await removeAs(hr);
+        await removeAs(hr);
+        expect((await entryOf(person)).photoUrl).toBeNull();
+        expect(await readPhoto(photoUrl)).toBeNull();
+        expect(await readList(db, notifications({ orgId: org.id, employeeId: person.id }))).toMatchObject([
+            { kind: 'profile.photoRemoved', targetRoute: 'Profile' },
+        ]);
     });
 
     test('the phone number changes, and nothing else does', async () => {

@@ -1,4 +1,5 @@
 // The organization's active people.
+import { useNavigation } from '@react-navigation/native';
 import { searchOver, versionOf } from '@staffroom/functions/domain/directory';
 import { useQuery } from '@tanstack/react-query';
 import { useEffect, useMemo } from 'react';
@@ -41,4 +42,10 @@ export const useDirectorySearch = (wanted) => {
         [directory.data, departments],
     );
     return { directory, departments, people: useMemo(() => search(wanted), [search, wanted]) };
+};
+
+/** Gives a function that opens a person's card. A second tap, made while the card slides in, does nothing. */
+export const useOpenPerson = () => {
+    const navigation = useNavigation();
+    return (id) => navigation.isFocused() && navigation.push('Person', { id });
 };

@@ -1,4 +1,4 @@
-// Changing one's own phone number and photo.
+// Changing one's own phone number and photo, and HR's removal of someone else's photo.
 import { ownPhoneInput } from '@staffroom/functions/domain/profile';
 import { t } from 'i18next';
 import { act } from '../services/action.service';
@@ -21,3 +21,6 @@ export const useSetOwnPhoto = () =>
 
 export const useRemoveOwnPhoto = () =>
     useAction(() => act('removeOwnPhoto'), { success: t('profile.photo.removed') });
+
+export const useRemoveEmployeePhoto = () =>
+    useAction((id) => act('removeEmployeePhoto', { id }), { success: t('profile.photo.removed') });

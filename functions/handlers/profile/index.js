@@ -1,11 +1,13 @@
-// Changing one's own phone number and photo.
+// Changing one's own phone number and photo, and HR's removal of an unsuitable photo.
 import { HOUR } from '../../domain/days.js';
-import { noInput } from '../../domain/input.js';
+import { idInput, noInput } from '../../domain/input.js';
 import { ownPhoneInput, ownPhotoInput } from '../../domain/profile.js';
-import { STAFF } from '../../domain/roles.js';
+import { found } from '../../domain/refusal.js';
+import { HR, STAFF } from '../../domain/roles.js';
 import { db } from '../../lib/admin.js';
 import { audit } from '../../lib/audit.js';
 import { writeEmployees } from '../../lib/employees.js';
+import { notify } from '../../lib/notify.js';
 import { preparePhoto, putPhoto, removePhoto } from '../../lib/photos.js';
 import { readNamed } from '../../lib/store.js';
 
@@ -18,12 +20,18 @@ const reads = ({ org }) => ({ headcount: org.catalog('headcount') });
 
 const photoIdFor = (employee) => `portrait-${employee.id}`;
 
-const changeSelf = (context, fields, entry) => {
-    const { me, docs } = context;
-    if (Object.entries(fields).some(([field, value]) => me[field] !== value)) {
-        writeEmployees(context, docs.headcount, [{ before: me, after: { ...me, ...fields } }]);
-        audit(context, { subject: me, ...entry });
+const changeProfile = (context, person, fields, entry) => {
+    if (Object.entries(fields).some(([field, value]) => person[field] !== value)) {
+        writeEmployees(context, context.docs.headcount, [
+            { before: person, after: { ...person, ...fields } },
+        ]);
+        audit(context, { subject: person, ...entry });
     }
+};
+
+const removePortrait = (context, person) => {
+    removePhoto(context, photoIdFor(person));
+    changeProfile(context, person, { photoUrl: null }, { kind: 'profile.photoRemoved' });
 };
 
 export const setOwnPhone = {
@@ -32,7 +40,7 @@ export const setOwnPhone = {
     limit,
     reads,
     run: ({ input, ...context }) =>
-        changeSelf(context, input, {
+        changeProfile(context, context.me, input, {
             kind: 'profile.phoneChanged',
             before: { phone: context.me.phone },
             after: input,
@@ -54,7 +62,7 @@ export const setOwnPhoto = {
             });
             const context = { tx, org, me, docs, now };
             const photoUrl = putPhoto(context, photoIdFor(me), data);
-            changeSelf(context, { photoUrl }, { kind: 'profile.photoChanged' });
+            changeProfile(context, me, { photoUrl }, { kind: 'profile.photoChanged' });
         });
     },
 };
@@ -64,8 +72,22 @@ export const removeOwnPhoto = {
     input: noInput,
     limit,
     reads,
+    run: (context) => removePortrait(context, context.me),
+};
+
+export const removeEmployeePhoto = {
+    access: HR,
+    input: idInput,
+    reads: ({ org, input }) => ({ ...reads({ org }), person: org.employee(input.id) }),
     run: (context) => {
-        removePhoto(context, photoIdFor(context.me));
-        changeSelf(context, { photoUrl: null }, { kind: 'profile.photoRemoved' });
+        const person = found(context.docs.person);
+        if (person.photoUrl) {
+            removePortrait(context, person);
+            notify(context, person.id, {
+                kind: 'profile.photoRemoved',
+                title: 'HR removed your profile photo',
+                targetRoute: 'Profile',
+            });
+        }
     },
 };

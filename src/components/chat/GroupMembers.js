@@ -1,11 +1,10 @@
 // Who is in a group, with adding and removing.
-import { useNavigation } from '@react-navigation/native';
 import { mayRemoveMembers } from '@staffroom/functions/domain/chat/conversation';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useAddMembersForm, useRemoveMember } from '../../hooks/chatGroup';
-import { useDirectory } from '../../hooks/directory';
+import { useDirectory, useOpenPerson } from '../../hooks/directory';
 import { useAccount } from '../../hooks/session';
 import { spacing } from '../../theme';
 import { joinFacts } from '../../utils/format';
@@ -30,7 +29,7 @@ const AddSheet = ({ group, onClose }) => {
 
 const GroupMembers = ({ group }) => {
     const { t } = useTranslation();
-    const navigation = useNavigation();
+    const openPerson = useOpenPerson();
     const myId = useAccount().employeeId;
     const people = useDirectory().data?.byId;
     const removal = useRemoveMember(group);
@@ -59,9 +58,7 @@ const GroupMembers = ({ group }) => {
                                 hasLeft(member.id) ? t('chat.group.gone') : member.title,
                             )}
                             chevron={false}
-                            onPress={
-                                hasLeft(member.id) ? null : () => navigation.push('Person', { id: member.id })
-                            }
+                            onPress={hasLeft(member.id) ? null : () => openPerson(member.id)}
                             style={styles.fill}
                         />
                         {mayRemove && member.id !== myId ? (

@@ -1,11 +1,11 @@
 // A colleague in a list, which opens their card.
-import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
+import { useOpenPerson } from '../../hooks/directory';
 import { ListRow } from '../kit';
 import PersonPortrait from '../people/PersonPortrait';
 
 const PersonRow = ({ person, subtitle = person.title, style }) => {
-    const navigation = useNavigation();
+    const openPerson = useOpenPerson();
     return (
         <ListRow
             leading={<PersonPortrait person={person} />}
@@ -13,7 +13,7 @@ const PersonRow = ({ person, subtitle = person.title, style }) => {
             subtitle={subtitle}
             lines={1}
             style={style}
-            onPress={() => navigation.push('Person', { id: person.id })}
+            onPress={() => openPerson(person.id)}
         />
     );
 };

@@ -10,6 +10,7 @@ const TOPIC_ICONS = {
     leave: 'calendar-heart-outline',
     payslips: 'wallet-outline',
     people: 'account-outline',
+    profile: 'account-circle-outline',
     security: 'shield-lock-outline',
     timesheets: 'table-clock',
     updates: 'bullhorn-outline',

@@ -8,12 +8,14 @@ import LeaveGroupButton from '../../../components/chat/LeaveGroupButton';
 import RenameGroupRow from '../../../components/chat/RenameGroupRow';
 import { CheckRow, FailureNote, ListRow, Page, Panel, Text } from '../../../components/kit';
 import { useConversation, useMuting } from '../../../hooks/chat';
+import { useOpenPerson } from '../../../hooks/directory';
 import { spacing } from '../../../theme';
 
-const ConversationDetailsScreen = ({ navigation, route }) => {
+const ConversationDetailsScreen = ({ route }) => {
     const { t } = useTranslation();
     const query = useConversation(route.params);
     const muting = useMuting(route.params.id);
+    const openPerson = useOpenPerson();
     return (
         <Page title={t('chat.details')} refreshes={query}>
             <ConversationState query={query}>
@@ -39,7 +41,7 @@ const ConversationDetailsScreen = ({ navigation, route }) => {
                                 <ListRow
                                     icon="account-outline"
                                     title={t('chat.viewPerson')}
-                                    onPress={() => navigation.push('Person', { id: peer.id })}
+                                    onPress={() => openPerson(peer.id)}
                                 />
                             ) : null}
                             {peer ? null : <RenameGroupRow group={group} />}

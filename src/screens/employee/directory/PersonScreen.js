@@ -3,6 +3,7 @@ import { itemOf } from '@staffroom/functions/domain/catalog';
 import { useTranslation } from 'react-i18next';
 import PersonHeading from '../../../components/directory/PersonHeading';
 import PersonRow from '../../../components/directory/PersonRow';
+import RemovePhotoButton from '../../../components/directory/RemovePhotoButton';
 import { Button, IconButton, ListPage, ListRow } from '../../../components/kit';
 import { useMessagePerson } from '../../../hooks/chat';
 import { useDirectory } from '../../../hooks/directory';
@@ -13,19 +14,16 @@ const LEAVES_THE_APP = { tone: 'accent', chevron: false };
 
 const section = (heading, rows) => (rows.length > 0 ? [{ id: heading, heading }, ...rows] : []);
 
-const PersonScreen = ({
-    navigation,
-    route: {
-        params: { id },
-    },
-}) => {
+const PersonScreen = ({ navigation, route }) => {
     const { t } = useTranslation();
+    const { id } = route.params;
     const directory = useDirectory();
     const departments = useCatalog('departments').data;
     const messagePerson = useMessagePerson();
     const isHr = useIsHr();
     const isSelf = useAccount().employeeId === id;
     const person = directory.data?.byId[id];
+    const mayRemovePhoto = isHr && !isSelf && Boolean(person?.photoUrl);
 
     const rowsOf = ({ departmentId, managerId, phone, email }, { people, byId }) => {
         const facts = [
@@ -60,7 +58,7 @@ const PersonScreen = ({
 
     return (
         <ListPage
-            title={t('directory.person.title')}
+            title={t(isSelf ? 'directory.person.ownTitle' : 'directory.person.title')}
             actions={
                 isHr ? (
                     <IconButton
@@ -71,7 +69,13 @@ const PersonScreen = ({
                 ) : null
             }
             query={directory}
-            header={person ? <PersonHeading person={person} /> : null}
+            header={
+                person ? (
+                    <PersonHeading person={person}>
+                        {mayRemovePhoto ? <RemovePhotoButton person={person} /> : null}
+                    </PersonHeading>
+                ) : null
+            }
             items={person ? rowsOf(person, directory.data) : []}
             renderRow={(row) => (row.fact ? <ListRow {...row.fact} /> : <PersonRow person={row} />)}
             empty={{
