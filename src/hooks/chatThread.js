@@ -20,6 +20,9 @@ import { useAccount } from './session';
 
 const NONE = [];
 
+// With more unread than this, a thread opens at its newest message.
+const MOST_UNREAD_LOADED = 500;
+
 /** A listener follows the newest page. Older pages never change, so each is read once, when asked for. */
 const useMessages = ({ id: conversationId, lastMessage }) => {
     const live = useLive(sources.messages, { conversationId }, { enabled: Boolean(lastMessage) });
@@ -39,6 +42,19 @@ const useMessages = ({ id: conversationId, lastMessage }) => {
         messages: useMemo(() => held.all.concat(older.data ?? NONE), [held.all, older.data]),
         older: hasOlder ? { ...older, load: () => older.fetchNextPage({ cancelRefetch: false }) } : null,
     };
+};
+
+/** Loads older pages until one holds the first unread message, and says whether it is still at it. */
+const useLoadingUnread = ({ rows, older, unreadCount }) => {
+    const isMissing =
+        unreadCount > 0 && unreadCount <= MOST_UNREAD_LOADED && !rows.some((row) => row.unreadCount > 0);
+    const isLoading = isMissing && older !== null && !older.isError && !older.isPaused;
+    useEffect(() => {
+        if (isLoading && !older.isFetching) {
+            older.load();
+        }
+    }, [isLoading, older]);
+    return isLoading;
 };
 
 const onFocusChange = (onChange) => focusManager.subscribe(onChange);
@@ -85,17 +101,21 @@ export const useThread = (conversation, { isRefreshing }) => {
     }
     useReading(conversation, isUpToDate && Boolean(unread));
 
+    const rows = useMemo(
+        () => threadRows({ messages, queued, myId, unread, dayOf: phoneDayAt }),
+        [messages, queued, myId, unread],
+    );
+    const isLoadingUnread = useLoadingUnread({ rows, older, unreadCount: unread?.count });
+
     return {
         query: lastMessage ? live : { data: NONE },
+        rows,
         older,
+        isLoadingUnread,
         openedUnread: unread?.count > 0,
         readers: useMemo(
             () => (readers ?? NONE).filter((each) => memberIds.includes(each.id)),
             [readers, memberIds],
-        ),
-        rows: useMemo(
-            () => threadRows({ messages, queued, myId, unread, dayOf: phoneDayAt }),
-            [messages, queued, myId, unread],
         ),
         retry: () => retryMessages(id),
         discard: (messageId) => unqueueMessages([messageId]),

@@ -1,10 +1,11 @@
 // A conversation's messages, stored and queued.
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { useThread } from '../../hooks/chatThread';
 import { useDirectory } from '../../hooks/directory';
 import { usePhoneDay } from '../../hooks/phoneDay';
-import { ConfirmSheet, Placeholder, QueryState } from '../kit';
+import { ConfirmSheet, Placeholder, QueryState, Spinner } from '../kit';
 import FailedActions from './FailedActions';
 import MessageList from './MessageList';
 import MessageRow from './MessageRow';
@@ -13,9 +14,8 @@ const Thread = ({ conversation, isRefreshing }) => {
     const { t } = useTranslation();
     const today = usePhoneDay();
     const people = useDirectory().data?.byId;
-    const { query, rows, older, readers, openedUnread, retry, discard } = useThread(conversation, {
-        isRefreshing,
-    });
+    const thread = useThread(conversation, { isRefreshing });
+    const { query, rows, older, readers, retry, discard } = thread;
     const [deletingId, setDeletingId] = useState(null);
 
     const renderRow = (row) => (
@@ -32,6 +32,9 @@ const Thread = ({ conversation, isRefreshing }) => {
         </MessageRow>
     );
 
+    if (thread.isLoadingUnread) {
+        return <Spinner style={styles.wait} />;
+    }
     if (rows.length === 0) {
         const empty = { title: t('chat.noMessages'), message: t('chat.noMessagesHint') };
         return (
@@ -40,7 +43,7 @@ const Thread = ({ conversation, isRefreshing }) => {
     }
     return (
         <>
-            <MessageList key={openedUnread} rows={rows} older={older} renderRow={renderRow} />
+            <MessageList key={thread.openedUnread} rows={rows} older={older} renderRow={renderRow} />
             <ConfirmSheet
                 destructive
                 visible={Boolean(deletingId)}
@@ -53,5 +56,9 @@ const Thread = ({ conversation, isRefreshing }) => {
         </>
     );
 };
+
+const styles = StyleSheet.create({
+    wait: { padding: 64 },
+});
 
 export default Thread;
