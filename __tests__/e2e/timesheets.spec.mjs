@@ -97,7 +97,7 @@ test('rows come from earlier weeks, and typed hours survive a lost connection an
     await expect.poll(storedHours).toBe(6);
 });
 
-test('a closed month’s days are read-only, and hours that arrive too late are not dropped unasked', async ({
+test('a closed month’s days are read-only, and no phone’s hours are dropped unasked', async ({
     phone,
     team,
 }) => {
@@ -108,12 +108,21 @@ test('a closed month’s days are read-only, and hours that arrive too late are 
     await expect(text(page, 'March 2025 is closed')).toBeVisible();
     await expect(field(page, 'Atlas, Monday')).not.toBeEditable();
 
-    await page.context().setOffline(true);
-    await field(page, 'Atlas, Tuesday').fill('5');
-    await team.employee.act('submitTimesheet', weekOf('2025-03-31', { Atlas: ['8', '6'] }));
-    await page.context().setOffline(false);
+    const typeWhileAnotherPhoneSends = async (typed, action) => {
+        await page.context().setOffline(true);
+        await field(page, 'Atlas, Tuesday').fill(typed);
+        await team.employee.act(action, weekOf('2025-03-31', { Atlas: ['8', '6'] }));
+        await page.context().setOffline(false);
+    };
+    await typeWhileAnotherPhoneSends('4', 'saveTimesheet');
+    await expect(page.getByRole('alert')).toContainText('Another phone has saved 14 h');
+    await button(page, 'Keep mine').click();
+    await expect(text(page, 'Draft saved')).toBeVisible();
+    await expect(field(page, 'Atlas, Tuesday')).toHaveValue('4');
+
+    await typeWhileAnotherPhoneSends('5', 'submitTimesheet');
     await expect(page.getByRole('alert')).toContainText('This week has been submitted');
-    await button(page, 'Discard unsaved changes').click();
+    await button(page, 'Discard mine').click();
     await expect(page.getByRole('alert')).toBeHidden();
     await expect(field(page, 'Atlas, Tuesday')).toHaveValue('6');
 });

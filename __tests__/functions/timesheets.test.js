@@ -1,7 +1,7 @@
 import { createTeam } from '../../dev/company/index.mjs';
 import { weekOf } from '../../dev/company/timesheets.mjs';
 import { HOUR, midnightOf } from '../../functions/domain/days.js';
-import { weekStageOf } from '../../functions/domain/timesheets/week.js';
+import { approvedTimeIn, weekStageOf } from '../../functions/domain/timesheets/week.js';
 import { db } from '../../functions/lib/admin.js';
 import { readList, readOne } from '../../functions/lib/store.js';
 
@@ -81,7 +81,28 @@ test('a week is locked by submitting, returned with a comment, and locked for go
     ]);
 });
 
-test('a week that straddles a closed month keeps the closed days, and can still be finished', async () => {
+test('a phone never overwrites hours from another phone that it has not seen', async () => {
+    const week = '2025-03-24';
+    const send = (action, draft, ...hours) =>
+        employee.act(action, { ...weekOf(week, { Atlas: hours }), draft });
+    const [first, second] = ['first', 'second'].map((id) => ({ id, basedOn: 0 }));
+    await send('saveTimesheet', first, '8');
+    await send('saveTimesheet', first, '8', '7');
+
+    for (const action of ['saveTimesheet', 'submitTimesheet']) {
+        await expect(send(action, second, '1')).rejects.toMatchObject({
+            code: 'timesheets.changedElsewhere',
+        });
+    }
+    expect(await stored(week)).toMatchObject({ total: 15 * HOUR, revision: 2 });
+    await send('saveTimesheet', { ...second, basedOn: 2 }, '1');
+    await expect(send('saveTimesheet', first, '9')).rejects.toMatchObject({
+        code: 'timesheets.changedElsewhere',
+    });
+    expect(await stored(week)).toMatchObject({ total: HOUR });
+});
+
+test('a week that straddles a closed month keeps the closed days, and is paid in the open month', async () => {
     const closed = { code: 'monthClosed', params: { month: '2024-12' } };
     await save('2024-12-30', { Atlas: ['8', '8'] });
     const inside = await submit('2024-12-16');
@@ -91,10 +112,13 @@ test('a week that straddles a closed month keeps the closed days, and can still 
     await expect(save('2024-12-30', { Birch: ['8', '8'] })).rejects.toMatchObject(closed);
     await expect(save('2024-12-30', {})).rejects.toMatchObject(closed);
     await decide(await submit('2024-12-30', { Atlas: ['8', '8:00', '', '6'] }), 'approved');
-    expect(await stored('2024-12-30')).toMatchObject({ status: 'approved', total: 22 * HOUR });
+    const weeks = [await stored('2024-12-30')];
+    expect(['2024-12', '2025-01'].map((month) => approvedTimeIn(month, weeks))).toEqual([0, 22 * HOUR]);
 
     await expect(save('2024-12-09')).rejects.toMatchObject(closed);
     await expect(decide(inside, 'approved')).rejects.toMatchObject(closed);
+    await decide(inside, 'rejected', 'Too late for December');
+    expect(await stored('2024-12-16')).toMatchObject({ status: 'draft' });
 });
 
 test('the approver sees each day’s clocked hours, leave and holiday, across the turn of a year', async () => {

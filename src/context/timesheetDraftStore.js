@@ -1,5 +1,6 @@
-// What has been typed into timesheets on this phone, by week start. A draft is `{ rows }`, with the
-// `revision` under which the server has stored it, or the `failure` of the last attempt.
+// What has been typed into timesheets on this phone, by week start. A draft is `{ id, basedOn, rows }`, where
+// `basedOn` is the week's revision when typing began. Once sent, it also has the `revision` under which the
+// server stored it, or the `failure` of the last attempt.
 import { create } from 'zustand';
 import { onSignOut } from './sessionStore';
 

@@ -59,30 +59,37 @@ export const useWeekDays = (weekStart) => {
 export const isEditable = ({ week }, days) => !isLocked(week) && days.some(({ isClosed }) => !isClosed);
 
 // A saved draft stays on show, so that a half-typed `7.` is not tidied away, until another phone saves.
-const shownRows = (drafts, { weekStart, week, rows }) => {
+const shownDraft = (drafts, { weekStart, week }) => {
     const draft = drafts[weekStart];
-    return !draft || isLocked(week) || week?.revision > draft.revision ? rows : draft.rows;
+    return isLocked(week) || week?.revision > draft?.revision ? null : draft;
 };
 
-const rowsNow = (sheet) => shownRows(useDraftStore.getState(), sheet);
+const newDraft = ({ week, rows }) => ({ id: newId(), basedOn: week?.revision ?? 0, rows });
+
+const draftNow = (sheet) => shownDraft(useDraftStore.getState(), sheet) ?? newDraft(sheet);
 
 /** Draws again only when a member of what `select` gives has changed. */
 export const useRows = (sheet, select = (rows) => rows) =>
-    useDraftStore(useShallow((drafts) => select(shownRows(drafts, sheet))));
+    useDraftStore(useShallow((drafts) => select((shownDraft(drafts, sheet) ?? sheet).rows)));
 
-/** Gives `{ isUnsent, failure, isRefused }`. A failure that is not a refusal is tried again by itself. */
+/** Gives `{ isUnsent, failure }`. */
 export const useDraftProgress = ({ weekStart }) =>
     useDraftStore(
         useShallow((drafts) => {
-            const { rows, revision, failure, isRefused } = drafts[weekStart] ?? {};
-            return { isUnsent: Boolean(rows) && !revision, failure, isRefused };
+            const { rows, revision, failure } = drafts[weekStart] ?? {};
+            return { isUnsent: Boolean(rows) && !revision, failure };
         }),
     );
+
+/** Why the server will not take the week's draft, or null. Any other failure is tried again by itself. */
+export const useDraftRefusal = (weekStart) =>
+    useDraftStore(({ [weekStart]: draft }) => (draft?.isRefused ? draft.failure : null));
 
 const blankRow = ({ project, task }) => ({ id: newId(), project, task, hours: NO_HOURS });
 
 const editorOf = (sheetRef) => {
-    const edit = (change) => keepDraft(sheetRef.current.weekStart, change(rowsNow(sheetRef.current)));
+    const keep = (change) => keepDraft(sheetRef.current.weekStart, change(draftNow(sheetRef.current)));
+    const edit = (change) => keep((draft) => ({ ...draft, rows: change(draft.rows) }));
     const editRow = (id, change) =>
         edit((rows) => rows.map((row) => (row.id === id ? { ...row, ...change(row) } : row)));
     return {
@@ -92,6 +99,7 @@ const editorOf = (sheetRef) => {
             edit((rows) => [...rows, ...missingFrom(rows, names).map(blankRow)].slice(0, MOST_ROWS)),
         rename: (id, name) => editRow(id, () => name),
         remove: (id) => edit((rows) => rows.filter((row) => row.id !== id)),
+        overwrite: (revision) => keep((draft) => ({ ...draft, basedOn: revision })),
         discard: () => discardDraft(sheetRef.current.weekStart),
     };
 };
@@ -107,7 +115,7 @@ export const useSheetEditor = (sheet) => {
 export const useRowForm = (sheet, row, onDone) => {
     const editor = useSheetEditor(sheet);
     const send = async (name) => {
-        const others = rowsNow(sheet).filter(({ id }) => id !== row?.id);
+        const others = draftNow(sheet).rows.filter(({ id }) => id !== row?.id);
         if (missingFrom(others, [name]).length === 0) {
             refuse('timesheets.repeatedRow', 'project');
         }
@@ -118,6 +126,6 @@ export const useRowForm = (sheet, row, onDone) => {
 };
 
 export const useSubmitWeek = (sheet) =>
-    useAction(() => submitWeek({ weekStart: sheet.weekStart, rows: rowsNow(sheet) }), {
+    useAction(() => submitWeek(sheet.weekStart, draftNow(sheet)), {
         success: t('timesheets.submission.done'),
     });

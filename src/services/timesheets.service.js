@@ -20,28 +20,36 @@ const draftOf = (weekStart) => useDraftStore.getState()[weekStart];
 
 const mayPassLater = ({ status }) => ['unavailable', 'resource-exhausted'].includes(status);
 
-/** Notes how sending `rows` ended, unless more has been typed since. */
-const settle = async ({ weekStart, rows }, outcome) => {
+/** Notes how sending a draft ended, unless more has been typed since. */
+const settle = async (weekStart, { id, basedOn, rows }, outcome) => {
     if (draftOf(weekStart)?.rows !== rows) {
         return;
     }
-    useDraftStore.setState({ [weekStart]: { rows, ...outcome } });
+    useDraftStore.setState({ [weekStart]: { id, basedOn, rows, ...outcome } });
     if (outcome.revision) {
         await removeStored(NAME + weekStart);
     }
 };
 
+const send = async (action, weekStart, draft) => {
+    const { id, basedOn, rows } = draft;
+    const { revision } = await act(action, { weekStart, rows, draft: { id, basedOn } });
+    await settle(weekStart, draft, { revision });
+};
+
 const saveDraft = async (weekStart) => {
-    const { rows, revision, isRefused } = draftOf(weekStart) ?? {};
-    const grid = { weekStart, rows };
-    if (!rows || revision || isRefused || problemIn(grid)) {
+    const draft = draftOf(weekStart);
+    if (!draft || draft.revision || draft.isRefused || problemIn({ weekStart, rows: draft.rows })) {
         return;
     }
     try {
-        await settle(grid, await act('saveTimesheet', grid));
+        await send('saveTimesheet', weekStart, draft);
     } catch (failure) {
-        await settle(grid, { failure, isRefused: !mayPassLater(failure) });
-        saveAfter(RETRY_PAUSE);
+        await settle(weekStart, draft, { failure, isRefused: !mayPassLater(failure) });
+        // Typing in the meantime has already asked for an earlier try.
+        if (draftOf(weekStart)?.failure) {
+            saveAfter(RETRY_PAUSE);
+        }
     }
 };
 
@@ -53,10 +61,11 @@ const saveAfter = (pause) => {
     timer = setTimeout(saveDrafts, pause);
 };
 
-export const keepDraft = (weekStart, rows) => {
-    useDraftStore.setState({ [weekStart]: { rows } });
+export const keepDraft = (weekStart, { id, basedOn, rows }) => {
+    const draft = { id, basedOn, rows };
+    useDraftStore.setState({ [weekStart]: draft });
     // On a full disk the draft still reaches the server from memory.
-    writeStored(NAME + weekStart, rows).catch(() => {});
+    writeStored(NAME + weekStart, draft).catch(() => {});
     saveAfter(TYPING_PAUSE);
 };
 
@@ -65,10 +74,10 @@ export const discardDraft = (weekStart) => {
     return removeStored(NAME + weekStart);
 };
 
-export const submitWeek = (grid) => inTurn(async () => settle(grid, await act('submitTimesheet', grid)));
+export const submitWeek = (weekStart, draft) => inTurn(() => send('submitTimesheet', weekStart, draft));
 
 const restoreDrafts = async () => {
-    const kept = (await readAllStored(NAME)).map(([name, rows]) => [name.slice(NAME.length), { rows }]);
+    const kept = (await readAllStored(NAME)).map(([name, draft]) => [name.slice(NAME.length), draft]);
     useDraftStore.setState((typed) => ({ ...Object.fromEntries(kept), ...typed }));
 };
 

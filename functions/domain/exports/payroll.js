@@ -3,6 +3,7 @@ import { summarizeMonth } from '../attendance/month.js';
 import { daysOfMonth, firstDayOf, lastDayOf, monthOf } from '../days.js';
 import { approvedLeaveOn, approvedPortionOn, sumDays } from '../leave/days.js';
 import { typesOf } from '../leave/types.js';
+import { approvedTimeIn } from '../timesheets/week.js';
 import { kindOfDay, scheduleOf } from '../workdays.js';
 import { employmentColumns, identityColumns, inHours, wasEmployed } from './columns.js';
 
@@ -16,13 +17,6 @@ const summaryOf = ({ employee, attendanceMonth, leaveYear }, scope) => {
     );
     return summarizeMonth({ ...scope, attendanceMonth, calendar, employee });
 };
-
-const approvedTimeIn = (month, weeks) =>
-    weeks
-        .filter((week) => week?.status === 'approved')
-        .flatMap(({ dayTotals }) => Object.entries(dayTotals))
-        .filter(([day]) => monthOf(day) === month)
-        .reduce((sum, [, time]) => sum + time, 0);
 
 const linesOf = (person, scope) => {
     const { employee, leaveYear, weeks } = person;

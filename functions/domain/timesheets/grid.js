@@ -13,7 +13,12 @@ export const rowName = v.object({ project: text(80), task: optional(text(80)) })
 
 const typedHours = v.pipe(v.string(), v.maxLength(LONGEST_HOURS_TEXT));
 
+/** One phone's run of edits, and the revision of the week that it started from. */
+const draft = v.object({ id, basedOn: v.pipe(v.number(), v.safeInteger(), v.minValue(0)) });
+
+/** Without a `draft`, the grid replaces whatever is stored. */
 export const timesheetInput = v.object({
+    draft: optional(draft),
     weekStart: v.pipe(
         day,
         v.check((value) => weekStartOf(value) === value),

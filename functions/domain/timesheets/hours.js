@@ -18,11 +18,13 @@ export const parseHours = (text) => {
     return duration <= DAY ? duration : null;
 };
 
+/** Whole minutes, as `7:20`. */
+export const hoursAndMinutes = (duration) =>
+    `${Math.floor(duration / HOUR)}:${String(Math.floor((duration % HOUR) / MINUTE)).padStart(2, '0')}`;
+
 /** What `parseHours` reads back exactly: a decimal, or `7:20` where a decimal would never end. */
 export const writeHours = (duration) =>
-    duration % (HOUR / 10_000) === 0
-        ? String(duration / HOUR)
-        : `${Math.floor(duration / HOUR)}:${String((duration % HOUR) / MINUTE).padStart(2, '0')}`;
+    duration % (HOUR / 10_000) === 0 ? String(duration / HOUR) : hoursAndMinutes(duration);
 
 export const sumOf = (durations) => durations.reduce((sum, duration) => sum + duration, 0);
 

@@ -1,6 +1,7 @@
 // A timesheet week runs from Monday to Sunday, and is keyed by its Monday's date.
 import { closedMonthIn } from '../closedMonths.js';
-import { addDays, eachDay, weekdayOf } from '../days.js';
+import { addDays, eachDay, monthOf, weekdayOf } from '../days.js';
+import { sumOf } from './hours.js';
 
 // Far enough for someone to hand in their weeks before going away.
 const WEEKS_AHEAD = 4;
@@ -28,3 +29,24 @@ export const weekStageOf = (week) => {
 
 export const closedDaysOf = (organization, weekStart) =>
     daysOfWeek(weekStart).filter((day) => closedMonthIn(organization, day));
+
+/**
+ * A closed month's figures never move, so a week that is approved while it straddles one counts wholly in its
+ * other month. Gives that month, or null for a week whose days count in their own.
+ */
+export const monthToCountIn = (organization, weekStart) => {
+    const open = [weekStart, weekEndOf(weekStart)].filter((day) => !closedMonthIn(organization, day));
+    return open.length === 1 ? monthOf(open[0]) : null;
+};
+
+/** Milliseconds. `weeks` are those that touch the month, with nothing for one that was never saved. */
+export const approvedTimeIn = (month, weeks) =>
+    sumOf(
+        weeks
+            .filter((week) => week?.status === 'approved')
+            .flatMap(({ dayTotals, countsIn }) =>
+                Object.entries(dayTotals).map(([day, time]) =>
+                    (countsIn ?? monthOf(day)) === month ? time : 0,
+                ),
+            ),
+    );

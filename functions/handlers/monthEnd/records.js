@@ -19,7 +19,7 @@ export const withRecords = async (org, employees, { needs, month, year }) => {
         return ids.map((id) => records.get(id));
     };
     const readWeek = (weekStart) =>
-        readFor('id', (id) => org.employee(id, 'timesheets', weekStart), ['status', 'dayTotals']);
+        readFor('id', (id) => org.employee(id, 'timesheets', weekStart), ['status', 'dayTotals', 'countsIn']);
 
     const readers = {
         attendanceMonth: () => readFor('id', (id) => org.employee(id, 'attendanceMonths', month)),

@@ -2,7 +2,7 @@
 import { workedOn } from '../../domain/attendance/month.js';
 import { midnightOf, monthOf, yearOf } from '../../domain/days.js';
 import { approvedPortionOn } from '../../domain/leave/days.js';
-import { daysOfWeek } from '../../domain/timesheets/week.js';
+import { daysOfWeek, monthToCountIn } from '../../domain/timesheets/week.js';
 import { kindOfDay, scheduleOf } from '../../domain/workdays.js';
 import { db } from '../../lib/admin.js';
 import { audit } from '../../lib/audit.js';
@@ -22,13 +22,17 @@ const decide = (context, { approval, requester, status: decision, comment }) => 
     const { tx, org, me, organization, now } = context;
     const weekStart = approval.firstDay;
     const { status, verb } = OUTCOMES[decision];
-    demandAnOpenDay(organization, weekStart);
+    const isApproved = status === 'approved';
+    if (isApproved) {
+        demandAnOpenDay(organization, weekStart);
+    }
     tx.update(org.employee(requester.id, 'timesheets', weekStart), {
         status,
         comment,
         approverId: me.id,
         approverName: me.fullName,
         decidedAt: now,
+        countsIn: isApproved ? monthToCountIn(organization, weekStart) : null,
     });
     audit(context, { kind: `timesheets.${verb}`, subject: requester, after: { weekStart }, reason: comment });
     notify(context, requester.id, {

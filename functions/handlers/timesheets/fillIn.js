@@ -12,11 +12,22 @@ import { demandAnOpenDay, demandClosedDaysKept } from './closedDays.js';
 
 const UNDECIDED = { comment: null, approverId: null, approverName: null, decidedAt: null };
 
-const NEW_WEEK = { status: 'draft', submittedAt: null, approvalId: null, revision: 0, ...UNDECIDED };
+const NEW_WEEK = {
+    status: 'draft',
+    submittedAt: null,
+    approvalId: null,
+    countsIn: null,
+    revision: 0,
+    ...UNDECIDED,
+};
 
 const ownWeek = ({ org, caller, input }) => ({
     week: org.employee(caller.employeeId, 'timesheets', input.weekStart),
 });
+
+// The draft's own earlier save is no clash, even if the phone never heard that it was stored.
+const wasChangedElsewhere = ({ revision, draftId }, draft) =>
+    Boolean(draft) && revision !== draft.basedOn && draftId !== draft.id;
 
 /** The caller's week with the input's hours, or null for a retry that finds it locked with those hours. */
 const filledIn = ({ org, me, organization, now, docs, input }) => {
@@ -24,11 +35,19 @@ const filledIn = ({ org, me, organization, now, docs, input }) => {
     if (problem) {
         refuse(problem.code, problem.field, problem.params);
     }
-    const { weekStart } = input;
+    const { weekStart, draft } = input;
     const { id, ...before } = docs.week ?? { ...NEW_WEEK, orgId: org.id, employeeId: me.id, weekStart };
-    const week = { ...before, ...contentOf(input), revision: before.revision + 1 };
+    const week = {
+        ...before,
+        ...contentOf(input),
+        draftId: draft?.id ?? null,
+        revision: before.revision + 1,
+    };
     if (isLocked(before)) {
         return isDeepStrictEqual(before.entries, week.entries) ? null : refuse('timesheets.locked');
+    }
+    if (wasChangedElsewhere(before, draft)) {
+        refuse('timesheets.changedElsewhere', null, { revision: before.revision, total: before.total ?? 0 });
     }
     if (weekStart > furthestWeekOn(dayIn(organization.timezone, now))) {
         refuse('timesheets.tooFarAhead', 'weekStart');

@@ -1,1 +1,2 @@
+// The timesheets' actions.
 export { saveTimesheet, submitTimesheet } from './fillIn.js';

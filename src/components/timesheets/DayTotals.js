@@ -1,22 +1,20 @@
 // A band of figures under the grid: the hours entered, or those clocked, on each day.
 import { DAY } from '@staffroom/functions/domain/days';
-import { sumOf } from '@staffroom/functions/domain/timesheets/hours';
+import { hoursAndMinutes, sumOf } from '@staffroom/functions/domain/timesheets/hours';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { formatDay } from '../../utils/format';
+import { NO_VALUE } from '../../utils/attendanceText';
+import { formatDay, formatDuration } from '../../utils/format';
 import { Text } from '../kit';
 import GridBand from './GridBand';
 import { MOST_COLUMN_SCALE } from './HoursCell';
-import { hoursFigure, hoursInWords } from './wording';
-
-const NONE = '–';
 
 const DayTotal = memo(({ title, day, total, isWrong }) => (
     <View
         accessible
         role="group"
-        aria-label={`${title}, ${formatDay(day, 'weekdayLong')}: ${hoursInWords(total)}`}
+        aria-label={`${title}, ${formatDay(day, 'weekdayLong')}: ${formatDuration(total)}`}
     >
         <Text
             variant="detail"
@@ -25,7 +23,7 @@ const DayTotal = memo(({ title, day, total, isWrong }) => (
             tabular
             maxFontSizeMultiplier={MOST_COLUMN_SCALE}
         >
-            {total > 0 ? hoursFigure(total) : NONE}
+            {total > 0 ? hoursAndMinutes(total) : NO_VALUE}
         </Text>
     </View>
 ));
@@ -33,7 +31,7 @@ const DayTotal = memo(({ title, day, total, isWrong }) => (
 const DayTotals = ({ title, days, totals, wrongColumn, problem }) => (
     <GridBand
         title={title}
-        total={hoursInWords(sumOf(totals))}
+        total={formatDuration(sumOf(totals))}
         problem={problem}
         days={days}
         renderDay={({ day }, column) => (

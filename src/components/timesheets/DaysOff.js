@@ -1,16 +1,13 @@
 // The week's holidays and approved leave, which explain the marks in the grid's header.
 import { t } from 'i18next';
+import { occasionText } from '../../utils/attendanceText';
 import { formatDay } from '../../utils/format';
 import { ListRow, Panel } from '../kit';
 
 /** Gives `{ icon, name }`, or null for an ordinary day. */
-export const timeOffOn = ({ holiday, leave }) => {
-    if (holiday) {
-        return { icon: 'flag-outline', name: holiday };
-    }
-    return leave > 0
-        ? { icon: 'beach', name: t(leave < 1 ? 'timesheets.halfLeave' : 'timesheets.leave') }
-        : null;
+export const timeOffOn = (facts) => {
+    const name = occasionText(facts);
+    return name && { icon: facts.holiday ? 'flag-outline' : 'beach', name };
 };
 
 const DaysOff = ({ days }) => {

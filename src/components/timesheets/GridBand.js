@@ -23,13 +23,18 @@ const Heading = ({ title, subtitle, total, action }) => {
     );
 };
 
-const GridBand = ({ days, renderDay, problem, ...heading }) => {
+const GridBand = ({ days, renderDay, problem, accessory, ...heading }) => {
     const palette = usePalette();
     const spare = useWindowDimensions().width - 7 * sizes.target;
     const paddingHorizontal = Math.max(0, Math.min(spacing.md, spare / 2));
     return (
         <View style={[styles.band, { backgroundColor: palette.surface, borderColor: palette.border }]}>
-            {heading.title ? <Heading {...heading} /> : null}
+            {heading.title ? (
+                <View style={styles.columns}>
+                    <Heading {...heading} />
+                    {accessory}
+                </View>
+            ) : null}
             <View style={[styles.columns, { paddingHorizontal }]}>
                 {days.map((day, column) => (
                     <View key={day.day} style={styles.column}>
@@ -49,6 +54,7 @@ const GridBand = ({ days, renderDay, problem, ...heading }) => {
 const styles = StyleSheet.create({
     band: { paddingBottom: spacing.md, borderBottomWidth: StyleSheet.hairlineWidth },
     heading: {
+        flex: 1,
         minHeight: sizes.target,
         flexDirection: 'row',
         alignItems: 'center',

@@ -3,9 +3,12 @@ import { LONGEST_HOURS_TEXT } from '@staffroom/functions/domain/timesheets/grid'
 import { memo } from 'react';
 import { Platform, StyleSheet, TextInput, View } from 'react-native';
 import { corners, sizes, usePalette } from '../../theme';
+import { formatNumber } from '../../utils/format';
 
-// The decimal pad of iOS has neither a colon nor a return key.
+// No decimal pad has a colon. iOS has another keypad that does; on Android the row offers one.
 const KEYBOARD = Platform.select({ ios: 'numbers-and-punctuation', default: 'decimal-pad' });
+
+const WRITES_COMMA = formatNumber(0.5).includes(',');
 
 // A column is too narrow for the text to grow further.
 export const MOST_COLUMN_SCALE = 1.1;
@@ -26,7 +29,7 @@ const HoursCell = ({ label, text, column, isWrong, isFocused, isRestDay, isReadO
                 ref={(input) => events.attach(column, input)}
                 aria-label={label}
                 aria-invalid={isWrong}
-                value={text}
+                value={WRITES_COMMA ? text.replace('.', ',') : text}
                 readOnly={isReadOnly}
                 maxLength={LONGEST_HOURS_TEXT}
                 keyboardType={KEYBOARD}

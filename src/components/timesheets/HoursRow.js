@@ -2,20 +2,32 @@
 import { parseHours, totalOf } from '@staffroom/functions/domain/timesheets/hours';
 import { memo, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { formatDay } from '../../utils/format';
+import { Platform, StyleSheet } from 'react-native';
+import { sizes, spacing } from '../../theme';
+import { formatDay, formatDuration } from '../../utils/format';
+import { Button } from '../kit';
 import GridBand from './GridBand';
 import HoursCell from './HoursCell';
-import { hoursInWords, rowInWords } from './wording';
+import { rowInWords } from './wording';
+
+const WHOLE_HOURS = /^\d\d?$/;
 
 const HoursRow = ({ row, days, onType, onEdit }) => {
     const { t } = useTranslation();
     const inputs = useRef([]);
     const [focused, setFocused] = useState(null);
+    const [typedIn, setTypedIn] = useState(null);
     const events = useMemo(
         () => ({
             attach: (column, input) => void (inputs.current[column] = input),
-            type: (column, text) => onType(row.id, column, text),
-            focus: setFocused,
+            type: (column, text) => {
+                setTypedIn(column);
+                onType(row.id, column, text);
+            },
+            focus: (column) => {
+                setTypedIn(null);
+                setFocused(column);
+            },
             blur: (column) => setFocused((current) => (current === column ? null : current)),
             moveOn: (column) => inputs.current[column + 1]?.focus(),
         }),
@@ -29,13 +41,28 @@ const HoursRow = ({ row, days, onType, onEdit }) => {
     );
     const name = rowInWords(row);
 
+    // A cell opens with its text selected, so the colon waits until typing has put the cursor at the end.
+    const offersColon =
+        Platform.OS === 'android' && typedIn === focused && WHOLE_HOURS.test(row.hours[focused]);
+    const colonKey = (
+        <Button
+            compact
+            variant="secondary"
+            label=":"
+            aria-label={t('timesheets.colon')}
+            style={styles.colon}
+            onPress={() => events.type(focused, `${row.hours[focused]}:`)}
+        />
+    );
+
     return (
         <GridBand
             title={row.project}
             subtitle={row.task}
-            total={hoursInWords(totalOf(row.hours))}
+            total={formatDuration(totalOf(row.hours))}
             action={onEdit && { label: t('timesheets.row.edit', { name }), onPress: () => onEdit(row) }}
             problem={wrong.includes(true) && t('timesheets.refusals.hours')}
+            accessory={offersColon ? colonKey : null}
             days={days}
             renderDay={({ day, kind, isClosed }, column) => (
                 <HoursCell
@@ -52,5 +79,9 @@ const HoursRow = ({ row, days, onType, onEdit }) => {
         />
     );
 };
+
+const styles = StyleSheet.create({
+    colon: { minWidth: sizes.target, marginRight: spacing.md },
+});
 
 export default memo(HoursRow);

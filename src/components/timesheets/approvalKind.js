@@ -1,25 +1,31 @@
 // A submitted week in the approvals inbox: its grid, entered against clocked.
+import { MINUTE } from '@staffroom/functions/domain/days';
 import { dayTotalsOf } from '@staffroom/functions/domain/timesheets/grid';
-import { sumOf } from '@staffroom/functions/domain/timesheets/hours';
+import { hoursAndMinutes, sumOf } from '@staffroom/functions/domain/timesheets/hours';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../theme';
-import { joinFacts } from '../../utils/format';
+import { formatDuration, joinFacts } from '../../utils/format';
 import { FigureStrip, Hairline, Panel } from '../kit';
 import DayHeader from './DayHeader';
 import DaysOff from './DaysOff';
 import { ClockedTotals, EnteredTotals } from './DayTotals';
 import HoursRow from './HoursRow';
-import { hoursInWords, weekInWords } from './wording';
+import { weekInWords } from './wording';
+
+// In whole minutes, so that it agrees with the two figures beside it.
+const differenceOf = (entered, clocked) => {
+    const minutes = Math.floor(entered / MINUTE) - Math.floor(clocked / MINUTE);
+    return ['−', '', '+'][Math.sign(minutes) + 1] + hoursAndMinutes(Math.abs(minutes) * MINUTE);
+};
 
 const Details = ({ approval: { firstDay, summary }, details: { days } }) => {
     const { t } = useTranslation();
     const clocked = sumOf(days.map((day) => day.clocked));
-    const difference = summary.total - clocked;
     const figures = [
-        { label: t('timesheets.entered'), value: hoursInWords(summary.total) },
-        { label: t('timesheets.clocked'), value: hoursInWords(clocked) },
-        { label: t('timesheets.difference'), value: (difference > 0 ? '+' : '') + hoursInWords(difference) },
+        { label: t('timesheets.entered'), value: hoursAndMinutes(summary.total) },
+        { label: t('timesheets.clocked'), value: hoursAndMinutes(clocked) },
+        { label: t('timesheets.difference'), value: differenceOf(summary.total, clocked) },
     ];
     return (
         <>
@@ -44,6 +50,6 @@ const styles = StyleSheet.create({
     edgeToEdge: { marginHorizontal: -spacing.lg },
 });
 
-const summarize = ({ firstDay, summary }) => joinFacts(weekInWords(firstDay), hoursInWords(summary.total));
+const summarize = ({ firstDay, summary }) => joinFacts(weekInWords(firstDay), formatDuration(summary.total));
 
 export default { summarize, Details };

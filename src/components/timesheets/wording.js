@@ -1,12 +1,6 @@
-// How timesheets put hours, weeks and rows into words.
-import { HOUR } from '@staffroom/functions/domain/days';
+// How timesheets put weeks and rows into words.
 import { weekEndOf } from '@staffroom/functions/domain/timesheets/week';
-import { t } from 'i18next';
-import { formatDayRange, formatNumber, joinFacts } from '../../utils/format';
-
-export const hoursFigure = (duration) => formatNumber(duration / HOUR);
-
-export const hoursInWords = (duration) => t('common.duration.hours', { hours: hoursFigure(duration) });
+import { formatDayRange, joinFacts } from '../../utils/format';
 
 export const weekInWords = (weekStart) => formatDayRange(weekStart, weekEndOf(weekStart));
 

@@ -2,8 +2,9 @@
 import { useTranslation } from 'react-i18next';
 import { ListRow, Panel } from '../../../components/kit';
 import StageLabel from '../../../components/timesheets/StageLabel';
-import { hoursInWords, weekInWords } from '../../../components/timesheets/wording';
+import { weekInWords } from '../../../components/timesheets/wording';
 import { useLatestWeeks } from '../../../hooks/timesheets';
+import { formatDuration } from '../../../utils/format';
 
 const LatestWeeks = ({ except, onOpen }) => {
     const { t } = useTranslation();
@@ -15,7 +16,7 @@ const LatestWeeks = ({ except, onOpen }) => {
                     key={week.id}
                     title={weekInWords(week.weekStart)}
                     below={<StageLabel week={week} />}
-                    value={hoursInWords(week.total)}
+                    value={formatDuration(week.total)}
                     onPress={() => onOpen(week.weekStart)}
                 />
             ))}

@@ -6,8 +6,9 @@ import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Button, ConfirmSheet, FormSheet, FormText, Icon, ListRow, Panel } from '../../../components/kit';
-import { hoursInWords, rowInWords } from '../../../components/timesheets/wording';
+import { rowInWords } from '../../../components/timesheets/wording';
 import { useLatestWeeks, useRowForm, useRows, useSheetEditor } from '../../../hooks/timesheets';
+import { formatDuration } from '../../../utils/format';
 
 const MOST_OFFERED = 4;
 
@@ -67,7 +68,7 @@ const RowSheet = ({ sheet, row, onClose }) => {
                 visible={isRemoving}
                 destructive
                 title={t('timesheets.row.removeQuestion')}
-                message={t('timesheets.row.removeConsequence', { hours: hoursInWords(total) })}
+                message={t('timesheets.row.removeConsequence', { hours: formatDuration(total) })}
                 confirmLabel={t('common.remove')}
                 onConfirm={remove}
                 onClose={() => setIsRemoving(false)}

@@ -4,8 +4,9 @@ import { sumOf } from '@staffroom/functions/domain/timesheets/hours';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, ConfirmSheet, Text } from '../../../components/kit';
-import { hoursInWords, weekInWords } from '../../../components/timesheets/wording';
+import { weekInWords } from '../../../components/timesheets/wording';
 import { useDraftProgress, useRows, useSubmitWeek } from '../../../hooks/timesheets';
+import { formatDuration } from '../../../utils/format';
 
 const weekTotalOf = (rows) => sumOf(dayTotalsOf(rows));
 
@@ -24,7 +25,7 @@ const noteFor = ({ hasProblem, hasHours, isUnsent, failure }) => {
 
 const Confirmation = ({ sheet, onClose }) => {
     const { t } = useTranslation();
-    const hours = hoursInWords(useRows(sheet, weekTotalOf));
+    const hours = formatDuration(useRows(sheet, weekTotalOf));
     return (
         <ConfirmSheet
             title={t('timesheets.submission.question', { hours, week: weekInWords(sheet.weekStart) })}

@@ -8,14 +8,22 @@ import { Button, PageFrame, PullToRefresh, QueryState } from '../../../component
 import DayHeader from '../../../components/timesheets/DayHeader';
 import DaysOff from '../../../components/timesheets/DaysOff';
 import { useToday } from '../../../hooks/session';
-import { isEditable, useSheet, useWeekDays } from '../../../hooks/timesheets';
+import { isEditable, useDraftRefusal, useSheet, useWeekDays } from '../../../hooks/timesheets';
 import { column, spacing } from '../../../theme';
 import LatestWeeks from './LatestWeeks';
+import RefusedDraft from './RefusedDraft';
 import SubmitWeek from './SubmitWeek';
 import WeekGrid from './WeekGrid';
 import WeekHeading from './WeekHeading';
 
 const DAY_HEADER_INDEX = [1];
+
+const footerFor = (sheet, { days, refusal }) => {
+    if (refusal) {
+        return <RefusedDraft sheet={sheet} refusal={refusal} />;
+    }
+    return isEditable(sheet, days) ? <SubmitWeek sheet={sheet} /> : null;
+};
 
 const TimesheetScreen = ({ navigation, route }) => {
     const { t } = useTranslation();
@@ -23,6 +31,7 @@ const TimesheetScreen = ({ navigation, route }) => {
     const weekStart = isDay(route.params?.id) ? weekStartOf(route.params.id) : thisWeek;
     const sheet = useSheet(weekStart);
     const days = useWeekDays(weekStart);
+    const refusal = useDraftRefusal(weekStart);
     const openWeek = (id) => navigation.setParams({ id });
     const toThisWeek = (
         <Button compact variant="quiet" label={t('timesheets.thisWeek')} onPress={() => openWeek(thisWeek)} />
@@ -31,7 +40,7 @@ const TimesheetScreen = ({ navigation, route }) => {
         <PageFrame
             title={t('timesheets.title')}
             actions={weekStart === thisWeek ? null : toThisWeek}
-            footer={sheet.data && isEditable(sheet.data, days) ? <SubmitWeek sheet={sheet.data} /> : null}
+            footer={sheet.data ? footerFor(sheet.data, { days, refusal }) : null}
         >
             <ScrollView
                 tabIndex={0}

@@ -13,9 +13,8 @@ import { Callout, PeriodStepper } from '../../../components/kit';
 import StageLabel from '../../../components/timesheets/StageLabel';
 import { weekInWords } from '../../../components/timesheets/wording';
 import { useToday } from '../../../hooks/session';
-import { useDraftProgress, useSheetEditor } from '../../../hooks/timesheets';
-import { refusalText } from '../../../i18n/refusalText';
 import { spacing, usePalette } from '../../../theme';
+import { joinFacts } from '../../../utils/format';
 
 const StageNote = ({ week }) => {
     const { t } = useTranslation();
@@ -27,23 +26,12 @@ const StageNote = ({ week }) => {
         <Callout
             tone={stage === 'approved' ? 'success' : 'warning'}
             title={t(`timesheets.decided.${stage}`, { name: week.approverName })}
-            message={week.comment}
+            message={joinFacts(
+                week.comment,
+                week.countsIn && t('timesheets.countsIn', { month: week.countsIn }),
+            )}
         />
     );
-};
-
-const RefusedDraft = ({ sheet }) => {
-    const { t } = useTranslation();
-    const { isRefused, failure } = useDraftProgress(sheet);
-    const { discard } = useSheetEditor(sheet);
-    return isRefused ? (
-        <Callout
-            tone="danger"
-            title={t('timesheets.saving.refused')}
-            message={refusalText(failure)}
-            action={{ label: t('timesheets.saving.discard'), onPress: discard }}
-        />
-    ) : null;
 };
 
 const WeekHeading = ({ weekStart, sheet, days, onOpen }) => {
@@ -69,7 +57,6 @@ const WeekHeading = ({ weekStart, sheet, days, onOpen }) => {
                 <View style={styles.stage}>{sheet ? <StageLabel week={sheet.week} /> : null}</View>
             </View>
             {sheet ? <StageNote week={sheet.week} /> : null}
-            {sheet ? <RefusedDraft sheet={sheet} /> : null}
             {closed ? (
                 <Callout
                     icon="lock-outline"
