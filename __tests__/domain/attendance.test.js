@@ -159,7 +159,12 @@ test('no series of accepted corrections breaks the in/out order', () => {
             return shifts;
         }
         try {
-            demandOrder({ changes, shift: edited, neighbours: shifts, now: 35 });
+            demandOrder({
+                changes,
+                shift: edited,
+                others: shifts.filter((each) => each !== edited),
+                now: 35,
+            });
         } catch (error) {
             expect(error).toBeInstanceOf(Refusal);
             return shifts;

@@ -124,6 +124,30 @@ test("a forgotten clock-out, from the next morning's tap to its approval", async
     await expect(text(page, 'Replaced')).toBeVisible();
 });
 
+test('a shift clocked by mistake is removed by an approver who has only the employee role', async ({
+    phone,
+    team,
+}) => {
+    const person = await team.addPerson({ fullName: 'Nia Brandt', managerId: team.employee.id });
+    const yesterday = await clockInYesterdayAtSix(person);
+    const page = await phone(person);
+    await page.goto(`/attendance/days/${yesterday}`);
+    await button(page, 'Correct').click();
+    await button(page, 'Remove the shift').click();
+    await button(sheet(page), 'Send for approval').click();
+    await expect(button(page, 'Withdraw')).toBeVisible();
+
+    const approver = await phone(team.employee);
+    await openTab(approver, 'Attendance');
+    await openTab(approver, 'Team');
+    await expect(row(approver, 'Nia Brandt')).toContainText('Missing clock-out');
+    await approver.goto('/approvals');
+    await row(approver, 'Remove the shift').click();
+    await button(approver, 'Approve').click();
+    await expect(page.getByRole('heading', { name: 'Removed' })).toBeVisible();
+    await expect(button(page, 'Correct')).toBeHidden();
+});
+
 test('a manager sees their 200 reports and nobody else, and HR finds anyone', async ({ phone, team }) => {
     const { org, manager, employee, colleague } = team;
     const reports = Array.from({ length: 199 }, (_, number) => ({

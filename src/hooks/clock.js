@@ -1,8 +1,9 @@
 // Clocking in and out, and the two questions that a tap can lead to.
-import { needsLeavingTime, noteText, openShiftOf } from '@staffroom/functions/domain/attendance/clock';
+import { noteText, openShiftOf } from '@staffroom/functions/domain/attendance/clock';
 import { endedShiftInput } from '@staffroom/functions/domain/attendance/corrections';
+import { isOverdue } from '@staffroom/functions/domain/attendance/shifts';
 import { t } from 'i18next';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import * as v from 'valibot';
 import { serverNow } from '../context/sessionStore';
 import { requestCorrection, sendClockEvent } from '../services/attendance.service';
@@ -12,7 +13,7 @@ import { showToast } from '../utils/toast';
 import { correctionDefaults } from './corrections';
 import { useAction } from './data';
 import { useActionForm } from './form';
-import { useCatalogItems, useOrganization } from './session';
+import { useCatalogItems } from './session';
 
 const QUESTIONS = { 'attendance.noteRequired': 'note', 'attendance.leavingTimeNeeded': 'leavingTime' };
 
@@ -22,10 +23,10 @@ const QUESTIONS = { 'attendance.noteRequired': 'note', 'attendance.leavingTimeNe
  */
 export const useNextClockEvent = (clock) => {
     const sites = useCatalogItems('sites').data;
-    const organization = useOrganization().data;
     const [id] = useState(newId);
     const [question, setQuestion] = useState(null);
-    const type = openShiftOf(clock) ? 'out' : 'in';
+    const open = openShiftOf(clock);
+    const type = open ? 'out' : 'in';
 
     const send = async ({ note }) => {
         const { shifts } = await sendClockEvent({ id, type, note }, sites);
@@ -37,7 +38,7 @@ export const useNextClockEvent = (clock) => {
     const action = useAction(send);
 
     const tap = () => {
-        if (organization && needsLeavingTime(clock, { organization, now: serverNow() })) {
+        if (open && isOverdue(open, serverNow())) {
             setQuestion('leavingTime');
         } else {
             action.mutate({ note: null }, { onError: ({ code }) => setQuestion(QUESTIONS[code]) });
@@ -54,6 +55,19 @@ export const useNextClockEvent = (clock) => {
         question,
         closeQuestion: () => setQuestion(null),
     };
+};
+
+const DOUBLE_TAP = 700;
+
+/** True for a moment after the clock has moved, when the second tap of a double tap would undo the first. */
+export const useHasJustMoved = (clock) => {
+    const version = clock?.version;
+    const [settledVersion, setSettledVersion] = useState(version);
+    useEffect(() => {
+        const timer = setTimeout(() => setSettledVersion(version), DOUBLE_TAP);
+        return () => clearTimeout(timer);
+    }, [version]);
+    return version !== settledVersion;
 };
 
 const noteInput = v.object({ note: noteText });

@@ -22,12 +22,31 @@ export const correctionDefaults = (day, shift) => {
 };
 
 /** One's own correction is a request. With someone else's `employeeId`, it is HR's and applies at once. */
+const sendingFor = (employeeId) => ({
+    send: employeeId ? (input) => act('correctAttendance', { ...input, employeeId }) : requestCorrection,
+    success: t(employeeId ? 'attendance.correction.saved' : 'attendance.correction.sent'),
+});
+
 export const useCorrectionForm = ({ day, shift, employeeId, onDone }) =>
     useActionForm({
         schema: shift && !shift.out ? correctionInput : endedShiftInput,
         defaults: correctionDefaults(day, shift),
-        send: employeeId ? (input) => act('correctAttendance', { ...input, employeeId }) : requestCorrection,
-        success: t(employeeId ? 'attendance.correction.saved' : 'attendance.correction.sent'),
+        ...sendingFor(employeeId),
+        onDone,
+    });
+
+export const useRemovalForm = ({ day, shift, employeeId, onDone }) =>
+    useActionForm({
+        schema: correctionInput,
+        defaults: {
+            id: newId(),
+            day,
+            shiftId: shift.id,
+            removes: true,
+            reason: t('attendance.removal.reason'),
+        },
+        ...sendingFor(employeeId),
+        asksBeforeLeaving: false,
         onDone,
     });
 

@@ -1,9 +1,22 @@
 // Other people's attendance, for managers and HR.
 import { matchesSearch, searchKeyOf } from '@staffroom/functions/domain/employeeSearch';
 import { peopleMissingClockOuts, teamClocks } from '@staffroom/functions/domain/sources/attendance';
+import { currentReports } from '@staffroom/functions/domain/sources/people';
 import { useEffect } from 'react';
-import { useLivePages } from './data';
+import { mirrored, useLive, useLivePages } from './data';
 import { useAccount, useIsHr, useToday } from './session';
+
+/** Anyone can be named as someone's manager, whatever their role. */
+export const useHasTeam = () => {
+    const { employeeId: managerId, role } = useAccount();
+    const isEmployee = role === 'employee';
+    const reports = useLive(
+        currentReports,
+        { managerId, limit: 1 },
+        { enabled: isEmployee, ...mirrored(true) },
+    );
+    return !isEmployee || reports.data?.length > 0;
+};
 
 /**
  * A manager's reports or, for HR, everyone, each with their `clock`. `whole` is the team once all of it has

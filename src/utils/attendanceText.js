@@ -1,4 +1,5 @@
 // Attendance in words. Times are those that the organization's clocks showed.
+import { isRemoval } from '@staffroom/functions/domain/attendance/corrections';
 import { wallClockOf } from '@staffroom/functions/domain/attendance/shifts';
 import { t } from 'i18next';
 import { formatDay, formatNumber, formatTime } from './format';
@@ -40,6 +41,9 @@ export const nearestSiteText = (nearest) =>
         : t('attendance.position.noSites');
 
 export const changesText = (changes, day) => {
+    if (isRemoval(changes)) {
+        return t('attendance.removal.name');
+    }
     if (changes.in && changes.out) {
         return spanText([changes], day);
     }

@@ -1,7 +1,7 @@
 // An employee's `clock` holds the `shifts` of the last `day` they attended, and the `unsettledDays` that
 // still lack a confirmed clock-out. It is all that clocking, Home and the team's list need to read.
 import * as v from 'valibot';
-import { closedMonthIn, demandOpenMonths } from '../closedMonths.js';
+import { demandOpenMonths } from '../closedMonths.js';
 import { id, optional, text } from '../input.js';
 import { refuse } from '../refusal.js';
 import { fixInput } from './fix.js';
@@ -18,11 +18,17 @@ export const clockInput = v.object({
 
 export const openShiftOf = (clock) => clock?.shifts.find((shift) => !shift.out) ?? null;
 
-/** Whether the open shift can no longer be ended by simply clocking out. */
-export const needsLeavingTime = (clock, { organization, now }) => {
-    const open = openShiftOf(clock);
-    return Boolean(open && (isOverdue(open, now) || closedMonthIn(organization, clock.day)));
-};
+/** Each `{ person, day, open }` without a confirmed clock-out, oldest first. `open` is its running shift, if any. */
+export const missingClockOutsOf = (people) =>
+    people
+        .flatMap((person) =>
+            person.clock.unsettledDays.map((day) => ({
+                person,
+                day,
+                open: person.clock.day === day ? openShiftOf(person.clock) : null,
+            })),
+        )
+        .sort((a, b) => a.day.localeCompare(b.day));
 
 export const demandRoomForShift = (shifts) => {
     if (shifts.length >= MOST_SHIFTS_A_DAY) {
@@ -41,9 +47,9 @@ const slotForIn = ({ clock, eventId, organization, today }) => {
     return { day, shifts, shiftId: eventId };
 };
 
-const slotForOut = ({ clock, organization, now }) => {
+const slotForOut = ({ clock, now }) => {
     const open = openShiftOf(clock) ?? refuse('attendance.notIn');
-    if (needsLeavingTime(clock, { organization, now })) {
+    if (isOverdue(open, now)) {
         refuse('attendance.leavingTimeNeeded');
     }
     return { day: clock.day, shifts: clock.shifts, shiftId: open.id };

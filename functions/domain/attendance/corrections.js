@@ -1,25 +1,33 @@
-// A correction gives new times for a shift, or adds one that was never clocked.
+// A correction gives a shift new times, adds one that was never clocked, or removes one clocked by mistake.
 import * as v from 'valibot';
-import { addDays } from '../days.js';
-import { day, id, optional, text } from '../input.js';
-import { refuse } from '../refusal.js';
+import { MINUTE, addDays } from '../days.js';
+import { day, flag, id, optional, text } from '../input.js';
+import { found, refuse } from '../refusal.js';
 import { noteText } from './clock.js';
-import { wallClockOf } from './shifts.js';
+import { EVENT_TYPES, wallClockOf } from './shifts.js';
 
 const timeOfDay = v.pipe(text(5), v.regex(/^([01]\d|2[0-3]):[0-5]\d$/));
 
-/** Without a `shiftId` it adds a shift. Only a shift that is still open may go without an `outTime`. */
+/**
+ * Without a `shiftId` it adds a shift. One that `removes` its shift needs no times; otherwise only a shift
+ * that is still open may go without an `outTime`.
+ */
 export const correctionInput = v.object({
     id,
     day,
     shiftId: optional(id),
-    inTime: timeOfDay,
+    removes: flag,
+    inTime: optional(timeOfDay),
     outDay: optional(day),
     outTime: optional(timeOfDay),
     reason: noteText,
 });
 
-export const endedShiftInput = v.object({ ...correctionInput.entries, outTime: timeOfDay });
+export const endedShiftInput = v.object({
+    ...correctionInput.entries,
+    inTime: timeOfDay,
+    outTime: timeOfDay,
+});
 
 export const directCorrectionInput = v.object({ ...correctionInput.entries, employeeId: id });
 
@@ -31,13 +39,29 @@ const stillHolds = (stamp, wanted) => {
     return Boolean(shown) && shown.day === wanted.day && shown.time === wanted.time;
 };
 
+// Times are typed to the minute but clocked exactly, so 12:00 must not overlap a clock-out at 12:00:40.
+const notBeforeClockOuts = (moment, others) => {
+    const ends = others.map(({ out }) => out?.at).filter((at) => at < moment.at + MINUTE);
+    return { ...moment, at: Math.max(moment.at, ...ends) };
+};
+
+const REMOVAL = { in: null, out: null };
+
+export const isRemoval = (changes) => !changes.in && !changes.out;
+
 /**
  * The moments that a correction changes, as `{ in, out }`, with null for one that stays as it was clocked.
- * `momentAt({ day, time })` gives `{ at, utcOffset }` in the organization's time zone.
+ * A removal has neither. `momentAt({ day, time })` gives `{ at, utcOffset }` in the organization's time zone.
  */
-export const changesOf = (input, shift, momentAt) => {
+export const changesOf = (input, { shift, others, momentAt }) => {
+    if (input.removes) {
+        return found(shift) && REMOVAL;
+    }
     const arrival = { day: input.day, time: input.inTime };
     const departure = { day: input.outDay ?? input.day, time: input.outTime };
+    if (!arrival.time) {
+        refuse('required', 'inTime');
+    }
     if (!departure.time && (!shift || shift.out)) {
         refuse('required', 'outTime');
     }
@@ -45,14 +69,26 @@ export const changesOf = (input, shift, momentAt) => {
         refuse('attendance.outDay', 'outDay');
     }
     const changes = {
-        in: stillHolds(shift?.in, arrival) ? null : momentAt(arrival),
+        in: stillHolds(shift?.in, arrival) ? null : notBeforeClockOuts(momentAt(arrival), others),
         out: !departure.time || stillHolds(shift?.out, departure) ? null : momentAt(departure),
     };
     return changes.in || changes.out ? changes : refuse('attendance.unchanged');
 };
 
+const touches = ({ changes }, type) => isRemoval(changes) || Boolean(changes[type]);
+
+/** Whether approving one of two corrections would undo the other. */
+export const areAboutSameEvent = (a, b) =>
+    Boolean(a.shiftId) &&
+    a.shiftId === b.shiftId &&
+    EVENT_TYPES.some((type) => touches(a, type) && touches(b, type));
+
+/** The `{ in, out }` that a correction leaves its shift with, or null if it removes the shift. */
+export const shiftAfter = ({ before, changes }) =>
+    isRemoval(changes) ? null : { in: changes.in ?? before.in, out: changes.out ?? before.out };
+
 /** Refuses changes that lie in the future, or after which events would not alternate. */
-export const demandOrder = ({ changes, shift, neighbours, now }) => {
+export const demandOrder = ({ changes, shift, others, now }) => {
     const start = (changes.in ?? shift.in).at;
     const end = (changes.out ?? shift.out)?.at ?? Infinity;
     if (changes.in?.at > now) {
@@ -64,9 +100,7 @@ export const demandOrder = ({ changes, shift, neighbours, now }) => {
     if (end <= start) {
         refuse('attendance.outBeforeIn', changes.out ? 'outTime' : 'inTime');
     }
-    const clash = neighbours.find(
-        (other) => other.id !== shift?.id && other.in.at < end && start < (other.out?.at ?? Infinity),
-    );
+    const clash = others.find((other) => other.in.at < end && start < (other.out?.at ?? Infinity));
     if (clash) {
         const code = clash.out ? 'attendance.overlap' : 'attendance.overlapsOpen';
         refuse(code, clash.in.at <= start || !changes.out ? 'inTime' : 'outTime', {

@@ -1,7 +1,7 @@
 // What stands between a month and its closing.
 import * as v from 'valibot';
 
-import { openShiftOf } from '../attendance/clock.js';
+import { missingClockOutsOf } from '../attendance/clock.js';
 import { workedOn } from '../attendance/month.js';
 import { MINUTE, daysOfMonth, monthOf } from '../days.js';
 import { id, month, optional, text } from '../input.js';
@@ -21,18 +21,15 @@ export const weeksOf = (wanted) => [...new Set(daysOfMonth(wanted).map(weekStart
 
 /** Each day of the month that lacks a confirmed clock-out, oldest first. `isOpen` when its shift still runs. */
 export const missingClockOutsIn = (wanted, people) =>
-    people
-        .flatMap(({ id: employeeId, fullName, photoUrl, clock }) =>
-            clock.unsettledDays.map((unsettled) => ({
-                employeeId,
-                fullName,
-                photoUrl,
-                day: unsettled,
-                isOpen: clock.day === unsettled && Boolean(openShiftOf(clock)),
-            })),
-        )
-        .filter((missing) => monthOf(missing.day) === wanted)
-        .sort((a, b) => a.day.localeCompare(b.day));
+    missingClockOutsOf(people)
+        .filter(({ day }) => monthOf(day) === wanted)
+        .map(({ person: { id: employeeId, fullName, photoUrl }, day, open }) => ({
+            employeeId,
+            fullName,
+            photoUrl,
+            day,
+            isOpen: Boolean(open),
+        }));
 
 /** Why the month cannot be closed yet, as a refusal's `{ code, params }`, or null. */
 export const obstacleToClosing = (wanted, { today, missingClockOuts }) => {

@@ -1,7 +1,11 @@
 // An employee asks for a correction, or takes the request back. HR corrects other people at once.
 import { openShiftOf } from '../../domain/attendance/clock.js';
-import { correctionInput, directCorrectionInput } from '../../domain/attendance/corrections.js';
-import { EVENT_TYPES } from '../../domain/attendance/shifts.js';
+import {
+    areAboutSameEvent,
+    correctionInput,
+    directCorrectionInput,
+    isRemoval,
+} from '../../domain/attendance/corrections.js';
 import { demandOpenMonths } from '../../domain/closedMonths.js';
 import { DAY } from '../../domain/days.js';
 import { idInput } from '../../domain/input.js';
@@ -28,20 +32,31 @@ const readPending = async ({ tx, org }, { employeeId, day }) =>
         ({ status }) => status === 'pending',
     );
 
-const changesSameEvent = (a, b) =>
-    Boolean(a.shiftId) &&
-    a.shiftId === b.shiftId &&
-    EVENT_TYPES.some((type) => a.changes[type] && b.changes[type]);
-
 const cancel = (context, { id, employeeId }, approval) => {
     context.tx.update(context.org.employee(employeeId, 'corrections', id), { status: 'cancelled' });
     withdrawApproval(context, approval);
 };
 
-// The shift ends at once, so that the employee can clock in again, but earns nothing until approved.
-const endOpenShift = (context, { correction, ...edit }) => {
-    const ending = { ...edit, correction: { ...correction, changes: { ...correction.changes, in: null } } };
-    demandFit(context, ending);
+/**
+ * A request to end or remove the open shift ends it at once, so that the employee can clock in again, but it
+ * earns nothing until approved. Gives the employee's clock.
+ */
+const endShiftIfOpen = (context, { correction, ...edit }) => {
+    const { clock = null } = edit.employee;
+    const open = openShiftOf(clock);
+    if (open?.id !== correction.shiftId) {
+        return clock;
+    }
+    const { at, utcOffset } = open.in;
+    const out = isRemoval(correction.changes) ? { at, utcOffset } : correction.changes.out;
+    if (!out) {
+        return clock;
+    }
+    const ending = { ...edit, correction: { ...correction, changes: { in: null, out } } };
+    // The clock-in stands until it is approved, so the end must fit that too.
+    if (correction.changes.in) {
+        demandFit(context, ending);
+    }
     return recordChanges(context, ending, { unconfirmed: true });
 };
 
@@ -55,16 +70,16 @@ export const requestCorrection = {
     }),
     run: async (context) => {
         const { tx, org, me, input, docs } = context;
-        const clockBefore = me.clock ?? null;
         if (docs.stored) {
-            return { approvalId: docs.stored.approvalId, clock: clockBefore };
+            return { approvalId: docs.stored.approvalId, clock: me.clock ?? null };
         }
+        demandOpenMonths(context.organization, { from: input.day });
         const correction = draftCorrection(context, me);
         const [routing, pending] = await Promise.all([
             readRouting(context, me),
             readPending(context, correction),
         ]);
-        if (pending.some((other) => changesSameEvent(other, correction))) {
+        if (pending.some((other) => areAboutSameEvent(other, correction))) {
             refuse('attendance.alreadyAsked');
         }
         const promised = pending
@@ -72,13 +87,7 @@ export const requestCorrection = {
             .map(({ id, changes }) => ({ id, ...changes }));
         const edit = { employee: me, docs, correction, promised };
         demandFit(context, edit);
-
-        // Even a closed month must let a shift end, or its employee could never clock in again.
-        const endsShift = correction.changes.out && openShiftOf(clockBefore)?.id === input.shiftId;
-        if (!endsShift) {
-            demandOpenMonths(context.organization, { from: input.day });
-        }
-        const clock = endsShift ? endOpenShift(context, edit) : clockBefore;
+        const clock = endShiftIfOpen(context, edit);
         const approvalId = openApproval(context, routing, {
             kind,
             requestId: input.id,
@@ -133,9 +142,8 @@ export const correctAttendance = {
             return;
         }
         const correction = { ...draftCorrection(context, employee), ...decisionBy(context, 'approved') };
-        // A waiting request about the same event would undo this correction if it were approved later.
         const overtaken = (await readPending(context, correction)).filter((other) =>
-            changesSameEvent(other, correction),
+            areAboutSameEvent(other, correction),
         );
         const approvals = await readEach(
             tx,

@@ -1,7 +1,13 @@
 // What asking for a correction, approving one and HR's own correction have in common.
 import { randomUUID } from 'node:crypto';
 import { demandRoomForShift } from '../../domain/attendance/clock.js';
-import { changesOf, demandOrder, lastOutDayOf } from '../../domain/attendance/corrections.js';
+import {
+    changesOf,
+    demandOrder,
+    isRemoval,
+    lastOutDayOf,
+    shiftAfter,
+} from '../../domain/attendance/corrections.js';
 import { shiftsOn } from '../../domain/attendance/month.js';
 import { EVENT_TYPES, wallClockOf } from '../../domain/attendance/shifts.js';
 import { demandOpenMonths } from '../../domain/closedMonths.js';
@@ -10,7 +16,7 @@ import { found } from '../../domain/refusal.js';
 import { audit } from '../../lib/audit.js';
 import { notify } from '../../lib/notify.js';
 import { instantIn, utcOffsetAt } from '../../lib/zone.js';
-import { recordEvents } from './record.js';
+import { recordEvents, removeShift } from './record.js';
 
 /** The day's month and, at a month's edge, the one into or out of which a night shift may reach. */
 export const monthsAround = (org, employeeId, day) => {
@@ -22,6 +28,12 @@ export const monthsAround = (org, employeeId, day) => {
 const shiftOf = (docs, { day, shiftId }) =>
     shiftId && found(shiftsOn(docs.month, day).find(({ id }) => id === shiftId));
 
+// The clock adds a shift that is still open, however long ago it began.
+const otherShifts = (docs, employee, { shiftId }) => {
+    const days = [docs.month, docs.adjacentMonth].flatMap((month) => Object.values(month?.days ?? {}));
+    return [...days, employee.clock].flatMap((day) => day?.shifts ?? []).filter(({ id }) => id !== shiftId);
+};
+
 /** A pending correction, from its form's input. */
 export const draftCorrection = ({ org, organization: { timezone }, input, docs, now }, employee) => {
     const momentAt = ({ day, time }) => {
@@ -30,12 +42,13 @@ export const draftCorrection = ({ org, organization: { timezone }, input, docs, 
     };
     const before = shiftOf(docs, input);
     return {
+        id: input.id,
         orgId: org.id,
         employeeId: employee.id,
         day: input.day,
         shiftId: input.shiftId,
         before,
-        changes: changesOf(input, before, momentAt),
+        changes: changesOf(input, { shift: before, others: otherShifts(docs, employee, input), momentAt }),
         reason: input.reason,
         status: 'pending',
         approvalId: null,
@@ -55,12 +68,18 @@ export const decisionBy = ({ me, now }, status, comment = null) => ({
     comment,
 });
 
-/** Checks a correction against the shifts as they stand now, and any `promised` besides. */
+/** Checks a correction against the shifts as they stand now, and against those `promised` by waiting requests. */
 export const demandFit = ({ now }, { employee, docs, correction, promised = [] }) => {
     const shift = shiftOf(docs, correction);
-    const days = [docs.month, docs.adjacentMonth].flatMap((month) => Object.values(month?.days ?? {}));
-    const neighbours = [...days, employee.clock].flatMap((each) => each?.shifts ?? []);
-    demandOrder({ changes: correction.changes, shift, neighbours: [...neighbours, ...promised], now });
+    const { changes } = correction;
+    if (!isRemoval(changes)) {
+        demandOrder({
+            changes,
+            shift,
+            others: [...otherShifts(docs, employee, correction), ...promised],
+            now,
+        });
+    }
     if (!shift) {
         demandRoomForShift(shiftsOn(docs.month, correction.day));
     }
@@ -80,24 +99,30 @@ export const recordChanges = (context, { employee, docs, correction: { day, shif
 
 const readable = (moment) => (moment ? Object.values(wallClockOf(moment)).join(' ') : null);
 
-export const auditCorrection = (context, verb, { employee, correction, reason = correction.reason }) => {
-    const { day, before, changes } = correction;
+const audited = (shift) => shift && { clockIn: readable(shift.in), clockOut: readable(shift.out) };
+
+export const auditCorrection = (context, verb, { employee, correction, reason = correction.reason }) =>
     audit(context, {
         kind: `attendance.${verb}`,
         subject: employee,
-        label: day,
-        before: before && { clockIn: readable(before.in), clockOut: readable(before.out) },
-        after: { clockIn: readable(changes.in ?? before.in), clockOut: readable(changes.out ?? before.out) },
+        label: correction.day,
+        before: audited(correction.before),
+        after: audited(shiftAfter(correction)),
         reason,
     });
-};
 
-/** Replaces the shift's events with `admin_edit` ones. The originals stay, marked as replaced. */
+/** Replaces the shift's events with `admin_edit` ones, or removes it. The originals stay, marked as replaced. */
 export const applyCorrection = (context, edit) => {
-    const { day, reason } = edit.correction;
+    const { employee, docs, correction } = edit;
+    const { id: correctionId, day, changes, reason } = correction;
     demandOpenMonths(context.organization, { from: day });
     demandFit(context, edit);
-    recordChanges(context, edit, { source: 'admin_edit', note: reason, editorName: context.me.fullName });
+    if (isRemoval(changes)) {
+        const shift = shiftOf(docs, correction);
+        removeShift(context, { employee, day, shifts: shiftsOn(docs.month, day), shift, correctionId });
+    } else {
+        recordChanges(context, edit, { source: 'admin_edit', note: reason, editorName: context.me.fullName });
+    }
 };
 
 export const notifyOfCorrection = (context, { employeeId, day }, { verb, title }) =>

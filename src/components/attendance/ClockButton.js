@@ -1,14 +1,15 @@
 // The Clock In or Clock Out button, under whatever stopped its last tap, with the sheets that a tap can open.
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { useIsOnline } from '../../context/connection';
-import { useNextClockEvent } from '../../hooks/clock';
+import { useHasJustMoved, useNextClockEvent } from '../../hooks/clock';
 import { Button, Text } from '../kit';
 import { EVENT_ICONS } from './EventRow';
 import LeavingTimeSheet from './LeavingTimeSheet';
 import OffsiteNoteSheet from './OffsiteNoteSheet';
 import PositionFailure from './PositionFailure';
 
-const NextEvent = ({ clock }) => {
+const NextEvent = ({ clock, ignoresTaps }) => {
     const { t } = useTranslation();
     const isOnline = useIsOnline();
     const event = useNextClockEvent(clock);
@@ -25,6 +26,7 @@ const NextEvent = ({ clock }) => {
                 label={t(`attendance.clock.${event.type}`)}
                 busy={event.isBusy}
                 disabled={!isOnline}
+                style={ignoresTaps && styles.untappable}
                 onPress={event.tap}
             />
             {event.question === 'note' ? (
@@ -38,6 +40,12 @@ const NextEvent = ({ clock }) => {
 };
 
 // Once the clock has moved, even if the reply was lost, no failure, retry or sheet of the last event remains.
-const ClockButton = ({ clock }) => <NextEvent key={clock?.version} clock={clock} />;
+const ClockButton = ({ clock }) => (
+    <NextEvent key={clock?.version} clock={clock} ignoresTaps={useHasJustMoved(clock)} />
+);
+
+const styles = StyleSheet.create({
+    untappable: { pointerEvents: 'none' },
+});
 
 export default ClockButton;

@@ -2,20 +2,20 @@
 import { coordinatesText } from '@staffroom/functions/domain/attendance/coordinates';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { accuracyText, stampTime } from '../../utils/attendanceText';
+import { accuracyText, stampTime, unbroken } from '../../utils/attendanceText';
 import { joinFacts } from '../../utils/format';
 import { ListRow, Text } from '../kit';
 import FlagLabels from './FlagLabels';
 
 export const EVENT_ICONS = { in: 'login', out: 'logout' };
 
-const EventRow = ({ event }) => {
+const EventRow = ({ event, isRemoved }) => {
     const { t } = useTranslation();
     const { type, siteName, editorName, unconfirmed, replacedBy, note } = event;
     const flags = [
         event.offsite && 'offsite',
         event.mocked && 'mocked',
-        replacedBy ? 'replaced' : unconfirmed && 'unconfirmed',
+        replacedBy ? !isRemoved && 'replaced' : unconfirmed && 'unconfirmed',
     ].filter(Boolean);
     return (
         <ListRow
@@ -32,7 +32,7 @@ const EventRow = ({ event }) => {
                     {note ? <Text variant="detail">{t('attendance.quoted', { text: note })}</Text> : null}
                     {event.lat === null ? null : (
                         <Text variant="caption">
-                            {joinFacts(coordinatesText(event), accuracyText(event))}
+                            {joinFacts(coordinatesText(event), unbroken(accuracyText(event)))}
                         </Text>
                     )}
                     <FlagLabels flags={flags} employeeId={event.employeeId} />

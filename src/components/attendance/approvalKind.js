@@ -1,4 +1,5 @@
 // How the approvals inbox shows an attendance correction: what was recorded against what is asked for.
+import { shiftAfter } from '@staffroom/functions/domain/attendance/corrections';
 import { timeWorked } from '@staffroom/functions/domain/attendance/shifts';
 import { t } from 'i18next';
 import { changesText, spanText } from '../../utils/attendanceText';
@@ -6,23 +7,32 @@ import { formatDay, formatDuration, joinFacts } from '../../utils/format';
 import { ListRow, Panel, Text } from '../kit';
 import ShiftPanels from './ShiftPanels';
 
-const ShiftRow = ({ title, shift, day }) => (
+const ShiftRow = ({ title, shift, day, without }) => (
     <ListRow
         title={title}
-        subtitle={shift ? spanText([shift], day) : t('attendance.day.noEvents')}
+        subtitle={shift ? spanText([shift], day) : without}
         value={formatDuration(shift ? timeWorked([shift]) : 0)}
         valueTone="text"
     />
 );
 
 const Details = ({ details: { correction, shifts, events } }) => {
-    const { day, before, changes, reason } = correction;
-    const asked = { in: changes.in ?? before.in, out: changes.out ?? before.out };
+    const { day, before, reason } = correction;
     return (
         <>
             <Panel title={formatDay(day, 'full')}>
-                <ShiftRow title={t('attendance.correction.recorded')} shift={before} day={day} />
-                <ShiftRow title={t('attendance.correction.asked')} shift={asked} day={day} />
+                <ShiftRow
+                    title={t('attendance.correction.recorded')}
+                    shift={before}
+                    day={day}
+                    without={t('attendance.day.noEvents')}
+                />
+                <ShiftRow
+                    title={t('attendance.correction.asked')}
+                    shift={shiftAfter(correction)}
+                    day={day}
+                    without={t('attendance.removal.name')}
+                />
                 <ListRow
                     title={t('attendance.correction.reason')}
                     below={<Text variant="detail">{reason}</Text>}

@@ -1,5 +1,5 @@
 // Every past day that still lacks a confirmed clock-out, oldest first.
-import { openShiftOf } from '@staffroom/functions/domain/attendance/clock';
+import { missingClockOutsOf } from '@staffroom/functions/domain/attendance/clock';
 import { useTranslation } from 'react-i18next';
 import { ListPage, ListRow, StatusLabel } from '../../../components/kit';
 import PersonPortrait from '../../../components/people/PersonPortrait';
@@ -9,16 +9,12 @@ import { stampTime } from '../../../utils/attendanceText';
 import { formatDay } from '../../../utils/format';
 
 const gapsOf = (people, today) =>
-    people
-        .flatMap((person) =>
-            person.clock.unsettledDays.map((day) => ({ id: `${person.id} ${day}`, person, day })),
-        )
+    missingClockOutsOf(people)
         .filter(({ day }) => day < today)
-        .sort((a, b) => a.day.localeCompare(b.day));
+        .map((gap) => ({ id: `${gap.person.id} ${gap.day}`, ...gap }));
 
-const GapRow = ({ person, day, onPress }) => {
+const GapRow = ({ person, day, open, onPress }) => {
     const { t } = useTranslation();
-    const open = person.clock.day === day && openShiftOf(person.clock);
     const label = open
         ? t('attendance.missing.open', { time: stampTime(open.in) })
         : t('attendance.missing.unconfirmed');
@@ -41,10 +37,11 @@ const MissingClockOutsScreen = ({ navigation }) => {
             title={t('attendance.missing.title')}
             query={people}
             items={gapsOf(people.data ?? [], useToday())}
-            renderRow={({ person, day }) => (
+            renderRow={({ person, day, open }) => (
                 <GapRow
                     person={person}
                     day={day}
+                    open={open}
                     onPress={() => navigation.navigate('AttendanceDay', { id: day, employeeId: person.id })}
                 />
             )}

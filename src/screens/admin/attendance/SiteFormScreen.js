@@ -15,6 +15,7 @@ import {
     Placeholder,
     QueryState,
 } from '../../../components/kit';
+import { useAsOpened } from '../../../hooks/asOpened';
 import { useTakeFix } from '../../../hooks/position';
 import { useCatalog } from '../../../hooks/session';
 import { useDeleteSite, useSiteForm } from '../../../hooks/sites';
@@ -105,11 +106,7 @@ const SiteFormScreen = ({ navigation, route }) => {
     const { t } = useTranslation();
     const id = route.params?.id;
     const sites = useCatalog('sites');
-    // The site is kept as it was opened, so that deleting it does not pull the form from under its sheet.
-    const [site, setSite] = useState(null);
-    if (id && !site && itemOf(sites.data, id)) {
-        setSite(itemOf(sites.data, id));
-    }
+    const site = useAsOpened(itemOf(sites.data, id));
     return site || !id ? (
         <SiteForm site={site} onDone={navigation.goBack} />
     ) : (

@@ -21,6 +21,7 @@ const Overview = ({ entry }) => {
             />
         );
     }
+    const isWaiting = entry.corrections.some(({ status }) => status === 'pending');
     return (
         <>
             <Panel>
@@ -34,7 +35,7 @@ const Overview = ({ entry }) => {
             {entry.flags.includes('missingOut') ? (
                 <Callout
                     tone="warning"
-                    title={t('attendance.flags.missingOut')}
+                    title={t(isWaiting ? 'attendance.day.waiting' : 'attendance.flags.missingOut')}
                     message={t('attendance.day.missingOutHint')}
                 />
             ) : null}

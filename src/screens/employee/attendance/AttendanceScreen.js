@@ -1,8 +1,8 @@
-// The Attendance tab: one's own, with a toggle to the team's for managers and HR.
+// The Attendance tab: one's own, with a toggle to the team's for whoever has reports, and for HR.
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SegmentBar } from '../../../components/kit';
-import { useAccount } from '../../../hooks/session';
+import { useHasTeam } from '../../../hooks/teamAttendance';
 import OwnAttendance from './OwnAttendance';
 import TeamAttendance from './TeamAttendance';
 
@@ -11,8 +11,8 @@ const VIEWS = { own: OwnAttendance, team: TeamAttendance };
 const AttendanceScreen = () => {
     const { t } = useTranslation();
     const [view, setView] = useState('own');
-    const hasTeam = useAccount().role !== 'employee';
-    const Shown = VIEWS[view];
+    const hasTeam = useHasTeam();
+    const Shown = VIEWS[hasTeam ? view : 'own'];
     const toggle = (
         <SegmentBar
             label={t('attendance.views.label')}

@@ -1,10 +1,23 @@
-// Gives a shift its right times, or adds one that was never clocked.
+// Gives a shift its right times, removes it, or adds one that was never clocked.
 import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import ApproverNote from '../../../components/approvals/ApproverNote';
 import AttendeeGate from '../../../components/attendance/AttendeeGate';
 import ClockOutFields from '../../../components/attendance/ClockOutFields';
-import { Callout, DateBox, FormField, FormPage, FormText, Page, QueryState } from '../../../components/kit';
+import RemovalSheet from '../../../components/attendance/RemovalSheet';
+import {
+    Callout,
+    DateBox,
+    FormField,
+    FormPage,
+    FormText,
+    IconButton,
+    Page,
+    Placeholder,
+    QueryState,
+} from '../../../components/kit';
+import { useAsOpened } from '../../../hooks/asOpened';
 import { useAttendanceDay } from '../../../hooks/attendance';
 import { useCorrectionForm } from '../../../hooks/corrections';
 import { useAccount } from '../../../hooks/session';
@@ -12,16 +25,34 @@ import { formatDay, joinFacts } from '../../../utils/format';
 
 const USUAL_START = '09:00';
 
+const RemoveButton = ({ form, onDone, ...removal }) => {
+    const { t } = useTranslation();
+    const [isAsking, setIsAsking] = useState(false);
+    const ask = () => {
+        // Leaving must not ask about unsaved times of a shift that is gone.
+        form.reset();
+        setIsAsking(true);
+    };
+    const leave = () => {
+        setIsAsking(false);
+        onDone();
+    };
+    return (
+        <>
+            <IconButton icon="trash-can-outline" label={t('attendance.removal.name')} onPress={ask} />
+            {isAsking ? (
+                <RemovalSheet {...removal} onDone={leave} onClose={() => setIsAsking(false)} />
+            ) : null}
+        </>
+    );
+};
+
 const CorrectionForm = ({ employee, day, shift }) => {
     const { t } = useTranslation();
     const navigation = useNavigation();
     const isOwn = useAccount().employeeId === employee.id;
-    const form = useCorrectionForm({
-        day,
-        shift,
-        employeeId: isOwn ? null : employee.id,
-        onDone: navigation.goBack,
-    });
+    const correction = { day, shift, employeeId: isOwn ? null : employee.id, onDone: navigation.goBack };
+    const form = useCorrectionForm(correction);
     const isOpen = Boolean(shift) && !shift.out;
     return (
         <FormPage
@@ -29,6 +60,7 @@ const CorrectionForm = ({ employee, day, shift }) => {
             title={t(shift ? 'attendance.correction.title' : 'attendance.correction.add')}
             subtitle={joinFacts(!isOwn && employee.fullName, formatDay(day, 'withWeekday'))}
             submitLabel={t(isOwn ? 'attendance.correction.send' : 'common.save')}
+            actions={shift ? <RemoveButton form={form} {...correction} /> : null}
         >
             <FormField
                 as={DateBox}
@@ -57,15 +89,14 @@ const CorrectionForm = ({ employee, day, shift }) => {
 const ShiftLoader = ({ employee, day, shiftId }) => {
     const { t } = useTranslation();
     const query = useAttendanceDay({ employeeId: employee.id, day });
-    return query.data ? (
-        <CorrectionForm
-            employee={employee}
-            day={day}
-            shift={query.data.shifts.find(({ id }) => id === shiftId)}
-        />
+    const shift = useAsOpened(query.data?.shifts.find(({ id }) => id === shiftId));
+    return shift || !shiftId ? (
+        <CorrectionForm employee={employee} day={day} shift={shift} />
     ) : (
         <Page title={t('attendance.correction.title')}>
-            <QueryState query={query} />
+            <QueryState query={query}>
+                {() => <Placeholder icon="file-hidden" title={t('common.refusals.notFound')} />}
+            </QueryState>
         </Page>
     );
 };
