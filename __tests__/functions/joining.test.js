@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { beginSignIn, enrolAuthenticator } from '../../dev/company/factors.mjs';
 import { callAuth, mailsTo } from '../../dev/company/http.mjs';
 import { actAs, createCompany, newEmail, passwordTokenOf, withNewSession } from '../../dev/company/index.mjs';
 import { accept, followPasswordLink, invite } from '../../dev/company/invitations.mjs';
@@ -59,6 +60,19 @@ describe('an invitation', () => {
         expect(await invitersOf(token)).toEqual([]);
         await expect(accept(token, ivy)).rejects.toMatchObject({ code: 'people.unverified' });
         await expect(found(token)).rejects.toMatchObject({ code: 'people.unverified' });
+    });
+
+    test('is hidden from a verified account that takes the address at Firebase Auth', async () => {
+        const [ivy, { email, password, authUserId }] = [await invite(hr), await rival.addPerson()];
+        const { idToken } = await callAuth('signInWithPassword', { email, password });
+        const takeAddress = () => callAuth('update', { idToken, email: ivy.email });
+        await expect(takeAddress()).rejects.toThrow('EMAIL_EXISTS');
+
+        await auth.deleteUser((await auth.getUserByEmail(ivy.email)).uid);
+        await takeAddress();
+        const token = passwordTokenOf(authUserId);
+        expect(await invitersOf(token)).toEqual([]);
+        await expect(accept(token, ivy)).rejects.toMatchObject({ code: 'people.unverified' });
     });
 
     test("to another organization's member leaves their account alone, and waits until they are free", async () => {
@@ -146,21 +160,69 @@ describe('an invitation', () => {
 });
 
 describe('a re-invite', () => {
-    test('gives a lost account its records back, at the accepted address only', async () => {
-        const person = await company.addPerson({ role: 'hr_admin' });
-        const elsewhere = { id: person.id, email: newEmail() };
-        await auth.deleteUser(person.authUserId);
+    const SIGNED_OUT = { code: 'signedOut' };
+    const deleteAccount = ({ authUserId }) => auth.deleteUser(authUserId);
+    const moveAddress = async ({ email, password }) => {
+        const { idToken } = await callAuth('signInWithPassword', { email, password });
+        await callAuth('update', { idToken, email: newEmail() });
+    };
 
-        await hr.act('resendInvitation', elsewhere);
-        await expect(hr.act('updateEmployee', elsewhere)).rejects.toMatchObject({
+    test.each([
+        ['deleted', deleteAccount],
+        ['moved to another address', moveAddress],
+    ])(
+        'restores an account that was %s, with its second factor and without its password',
+        async (_, lose) => {
+            const person = await company.addPerson();
+            const { email, password } = person;
+            const elsewhere = { id: person.id, email: newEmail() };
+            await enrolAuthenticator(person);
+            await lose(person);
+
+            await hr.act('resendInvitation', elsewhere);
+            expect(await mailsTo(elsewhere.email)).toEqual([]);
+            await expect(person.act('describeSecurity')).rejects.toMatchObject(SIGNED_OUT);
+            await expect(callAuth('signInWithPassword', { email, password })).rejects.toThrow(
+                'INVALID_PASSWORD',
+            );
+            expect((await followPasswordLink(email)).uid).toBe(person.authUserId);
+            expect((await beginSignIn(person)).step).toBe('secondFactor');
+        },
+    );
+
+    test('gives a leaver their payslips back, unless they have joined elsewhere', async () => {
+        const [leaver, mover] = [await company.addPerson(), await company.addPerson()];
+        for (const { id } of [leaver, mover]) {
+            await hr.act('markLeaver', { id, leftOn: '2024-05-31', keepsPayslips: true });
+        }
+        await found(passwordTokenOf(mover.authUserId));
+        await Promise.all([deleteAccount(leaver), moveAddress(mover)]);
+
+        await expect(hr.act('resendInvitation', { id: mover.id })).rejects.toMatchObject({
+            code: 'people.movedOn',
+        });
+        await hr.act('resendInvitation', { id: leaver.id });
+        await followPasswordLink(leaver.email);
+        expect((await beginSignIn(leaver)).grant.account.role).toBe('leaver');
+    });
+
+    test("binds a new account at the address, once HR has reset the old one's second factor", async () => {
+        const person = await company.addPerson();
+        await enrolAuthenticator(person);
+        await deleteAccount(person);
+        const { uid } = await auth.createUser({ email: person.email, emailVerified: true });
+
+        await hr.act('resendInvitation', { id: person.id });
+        await expect(hr.act('updateEmployee', { id: person.id, email: newEmail() })).rejects.toMatchObject({
             code: 'people.addressFixed',
         });
-        expect(await mailsTo(elsewhere.email)).toEqual([]);
-
         const token = await followPasswordLink(person.email);
+        await expect(accept(token, person)).rejects.toMatchObject({ code: 'people.formerFactor' });
+
+        await hr.act('resetSecondFactor', { id: person.id });
         await accept(token, person);
-        expect((await withNewSession({ authUserId: token.uid })).id).toBe(person.id);
-        await expect(invite(person)).rejects.toMatchObject({ code: 'signedOut' });
+        expect((await withNewSession({ authUserId: uid })).id).toBe(person.id);
+        await expect(person.act('describeSecurity')).rejects.toMatchObject(SIGNED_OUT);
     });
 
     test('only mails a link to someone whose account is intact', async () => {

@@ -1,22 +1,6 @@
 // Mailing an invitation. It is Firebase Auth's set-password link, which also verifies the address.
-import { auth } from './admin.js';
+import { prepareAccount } from './accounts.js';
 import { callAuthApi } from './authApi.js';
-
-// Two invitations to one address may run at once, and either one's result will do.
-const unlessDoneMeanwhile = (error) =>
-    ['auth/user-not-found', 'auth/email-already-exists'].includes(error.code) || Promise.reject(error);
-
-// Anyone can sign up with an address that is not theirs, so an unverified account is replaced.
-export const prepareAccount = async (email) => {
-    const [user] = (await auth.getUsers([{ email }])).users;
-    if (user?.emailVerified) {
-        return;
-    }
-    if (user) {
-        await auth.deleteUser(user.uid).catch(unlessDoneMeanwhile);
-    }
-    await auth.createUser({ email }).catch(unlessDoneMeanwhile);
-};
 
 export const mailPasswordLink = (email) =>
     callAuthApi('sendOobCode', { requestType: 'PASSWORD_RESET', email });

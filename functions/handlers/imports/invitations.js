@@ -3,8 +3,9 @@
 // Until the mails are known to have gone, the import lists them as unconfirmed, so HR learns of a stop between.
 import { FieldValue } from 'firebase-admin/firestore';
 import { error as logError } from 'firebase-functions/logger';
+import { prepareAccount } from '../../lib/accounts.js';
 import { db } from '../../lib/admin.js';
-import { awaitsMail, mailPasswordLink, prepareAccount } from '../../lib/invitations.js';
+import { awaitsMail, mailPasswordLink } from '../../lib/invitations.js';
 import { readEach } from '../../lib/store.js';
 
 /** Gives the people for whose address the task succeeded, so that one bad address stops nobody else. */

@@ -1,10 +1,12 @@
 // Inviting an employee, for the first time or again. The mail goes to the stored address and no other.
 import { MINUTE } from '../../domain/days.js';
 import { idInput } from '../../domain/input.js';
-import { refuse } from '../../domain/refusal.js';
+import { found, refuse } from '../../domain/refusal.js';
+import { sessionRoleOf } from '../../domain/roles.js';
+import { findAccountAt, isBoundHere, restoreAccount } from '../../lib/accounts.js';
 import { audit } from '../../lib/audit.js';
-import { findAuthUser } from '../../lib/caller.js';
 import { awaitsMail, sendInvitation } from '../../lib/invitations.js';
+import { endSession, readLiveSessions } from '../../lib/sessions.js';
 import { changeEmployees } from './changeEmployees.js';
 import { demandNotDisabled } from './checks.js';
 import { employeeAction } from './employeeAction.js';
@@ -21,26 +23,52 @@ export const inviteIfDue = (context, employee) => {
     }
 };
 
-/** Whether the account that accepted still exists, at the address that it accepted with. */
-export const hasAccount = async ({ authUserId, email }) => (await findAuthUser(authUserId))?.email === email;
+const mailAgain = (context, employee) => sendInvitation(context, employee).catch(refuseFailedMail);
 
-/** Someone whose account was lost must accept again, which binds their new account to the same records. */
+const remind = (context, employee) => {
+    audit(context, { kind: 'people.reinvited', subject: employee });
+    context.afterCommit(() => mailAgain(context, employee));
+};
+
+const restore = async (context, employee, holder) => {
+    (await readLiveSessions(context, employee.id)).forEach(({ id }) => endSession(context, id));
+    audit(context, { kind: 'people.accountRestored', subject: employee });
+    context.afterCommit(() => restoreAccount(employee, holder).then(() => mailAgain(context, employee)));
+};
+
+// A verified account is never deleted, so its owner must accept, which binds it to the same records.
+const inviteNewAccount = async (context, before) => {
+    if (before.status !== 'active') {
+        refuse('people.hasNewAccount');
+    }
+    const after = { ...before, status: 'invited', invitedAt: null };
+    await changeEmployees(context, context.docs.headcount, [{ before, after, kind: 'people.reinvited' }]);
+    context.afterCommit(() => mailAgain(context, after));
+};
+
+const reinvite = async (context, employee) => {
+    if (!(await isBoundHere(context, employee))) {
+        refuse('people.movedOn');
+    }
+    const holder = await findAccountAt(employee.email);
+    if (!holder?.emailVerified) {
+        return restore(context, employee, holder);
+    }
+    return (holder.uid === employee.authUserId ? remind : inviteNewAccount)(context, employee);
+};
+
+/** For an open invitation, and for an employee or a leaver who may sign in but cannot. */
 export const resendInvitation = employeeAction({
     input: idInput,
-    run: async (context) => {
-        const { employee, headcount } = context.docs;
-        demandNotDisabled(employee);
+    run: (context) => {
+        const employee = found(context.docs.employee);
+        const maySignIn = sessionRoleOf(employee, context.now) !== null;
+        if (!maySignIn) {
+            demandNotDisabled(employee);
+        }
         if (Math.abs(context.now - employee.invitedAt) < MINUTE) {
             refuse('people.justInvited');
         }
-        if (employee.status === 'active' && !(await hasAccount(employee))) {
-            const after = { ...employee, status: 'invited', invitedAt: null };
-            await changeEmployees(context, headcount, [
-                { before: employee, after, kind: 'people.reinvited' },
-            ]);
-        } else {
-            audit(context, { kind: 'people.reinvited', subject: employee });
-        }
-        context.afterCommit(() => sendInvitation(context, employee).catch(refuseFailedMail));
+        return (maySignIn ? reinvite : remind)(context, employee);
     },
 });

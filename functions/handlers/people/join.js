@@ -1,10 +1,12 @@
 // What an account without a session may do about its invitations: see them, and accept one.
 import { acceptanceInput } from '../../domain/employee.js';
+import { hasSecondFactor } from '../../domain/factors.js';
 import { noInput } from '../../domain/input.js';
 import { refuse } from '../../domain/refusal.js';
 import { LEAVER } from '../../domain/roles.js';
 import { invitationsTo } from '../../domain/sources/people.js';
 import { db } from '../../lib/admin.js';
+import { readFactorsOf } from '../../lib/factors.js';
 import { PASSWORD } from '../../lib/perform.js';
 import { endSession, readLiveSessions, readMembership } from '../../lib/sessions.js';
 import { accountRef, orgRefs, readEach, readList, readNamed, readOne } from '../../lib/store.js';
@@ -74,6 +76,10 @@ export const acceptInvitation = {
             });
             if (before?.status !== 'invited' || before.email !== user.email) {
                 refuse('people.invitationGone');
+            }
+            // Otherwise a password and a mailbox would get round the second factor, by way of a new account.
+            if (before.authUserId !== user.uid && hasSecondFactor(await readFactorsOf(context, before))) {
+                refuse('people.formerFactor');
             }
             const me = { ...before, authUserId: user.uid, status: 'active' };
             await changeEmployees({ ...context, organization, me }, headcount, [

@@ -1,12 +1,11 @@
 // Taking an employee's access away, and giving it back. Their records stay either way.
 import { itemOf } from '../../domain/catalog.js';
-import { hasAccepted } from '../../domain/employee.js';
 import { idInput } from '../../domain/input.js';
 import { found } from '../../domain/refusal.js';
-import { accountRef, readOne } from '../../lib/store.js';
+import { findAccountAt, isBoundHere } from '../../lib/accounts.js';
 import { changeEmployees } from './changeEmployees.js';
 import { employeeAction } from './employeeAction.js';
-import { hasAccount, inviteIfDue } from './invitations.js';
+import { inviteIfDue } from './invitations.js';
 
 export const disableEmployee = employeeAction({
     input: idInput,
@@ -18,10 +17,9 @@ export const disableEmployee = employeeAction({
 });
 
 // An account that has joined another organization since is never pulled back without its owner's consent.
-const isStillBound = async ({ tx, org }, employee) => {
-    const account = hasAccepted(employee) && (await readOne(tx, accountRef(employee.authUserId)));
-    return account?.orgId === org.id && account.employeeId === employee.id && hasAccount(employee);
-};
+const hasSameAccount = async (context, employee) =>
+    (await isBoundHere(context, employee)) &&
+    (await findAccountAt(employee.email))?.uid === employee.authUserId;
 
 export const enableEmployee = employeeAction({
     input: idInput,
@@ -31,7 +29,7 @@ export const enableEmployee = employeeAction({
         if (before.status !== 'disabled') {
             return;
         }
-        const status = (await isStillBound(context, before)) ? 'active' : 'invited';
+        const status = (await hasSameAccount(context, before)) ? 'active' : 'invited';
         // Their department may have been deleted meanwhile.
         const departmentId = itemOf(context.docs.departments, before.departmentId)?.id ?? null;
         const after = {

@@ -30,6 +30,7 @@ const KEPT_FOR = 30 * DAY;
 const isLeaverInvited = async ({ tx, user, input }, { role }) =>
     role === LEAVER &&
     !input.asLeaver &&
+    user.emailVerified &&
     (await readList(tx, invitationsTo({ email: user.email }))).length > 0;
 
 /** Gives `asked`, or why no approval phone is. The person can then still sign in with a code. */

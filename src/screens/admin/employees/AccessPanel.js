@@ -54,7 +54,7 @@ const AccessPanel = ({ employee, onLeave }) => {
         <>
             <Panel title={t('people.access.title')}>
                 {status === 'invited' ? row('resend') : null}
-                {status === 'active' && !isMe ? row('reinvite') : null}
+                {(status === 'active' && !isMe) || keepsPayslips ? row('reinvite') : null}
                 {status === 'disabled' ? row('enable') : null}
                 {hasAccepted(employee) && !isMe ? <ResetFactorRow employee={employee} /> : null}
                 {employee.leftOn ? null : (
