@@ -1,6 +1,8 @@
 import { actAs, createCompany, withNewSession } from '../../dev/company/index.mjs';
 import { callAction } from '../../dev/company/http.mjs';
 import { DAY, MINUTE } from '../../functions/domain/days';
+import { MOST_SESSIONS } from '../../functions/domain/session';
+import { db } from '../../functions/lib/admin';
 
 const SIGNED_OUT = { code: 'signedOut' };
 
@@ -55,6 +57,23 @@ test("a copy that is refreshed over and over cannot crowd the owner's token out 
     }
     await expect(refresh(owners)).rejects.toMatchObject(SIGNED_OUT);
     await expect(refresh(copied)).rejects.toMatchObject(SIGNED_OUT);
+});
+
+test('a sign-in beyond the most sessions ends the one that was unused longest', async () => {
+    const person = await company.addPerson();
+    const oldest = (await company.org.doc('sessions', person.token.sid).get()).data();
+    const batch = db.batch();
+    for (let count = 1; count < MOST_SESSIONS; count += 1) {
+        batch.set(company.org.doc('sessions', `more-${count}`), {
+            ...oldest,
+            lastUsedAt: oldest.lastUsedAt + 1,
+        });
+    }
+    await batch.commit();
+
+    const newest = await withNewSession(person);
+    expect((await newest.act('describeSecurity')).sessions).toHaveLength(MOST_SESSIONS);
+    await expect(person.act('describeSecurity')).rejects.toMatchObject(SIGNED_OUT);
 });
 
 test("a person lists their sessions and signs out one or all others, but nobody else's", async () => {

@@ -2,7 +2,7 @@
 import { randomUUID } from 'node:crypto';
 import { refuse } from '../domain/refusal.js';
 import { LEAVER, sessionRoleOf } from '../domain/roles.js';
-import { ACCESS_LIFETIME, SESSION_LIFETIME } from '../domain/session.js';
+import { ACCESS_LIFETIME, MOST_SESSIONS, SESSION_LIFETIME } from '../domain/session.js';
 import { liveSessions } from '../domain/sources/sessions.js';
 import { auth, db } from './admin.js';
 import { passwordEpochOf } from './caller.js';
@@ -48,17 +48,24 @@ export const endSession = ({ tx, org, now }, sessionId) => {
     tx.delete(org.doc('refreshTokens', sessionId));
 };
 
+/** Ends the sessions that have run out or are void, and the longest unused if there is still no room. */
+const makeRoom = async (context, employeeId, passwordEpoch) => {
+    const sessions = await readLiveSessions(context, employeeId);
+    const kept = sessions
+        .filter((session) => session.expiresAt > context.now && session.passwordEpoch >= passwordEpoch)
+        .sort((a, b) => b.lastUsedAt - a.lastUsedAt)
+        .slice(0, MOST_SESSIONS - 1);
+    sessions.filter((session) => !kept.includes(session)).forEach(({ id }) => endSession(context, id));
+};
+
 /**
- * Opens a session in the context's transaction, ends those that have run out, and gives the grant.
+ * Opens a session in the context's transaction, and gives the grant.
  * Call only once the user has passed their second factor, or has none.
  */
 export const addSession = async ({ tx, user, now }, membership, deviceName) => {
     const { org, organization, employee, role } = membership;
-    const context = { tx, org, now };
     const passwordEpoch = passwordEpochOf(user);
-    (await readLiveSessions(context, employee.id))
-        .filter((older) => older.expiresAt <= now || older.passwordEpoch < passwordEpoch)
-        .forEach((older) => endSession(context, older.id));
+    await makeRoom({ tx, org, now }, employee.id, passwordEpoch);
 
     const id = randomUUID();
     const { secret, tokens } = firstToken();
