@@ -2,18 +2,20 @@
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import { AppState } from 'react-native';
 import { device } from '../context/handedIn';
-import { closeUnwatchedListeners } from './listener.service';
+import { closeUnwatchedListeners, reopenFailedListeners } from './listener.service';
 import { keepMirror } from './mirror.service';
 import { ensureAccess } from './session.service';
 
 const ACCESS_CHECK_INTERVAL = 30_000;
 
+// Open listeners make no request that would renew their token. A failure waits for the next check.
+const keepListening = () => ensureAccess().then(reopenFailedListeners, () => {});
+
 export const followDevice = () => {
     const appState = AppState.addEventListener('change', (state) =>
         focusManager.setFocused(state === 'active'),
     );
-    // Open listeners make no request that would renew their token. A failure waits for the next check.
-    const timer = setInterval(() => ensureAccess().catch(() => {}), ACCESS_CHECK_INTERVAL);
+    const timer = setInterval(keepListening, ACCESS_CHECK_INTERVAL);
     const stops = [
         device.network.watch((isOnline) => onlineManager.setOnline(isOnline)),
         keepMirror(),

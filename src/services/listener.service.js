@@ -50,6 +50,15 @@ export const listen = async (queryKey, source) => {
     return listener.latest;
 };
 
+/** A phone counts as online on a network that leads nowhere, so no event tells when the server is back. */
+export const reopenFailedListeners = () =>
+    queryClient.refetchQueries({
+        queryKey: ['live'],
+        type: 'active',
+        fetchStatus: 'idle',
+        predicate: ({ state }) => state.error?.status === 'unavailable',
+    });
+
 export const closeUnwatchedListeners = () => {
     const closeAll = () => [...listeners.keys()].forEach(close);
     const stopSession = onSignOut(closeAll);

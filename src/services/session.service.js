@@ -1,6 +1,7 @@
 // The session's life on this phone: restoring it, renewing its 15-minute access, and ending it.
 import { MINUTE } from '@staffroom/functions/domain/days';
 import { demandSignIn } from '@staffroom/functions/domain/refusal';
+import { ACCESS_LIFETIME } from '@staffroom/functions/domain/session';
 import { signInWithCustomToken, signOut as dropToken } from 'firebase/auth';
 import { device, firebase } from '../context/handedIn';
 import { queryClient } from '../context/queryClient';
@@ -84,7 +85,9 @@ export const renewAccess = async () => {
 };
 
 export const ensureAccess = async () => {
-    if (!(current?.accessUntil - RENEW_AHEAD > serverNow())) {
+    const timeLeft = current?.accessUntil - serverNow();
+    // More than a whole lifetime is left only when the phone's clock has been set back.
+    if (!(timeLeft > RENEW_AHEAD && timeLeft <= ACCESS_LIFETIME)) {
         await renewAccess();
     }
 };
