@@ -30,7 +30,11 @@ test('Acceptance 10: an authenticator is enrolled by its key, signs in, and lock
     await button(page, 'Set up authenticator').click();
     await expect(page.getByRole('img', { name: /^QR code/ })).toBeVisible();
     const key = (await text(page, /^([A-Z2-7]{4}\s){7}[A-Z2-7]{4}$/).innerText()).replace(/\s/g, '');
-    await enterCode(page, codeAt(key, Date.now()), { submit: 'Confirm' });
+    await test.step('the first confirmation is stored, but its reply is lost', async () => {
+        await page.route('**/enrollTotp', (route) => route.fetch().then(() => route.abort()), { times: 1 });
+        await enterCode(page, codeAt(key, Date.now()), { submit: 'Confirm' });
+        await button(page, 'Retry').click();
+    });
     await expect(text(page, RECOVERY_CODE)).toHaveCount(10);
     await button(page, 'I have saved them').click();
     await expect(text(page, '10 left')).toBeVisible();

@@ -27,8 +27,17 @@ export const confirmIdentityByPhone = async ({ password }) => {
 
 export const beginEnrolment = () => callNamed('enrollTotp');
 
+// A retry after a lost reply finds the authenticator in place, with recovery codes that nobody has seen.
+const finishIfEnrolled = async (refusal) => {
+    const overview = refusal.code === 'security.enrolmentExpired' ? await act('describeSecurity') : null;
+    if (!overview?.authenticatorAddedAt || overview.provenUntil < serverNow()) {
+        throw refusal;
+    }
+    return overview.phones.length > 0 ? { recoveryCodes: null } : callNamed('regenerateRecovery');
+};
+
 export const confirmEnrolment = async ({ code }) => {
-    const answer = await callNamed('enrollTotp', { code });
+    const answer = await callNamed('enrollTotp', { code }).catch(finishIfEnrolled);
     noteCheck();
     return holdCodes(answer);
 };
