@@ -1,5 +1,6 @@
+import { callAuth, mailsTo } from '../../dev/company/http.mjs';
 import { actAs } from '../../dev/company/index.mjs';
-import { button, enterPassword, expect, test, text } from './fixtures.mjs';
+import { button, enterPassword, expect, field, test, text } from './fixtures.mjs';
 
 test('a wrong password is refused beside its field', async ({ phone, team }) => {
     const page = await phone(null);
@@ -16,4 +17,32 @@ test('a session outlasts a restart, and its end returns the phone to Sign-in', a
     await actAs(null, 'signOut', (await readKept()).refreshToken);
     await expect(button(page, 'Sign in')).toBeVisible();
     expect(await readKept()).toBeNull();
+});
+
+test('a phone that started on a network that led nowhere catches up by itself', async ({ phone, team }) => {
+    const page = await phone(team.employee);
+    await expect(text(page, /Emil/).first()).toBeVisible();
+    await page.clock.install();
+    await page.route('**/act', (route) => route.abort());
+    await page.reload();
+    await expect(text(page, /Emil/).first()).toBeVisible();
+    for (let tries = 0; tries < 3; tries += 1) {
+        await Promise.all([page.waitForEvent('requestfailed'), page.clock.fastForward(30_000)]);
+    }
+
+    await team.changePerson(team.employee, { fullName: 'Milo Novak' });
+    await page.unrouteAll();
+    await page.clock.fastForward(30_000);
+    await expect(text(page, /Milo/).first()).toBeVisible();
+});
+
+test('a mailed link that is opened while signed in signs out and carries on', async ({ phone, team }) => {
+    const { email } = team.colleague;
+    const page = await phone(team.employee);
+    await callAuth('sendOobCode', { requestType: 'PASSWORD_RESET', email });
+    await page.goto(`/action?oobCode=${(await mailsTo(email)).at(-1).oobCode}`);
+    await button(page, 'Sign out and continue').click();
+    await field(page, 'New password').fill('violet anchor pancake');
+    await button(page, 'Save and sign in').click();
+    await expect(text(page, /Cleo/).first()).toBeVisible();
 });

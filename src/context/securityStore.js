@@ -7,6 +7,8 @@ const NOTHING = {
     attempt: null,
     /** When the person last passed the device lock or entered a code, by the server's clock. */
     checkedAt: null,
+    /** The code of a mailed link, while the phone signs out in order to follow it. */
+    heldOobCode: null,
     /** Recovery codes that were just issued, until their screen closes. */
     recoveryCodes: null,
 };

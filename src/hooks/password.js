@@ -1,10 +1,15 @@
 // Choosing a password: in a session, or from a mailed link.
+import { useNavigation } from '@react-navigation/native';
 import { changePasswordInput, setPasswordInput } from '@staffroom/functions/domain/password';
 import { useQuery } from '@tanstack/react-query';
 import { t } from 'i18next';
+import { useEffect } from 'react';
+import { useSecurityStore } from '../context/securityStore';
 import { act } from '../services/action.service';
 import { callAction } from '../services/call.service';
+import { signOut } from '../services/session.service';
 import { setPasswordAndSignIn } from '../services/signIn.service';
+import { useAction } from './data';
 import { useActionForm } from './form';
 import { OVERVIEW } from './security';
 import { useFollowSignIn } from './signIn';
@@ -39,3 +44,18 @@ export const useSetPasswordForm = ({ email, oobCode }) =>
         asksBeforeLeaving: false,
         onDone: useFollowSignIn(),
     });
+
+export const useSignOutForLink = (oobCode) =>
+    useAction(() => signOut().then(() => useSecurityStore.setState({ heldOobCode: oobCode })));
+
+/** Signing out closes every screen, so Sign-in opens the link again. */
+export const useHeldLink = () => {
+    const navigation = useNavigation();
+    const oobCode = useSecurityStore((state) => state.heldOobCode);
+    useEffect(() => {
+        if (oobCode) {
+            useSecurityStore.setState({ heldOobCode: null });
+            navigation.navigate('SetPassword', { oobCode });
+        }
+    }, [navigation, oobCode]);
+};

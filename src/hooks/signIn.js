@@ -31,3 +31,5 @@ export const useSignInForm = () =>
     });
 
 export const useWasRevoked = () => useSessionStore((state) => state.wasRevoked);
+
+export const useIsSignedIn = () => useSessionStore((state) => state.status === 'signedIn');

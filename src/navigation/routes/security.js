@@ -13,7 +13,6 @@ import { SIGNED_OUT, STAFF_AND_LEAVERS } from './access';
 const signingIn = [
     { name: 'SignIn', path: 'sign-in', screen: () => SignInScreen },
     { name: 'SecondFactor', path: 'second-factor', screen: () => SecondFactorScreen },
-    { name: 'SetPassword', path: 'action', screen: () => SetPasswordScreen },
 ];
 
 const settings = [
@@ -26,6 +25,12 @@ const settings = [
 ];
 
 export default [
+    {
+        name: 'SetPassword',
+        path: 'action',
+        access: [...SIGNED_OUT, ...STAFF_AND_LEAVERS],
+        screen: () => SetPasswordScreen,
+    },
     ...signingIn.map((route) => ({ ...route, access: SIGNED_OUT })),
     ...settings.map((route) => ({ ...route, access: STAFF_AND_LEAVERS })),
 ];

@@ -1,8 +1,9 @@
 // Where a mailed link leads: an invitation, a new organization's founder, or a forgotten password.
 import { useTranslation } from 'react-i18next';
-import { Button, QueryState, SubmitButton, TextBox, WelcomePage } from '../../components/kit';
+import { Button, Callout, QueryState, SubmitButton, TextBox, WelcomePage } from '../../components/kit';
 import NewPasswordField from '../../components/security/NewPasswordField';
-import { usePasswordLink, useSetPasswordForm } from '../../hooks/password';
+import { usePasswordLink, useSetPasswordForm, useSignOutForLink } from '../../hooks/password';
+import { useIsSignedIn } from '../../hooks/signIn';
 
 const PasswordForm = ({ email, oobCode }) => {
     const { t } = useTranslation();
@@ -16,10 +17,30 @@ const PasswordForm = ({ email, oobCode }) => {
     );
 };
 
+const SignOutFirst = ({ email, oobCode }) => {
+    const { t } = useTranslation();
+    const signOut = useSignOutForLink(oobCode);
+    return (
+        <>
+            <Callout
+                title={t('security.password.signedIn')}
+                message={t('security.password.signedInHint', { email })}
+            />
+            <Button
+                label={t('security.password.signOutFirst')}
+                busy={signOut.isPending}
+                onPress={signOut.mutate}
+            />
+        </>
+    );
+};
+
 const SetPasswordScreen = ({ navigation, route }) => {
     const { t } = useTranslation();
     const oobCode = route.params?.oobCode;
     const link = usePasswordLink(oobCode);
+    const isSignedIn = useIsSignedIn();
+    const Step = isSignedIn ? SignOutFirst : PasswordForm;
     if (link.data === null) {
         return (
             <WelcomePage
@@ -27,8 +48,8 @@ const SetPasswordScreen = ({ navigation, route }) => {
                 message={t('security.password.deadLinkHint')}
             >
                 <Button
-                    label={t('security.password.newLink')}
-                    onPress={() => navigation.replace('ForgotPassword')}
+                    label={t(isSignedIn ? 'security.password.change' : 'security.password.newLink')}
+                    onPress={() => navigation.replace(isSignedIn ? 'ChangePassword' : 'ForgotPassword')}
                 />
             </WelcomePage>
         );
@@ -36,7 +57,7 @@ const SetPasswordScreen = ({ navigation, route }) => {
     return (
         <WelcomePage title={t('security.password.choose')}>
             <QueryState query={link}>
-                {({ email }) => <PasswordForm key={oobCode} email={email} oobCode={oobCode} />}
+                {({ email }) => <Step key={oobCode} email={email} oobCode={oobCode} />}
             </QueryState>
         </WelcomePage>
     );

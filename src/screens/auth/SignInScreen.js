@@ -1,12 +1,14 @@
 // The password step.
 import { useTranslation } from 'react-i18next';
 import { Button, Callout, FormEmail, FormText, SubmitButton, WelcomePage } from '../../components/kit';
+import { useHeldLink } from '../../hooks/password';
 import { useSignInForm, useWasRevoked } from '../../hooks/signIn';
 
 const SignInScreen = ({ navigation }) => {
     const { t } = useTranslation();
     const form = useSignInForm();
     const wasRevoked = useWasRevoked();
+    useHeldLink();
     return (
         <WelcomePage
             title={t('security.signIn.title')}
