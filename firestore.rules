@@ -64,7 +64,6 @@ service cloud.firestore {
       // A device may see that its own session has ended.
       match /sessions/{sessionId} {
         allow get: if hasToken() && request.auth.token.sid == sessionId;
-        allow list: if isStaff() && resource.data.employeeId == me();
       }
 
       match /audit/{entryId} {
@@ -135,7 +134,7 @@ service cloud.firestore {
           allow read: if isStaffOrLeaver() && me() == employeeId;
         }
 
-        match /security/{name} {
+        match /security/prompt {
           allow get: if isStaffOrLeaver() && me() == employeeId;
         }
 

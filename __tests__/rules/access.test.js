@@ -10,7 +10,7 @@ import {
     updateDoc,
     where,
 } from 'firebase/firestore';
-import { openOrganization } from './callers';
+import { RULES_PROJECT, openOrganization } from './callers';
 import { DOCUMENTS, ORG, OWN } from './expected';
 
 let whoMay;
@@ -86,4 +86,18 @@ test.each([
     [`${OWN}/markers/chat`, { other: 1 }],
 ])('nobody gives %s the fields %j', async (path, fields) => {
     expect(await whoMay((db) => setDoc(doc(db, path), fields, { merge: true }))).toEqual([]);
+});
+
+test("the tests above make every `allow` both grant and deny, by the emulator's coverage report", async () => {
+    const url = `http://${process.env.FIRESTORE_EMULATOR_HOST}/emulator/v1/projects/${RULES_PROJECT}:ruleCoverage`;
+    const { rules, report } = await (await fetch(url)).json();
+    const hasGiven = (line, outcome) =>
+        report
+            .find(({ sourcePosition }) => sourcePosition.line === line)
+            ?.values?.some(({ value }) => value.boolValue === outcome);
+    const allows = rules.files[0].content
+        .split('\n')
+        .flatMap((text, index) => (text.trim().startsWith('allow ') ? [index + 1] : []));
+    expect(allows).not.toEqual([]);
+    expect(allows.filter((line) => hasGiven(line, true) && hasGiven(line, false))).toEqual(allows);
 });
