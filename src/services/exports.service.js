@@ -9,9 +9,6 @@ import { newId } from '../utils/newId';
 import { act } from './action.service';
 import { PATIENT } from './batches.service';
 
-// `btoa` takes one byte to a character, so the text becomes UTF-8 first.
-const base64Of = (text) => btoa(unescape(encodeURIComponent(text)));
-
 const fetchItems = async (request, onProgress) => {
     const id = newId();
     await act('startExport', { id, ...request });
@@ -33,7 +30,7 @@ export const saveExport = async (request, onProgress) => {
     const file = {
         name: `${t(`monthEnd.exports.${request.kind}.file`, request)}.csv`,
         mimeType: 'text/csv',
-        data: base64Of(csvOf(rows, { hasDecimalComma: formatNumber(0.5).includes(',') })),
+        text: csvOf(rows, { hasDecimalComma: formatNumber(0.5).includes(',') }),
     };
     const isSaved = await device.files.save(file).catch(() => refuse('monthEnd.notSaved'));
     return isSaved ? file.name : null;
