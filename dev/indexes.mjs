@@ -12,6 +12,7 @@ const UNINDEXED = {
     catalog: ['items'],
     conversations: ['lastMessage', 'names', 'uncounted'],
     corrections: ['before', 'changes'],
+    counts: ['received'],
     directory: ['people'],
     drafts: ['lines'],
     employees: ['clock.shifts', 'clock.unsettledDays', 'clock.day', 'clock.version'],

@@ -56,7 +56,7 @@ export const staffStops = (records) => ({
     MyHolidays: 'leave/holidays',
     Timesheet: 'timesheet',
     Approvals: 'approvals',
-    Approval: [...new Set(records.approvals.map(({ id }) => `approvals/${id}`))],
+    Approval: records.approvals.filter((each) => each !== MISSING).map(({ id }) => `approvals/${id}`),
     StandIn: 'stand-in',
     Payslips: 'payslips',
     Payslip: `payslips/${records.payslip.id}`,

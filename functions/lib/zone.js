@@ -15,6 +15,9 @@ export const utcOffsetAt = (timezone, instant) => tzOffset(timezone, new Date(in
 
 export const dayIn = (timezone, instant) => dayAt(instant, utcOffsetAt(timezone, instant));
 
+/** The organization's day, in an action's context. */
+export const todayOf = ({ organization, now }) => dayIn(organization.timezone, now);
+
 /** The instant at which the zone's clocks show `time`, `HH:MM`, on that day. */
 export const instantIn = (timezone, day, time = '00:00') => {
     const [year, month, date] = day.split('-').map(Number);

@@ -43,7 +43,6 @@ const DevPanel = () => {
                                 </button>
                             ))}
                         </div>
-                        <p>It applies from the next fix: tap Refresh on the Attendance tab.</p>
                     </section>
                     <Mails />
                 </>

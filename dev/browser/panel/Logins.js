@@ -45,7 +45,7 @@ const Logins = () => (
             </button>
         ))}
         <p>
-            Everyone in the demo company has the password <code>{logins[0].password}</code>
+            Every demo password is <code>{logins[0].password}</code>
         </p>
     </section>
 );

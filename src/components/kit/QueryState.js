@@ -12,6 +12,8 @@ const isForbidden = (query) => query.error?.code === 'notPermitted';
 export const hasData = (queries) =>
     [queries].flat().every((query) => query.data !== undefined && !isForbidden(query));
 
+export const gonePlaceholder = (t) => ({ icon: 'file-hidden', title: t('common.refusals.notFound') });
+
 const placeholderFor = (queries, t) => {
     const missing = queries.filter((query) => query.data === undefined);
     const failed = missing.filter((query) => query.error && !query.isFetching);
@@ -24,7 +26,7 @@ const placeholderFor = (queries, t) => {
         return { icon: 'cloud-off-outline', tone: 'warning', title, message: t('common.state.offlineHint') };
     }
     if (failed.some((query) => query.error.code === 'notFound')) {
-        return { icon: 'file-hidden', title: t('common.refusals.notFound') };
+        return gonePlaceholder(t);
     }
     return failed.length === 0
         ? null

@@ -31,6 +31,7 @@ export { default as ListRow } from './ListRow';
 export { default as Logo } from './Logo';
 export { default as LongList } from './LongList';
 export { default as Meter } from './Meter';
+export { default as MissingPage } from './MissingPage';
 export { default as MonthStepper } from './MonthStepper';
 export { default as OfflineBanner } from './OfflineBanner';
 export { default as Page } from './Page';
