@@ -90,6 +90,28 @@ describe('an invitation', () => {
         expect(await invitersOf(token)).toEqual(['Birch & Co']);
     });
 
+    test("that was accepted by password alone cannot be used to strip the account's second factor", async () => {
+        const person = await company.addPerson();
+        const { email, password } = person;
+        await enrolAuthenticator(person);
+        await hr.act('disableEmployee', { id: person.id });
+        const elsewhere = await invite(rival.hr, { email });
+        await accept(passwordTokenOf(person.authUserId), elsewhere);
+
+        await rival.hr.act('resetSecondFactor', { id: elsewhere.id });
+        await expect(callAuth('signInWithPassword', { email, password })).rejects.toThrow('INVALID_PASSWORD');
+        expect(await mailsTo(email)).toHaveLength(2);
+    });
+
+    test("cannot go to a former employee's address, which stays with their records", async () => {
+        const { id, email } = await company.addPerson();
+        await hr.act('markLeaver', { id, leftOn: '2024-05-31' });
+        await expect(invite(hr, { email })).rejects.toMatchObject({
+            code: 'people.takenByFormer',
+            field: 'email',
+        });
+    });
+
     test('follows a corrected address, and is void at the old one', async () => {
         const ivy = await invite(hr);
         const email = newEmail();

@@ -28,6 +28,9 @@ export const prepareAccount = async (email) => {
     await auth.createUser({ email }).catch(unlessDoneMeanwhile);
 };
 
+export const voidPassword = (authUserId) =>
+    auth.updateUser(authUserId, { password: newSecret() }).catch(unlessDoneMeanwhile);
+
 /**
  * Puts a deleted or moved account back at its address, in place of any unverified `holder`. It keeps its id,
  * and so its second factor. Whoever moved it knew its password, which is therefore void.

@@ -21,6 +21,7 @@ export const newEmployee = (fields) => ({
     workWeek: null,
     holidayCalendarId: null,
     invitedAt: null,
+    acceptedAt: null,
     leftOn: null,
     payslipAccessUntil: null,
     ...fields,

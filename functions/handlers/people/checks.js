@@ -26,7 +26,8 @@ export const demandNotDisabled = (employee, field) => {
 const demandUnused = async ({ tx }, source, field) => {
     const [holder] = await readList(tx, source);
     if (holder) {
-        refuse('people.taken', field, { name: holder.fullName });
+        const isFormer = holder.status === 'disabled' && hasAccepted(holder);
+        refuse(isFormer ? 'people.takenByFormer' : 'people.taken', field, { name: holder.fullName });
     }
 };
 

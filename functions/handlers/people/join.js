@@ -81,7 +81,7 @@ export const acceptInvitation = {
             if (before.authUserId !== user.uid && hasSecondFactor(await readFactorsOf(context, before))) {
                 refuse('people.formerFactor');
             }
-            const me = { ...before, authUserId: user.uid, status: 'active' };
+            const me = { ...before, authUserId: user.uid, status: 'active', acceptedAt: now };
             await changeEmployees({ ...context, organization, me }, headcount, [
                 { before, after: me, kind: 'people.accepted' },
             ]);

@@ -4,9 +4,20 @@ import { changePhones, hasSecondFactor } from '../../domain/factors.js';
 import { idInput } from '../../domain/input.js';
 import { found, refuse } from '../../domain/refusal.js';
 import { HR } from '../../domain/roles.js';
+import { voidPassword } from '../../lib/accounts.js';
 import { readFactorsOf, saveFactors } from '../../lib/factors.js';
+import { mailPasswordLink } from '../../lib/invitations.js';
 import { endSession, readLiveSessions } from '../../lib/sessions.js';
 import { announce } from './announce.js';
+
+// Accepting takes only the password, so its thief could bring the account into an organization of their own
+// and reset the factor there. A factor that was never passed here therefore takes the password with it.
+const voidUnprovenPassword = async ({ afterCommit }, { authUserId, email, acceptedAt }, factors) => {
+    if (factors.proof.at < acceptedAt) {
+        await voidPassword(authUserId);
+        afterCommit(() => mailPasswordLink(email).catch(console.error));
+    }
+};
 
 export const resetSecondFactor = {
     access: HR,
@@ -26,6 +37,7 @@ export const resetSecondFactor = {
         if (!hasSecondFactor(factors)) {
             refuse('security.nothingToReset');
         }
+        await voidUnprovenPassword(context, docs.employee, factors);
         const withoutPhones = changePhones(factors, (phone) => !phone.removedAt, {
             removedAt: now,
             secretHash: null,
