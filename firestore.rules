@@ -145,6 +145,10 @@ service cloud.firestore {
             && request.resource.data.readAt is int;
         }
 
+        match /counts/chat {
+          allow get: if isOwner();
+        }
+
         match /markers/updates {
           allow get: if isOwner();
           allow create, update: if isOwner() && isReadMarker();

@@ -86,6 +86,7 @@ export const DOCUMENTS = {
         'payslips/one': readBy(OWNER_OR_LEAVER),
         'security/prompt': { get: OWNER_OR_LEAVER },
         'notifications/one': { ...ownMarker({ title: 'Hello', readAt: 1 }), list: OWNER },
+        'counts/chat': { get: OWNER },
         'markers/updates': ownMarker({ readAt: 1 }),
         'markers/chat': ownMarker({ read: {}, muted: {} }),
     }),

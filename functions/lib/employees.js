@@ -1,6 +1,7 @@
 // Writing employees, with the directory and the headcount that are kept from them.
 import { isDeepStrictEqual } from 'node:util';
 import { FieldValue } from 'firebase-admin/firestore';
+import { isActiveAdmin } from '../domain/employee.js';
 import { searchFieldsOf } from '../domain/employeeSearch.js';
 
 const PEOPLE_PER_SHARD = 250;
@@ -51,6 +52,7 @@ export const writeEmployees = ({ tx, org, now }, headcount, changes) => {
         directoryVersion: headcount?.directoryVersion ?? 0,
         byStatus: { invited: 0, active: 0, disabled: 0, ...headcount?.byStatus },
         byDepartment: { ...headcount?.byDepartment },
+        admins: { ...headcount?.admins },
     };
     const shards = {};
     for (const { before, after } of changes) {
@@ -66,6 +68,10 @@ export const writeEmployees = ({ tx, org, now }, headcount, changes) => {
             tally(counts, before, -1);
         }
         tally(counts, after, 1);
+        delete counts.admins[after.id];
+        if (isActiveAdmin(after)) {
+            counts.admins[after.id] = after.fullName;
+        }
         const entry = directoryEntryOf(after);
         if (!isDeepStrictEqual(entry, directoryEntryOf(before))) {
             shards[shard] ??= {};

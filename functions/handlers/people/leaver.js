@@ -5,14 +5,15 @@ import { found, refuse } from '../../domain/refusal.js';
 import { currentReports } from '../../domain/sources/people.js';
 import { notify } from '../../lib/notify.js';
 import { readList } from '../../lib/store.js';
-import { dayIn } from '../../lib/zone.js';
+import { todayOf } from '../../lib/zone.js';
 import { changeEmployees } from './changeEmployees.js';
 import { readChainFrom } from './checks.js';
 import { storeDepartment } from './departments.js';
 import { employeeAction } from './employeeAction.js';
 
-const demandLastDay = ({ input: { leftOn }, organization, now }, leaver) => {
-    if (leftOn > dayIn(organization.timezone, now)) {
+const demandLastDay = (context, leaver) => {
+    const { leftOn } = context.input;
+    if (leftOn > todayOf(context)) {
         refuse('people.leavesLater', 'leftOn');
     }
     if (leaver.startDate && leftOn < leaver.startDate) {
