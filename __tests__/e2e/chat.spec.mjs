@@ -175,7 +175,37 @@ test('a group is started, muted, renamed, changed and left', async ({ phone, tea
     await expect(text(page, 'You are not in this conversation')).toBeVisible();
 });
 
-test('a thread of 10,000 messages pages as it scrolls, with a bounded number of rows drawn', async ({
+test("the tab's badge counts an old unread conversation, and a phone that was offline takes no reading back", async ({
+    phone,
+    team: { org, employee, colleague },
+}) => {
+    const { conversationId } = await tell(colleague, employee, 'An old question');
+    for (const id of ['a', 'b', 'c', 'd', 'e']) {
+        await employee.act('createChatGroup', { id, title: 'Rota', memberIds: [colleague.id] });
+    }
+    await colleague.act('sendMessage', { id: 'new', conversationId: 'e', body: 'A new one' });
+    const page = await phone(employee);
+    const chatTab = (name) => page.getByRole('tab', { name, exact: true });
+    await expect(chatTab('Chat, 2 unread')).toBeVisible();
+    await employee.act('leaveChatGroup', { id: 'e' });
+    await chatTab('Chat, 1 unread').click();
+
+    await page.route('**/Write/**', (route) => route.abort());
+    await row(page, 'Cleo Abara').click();
+    await expect(text(thread(page), '1 unread message')).toBeVisible();
+    await button(page, 'Back').click();
+    const { sentAt } = await tell(colleague, employee, 'Read on another phone');
+    const marker = org.employee(employee.id, 'markers', 'chat');
+    await marker.set({ read: { [conversationId]: 2 } });
+    await page.unrouteAll();
+    await page.reload();
+    const receipt = org.doc('conversations', conversationId, 'readers', employee.id);
+    await expect.poll(async () => (await receipt.get()).get('readAt') < sentAt).toBe(true);
+    expect((await marker.get()).get('read')).toEqual({ [conversationId]: 2 });
+    await expect(chatTab('Chat')).toBeVisible();
+});
+
+test('a thread of 10,000 messages opens at the first unread and pages, with a bounded number of rows drawn', async ({
     phone,
     team,
 }) => {
@@ -191,11 +221,12 @@ test('a thread of 10,000 messages pages as it scrolls, with a bounded number of 
             batch = db.batch();
         }
     }
+    await org.doc('conversations', conversationId).update({ messageCount: 130 });
 
     const page = await phone(employee);
     await openTab(page, 'Chat');
     await row(page, 'Cleo Abara').click();
-    await expect(message(page, 'Note 10000.')).toBeInViewport();
+    await expect(text(message(page, 'Note 9871.'), '130 unread messages')).toBeInViewport();
     await thread(page).hover();
     const drawnCounts = [];
     const scrollUp = async () => {

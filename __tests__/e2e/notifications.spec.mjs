@@ -72,9 +72,29 @@ test('a new notification raises an alert, which opens its target, from a cold st
     await button(page, 'Alert: A sample notification').click();
     await expect(heading(page, 'Profile')).toBeVisible();
 
-    await page.addInitScript(() => {
-        window.launchingPush = { id: 'gone', kind: 'notification', targetRoute: 'Directory', targetId: null };
+    const launchWith = async (push) => {
+        const launched = await page.context().newPage();
+        await launched.addInitScript((pressed) => (window.launchingPush = pressed), push);
+        await launched.goto('/');
+        return launched;
+    };
+    const { conversationId } = await team.colleague.act('sendMessage', {
+        id: 'hello',
+        recipientId: team.employee.id,
+        body: 'Are you in today?',
     });
-    await page.goto('/');
-    await expect(heading(page, 'Directory')).toBeVisible();
+    await page.close();
+
+    const atTab = await launchWith({ id: 'gone', kind: 'notification', targetRoute: 'Directory' });
+    await expect(text(atTab, '4 people')).toBeVisible();
+    await atTab.close();
+
+    const inThread = await launchWith({
+        kind: 'message',
+        targetRoute: 'Conversation',
+        targetId: conversationId,
+    });
+    await expect(text(inThread, 'Are you in today?')).toBeVisible();
+    await button(inThread, 'Back').click();
+    await expect(heading(inThread, 'Emil Novak')).toBeVisible();
 });

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { createCompany, createTeam } from '../../dev/company/index.mjs';
 import { directIdOf, unreadCountOf } from '../../functions/domain/chat/conversation';
 import { MINUTE } from '../../functions/domain/days';
-import { conversations, messages } from '../../functions/domain/sources/chat';
+import { chatCounts, conversations, messages } from '../../functions/domain/sources/chat';
 import { db } from '../../functions/lib/admin';
 import { readList, readOne } from '../../functions/lib/store';
 
@@ -23,6 +23,11 @@ const readConversation = (id) => readOne(db, org.doc('conversations', id));
 const readThread = async (conversationId) =>
     (await readList(db, messages({ orgId: org.id, conversationId }))).reverse();
 
+const receivedBy = async (person, conversationId) => {
+    const { doc } = chatCounts({ orgId: org.id, employeeId: person.id });
+    return (await readOne(db, db.doc(doc)))?.received[conversationId] ?? 0;
+};
+
 const createGroup = async (owner, members, id = randomUUID()) => {
     await owner.act('createChatGroup', { id, title: 'Rota', memberIds: members.map((member) => member.id) });
     return id;
@@ -38,6 +43,7 @@ describe('sending', () => {
         ]);
         const conversation = await readConversation(answer.conversationId);
         expect([colleague, employee].map(({ id }) => unreadCountOf(conversation, id))).toEqual([1, 0]);
+        expect(await receivedBy(colleague, answer.conversationId)).toBe(1);
     });
 
     test("nobody writes over another's message", async () => {
@@ -123,6 +129,18 @@ describe('groups', () => {
             ownerId: manager.id,
         });
         expect(await countAudit()).toBe(audited);
+    });
+
+    test("a member's count follows messages sent at once, leaving and coming back", async () => {
+        const id = await createGroup(employee, [colleague, manager]);
+        const counts = () => Promise.all([employee, manager, colleague].map((each) => receivedBy(each, id)));
+        await Promise.all([employee, manager].map((sender) => send(sender, { conversationId: id })));
+        expect(await counts()).toEqual([1, 1, 2]);
+        await colleague.act('leaveChatGroup', { id });
+        await send(employee, { conversationId: id });
+        expect(await counts()).toEqual([1, 2, 0]);
+        await employee.act('addChatMembers', { id, memberIds: [colleague.id] });
+        expect(await counts()).toEqual([1, 2, 2]);
     });
 
     test('neither HR nor a former member can write in a group or change it', async () => {

@@ -6,6 +6,7 @@ import {
     peerIdOf,
     unreadCountOf,
 } from '@staffroom/functions/domain/chat/conversation';
+import { foldText, matcherFor } from '@staffroom/functions/domain/search';
 import * as sources from '@staffroom/functions/domain/sources/chat';
 import { useEffect } from 'react';
 import { useChatStore } from '../context/chatStore';
@@ -33,26 +34,21 @@ export const useChatMarker = () => useLive(sources.chatMarker);
 
 export const useMuting = (conversationId) => useAction((isMuted) => setMuted(conversationId, isMuted));
 
-/** The marker's query, and a function that gives how a conversation stands for this person. */
-const useStanding = () => {
-    const { employeeId } = useAccount();
+/** The marker's query, and what it says of a conversation, with the reading that is yet to be reported. */
+const useMarks = () => {
     const marker = useChatMarker();
     const unreported = useChatStore((state) => state.unreported);
-    const standingOf = (conversation) => {
-        const { id } = conversation;
-        const readCount = Math.max(marker.data?.read?.[id] ?? 0, unreported[id]?.count ?? 0);
-        return {
-            unreadCount: unreadCountOf(conversation, employeeId, readCount),
-            isMuted: Boolean(marker.data?.muted?.[id]),
-        };
+    return {
+        marker,
+        readCountOf: (id) => Math.max(marker.data?.read?.[id] ?? 0, unreported[id]?.count ?? 0),
+        isMuted: (id) => Boolean(marker.data?.muted?.[id]),
     };
-    return { marker, standingOf };
 };
 
-/** As `useStanding`, with a function that also adds a conversation's `name`, and the `peer` of a direct one. */
+/** `describe` adds a conversation's `name`, `unreadCount` and `isMuted`, and the `peer` of a direct one. */
 const useDescriptions = () => {
     const { employeeId } = useAccount();
-    const { marker, standingOf } = useStanding();
+    const { marker, readCountOf, isMuted } = useMarks();
     const people = useDirectory().data?.byId;
     const describe = (conversation) => {
         const peerId = peerIdOf(conversation, employeeId);
@@ -60,7 +56,8 @@ const useDescriptions = () => {
         const peer = peerId && (people?.[peerId] ?? unlisted);
         return {
             ...conversation,
-            ...standingOf(conversation),
+            unreadCount: unreadCountOf(conversation, employeeId, readCountOf(conversation.id)),
+            isMuted: isMuted(conversation.id),
             peer,
             name: conversation.title ?? peer.fullName,
         };
@@ -74,9 +71,17 @@ const useKnownConversations = () => useLive(sources.conversations, {}, { enabled
 const withoutRepeats = (conversations) =>
     conversations.filter(({ id }, index) => conversations.findIndex((other) => other.id === id) === index);
 
-/** Newest first. Each has its last `queued` message, if any; a thread begun offline has nothing else. */
-export const useConversations = () => {
+/**
+ * Those whose name matches `search`, newest first. Each has its last `queued` message, if any; a thread
+ * begun offline has nothing else.
+ */
+export const useConversations = (search) => {
     const pages = useLivePages(sources.conversations);
+    // A search covers the pages that have not been scrolled to as well.
+    if (search && pages.hasNextPage) {
+        pages.fetchNextPage();
+    }
+    const matches = matcherFor(search);
     const { marker, describe } = useDescriptions();
     const unsent = useChatStore((state) => state.queue).filter(({ status }) => status !== 'sent');
     const begun = unsent
@@ -93,6 +98,7 @@ export const useConversations = () => {
     const listOf = ({ stored }) =>
         withoutRepeats([...stored, ...begun])
             .map(withQueued)
+            .filter(({ name }) => matches(foldText(name)))
             .sort((a, b) => b.at - a.at);
     return { ...pages, ...combined({ stored: pages, marker }, listOf) };
 };
@@ -110,19 +116,10 @@ export const useConversation = ({ id, personId }) => {
     return combined({ found: { ...live, data }, marker }, ({ found }) => found && describe(found));
 };
 
-/** How many unmuted conversations hold unread messages, as the tab's badge: `3`, `4+` or undefined. */
-export const useChatBadge = () => {
-    const { marker, standingOf } = useStanding();
-    const newest = useLive(sources.newestConversations).data ?? [];
-    const known = useKnownConversations();
-    const count = withoutRepeats([...newest, ...known])
-        .map(standingOf)
-        .filter(({ unreadCount, isMuted }) => unreadCount > 0 && !isMuted).length;
-    if (count === 0 || marker.data === undefined) {
-        return undefined;
-    }
-    // Others may lie unseen between the few that are watched and those that the tab last showed.
-    const mayBeMore =
-        newest[sources.newestConversations({}).limit - 1]?.updatedAt > (known[0]?.updatedAt ?? 0);
-    return mayBeMore ? `${count}+` : count;
+/** How many unmuted conversations hold unread messages. */
+export const useUnreadConversationCount = () => {
+    const { marker, readCountOf, isMuted } = useMarks();
+    const received = useLive(sources.chatCounts).data?.received ?? {};
+    const unread = Object.keys(received).filter((id) => received[id] > readCountOf(id) && !isMuted(id));
+    return marker.data === undefined ? 0 : unread.length;
 };

@@ -15,7 +15,7 @@ import { useAccount } from './session';
 
 export const useNotifications = ({ onlyUnread }) => useLivePages(sources.notifications, { onlyUnread });
 
-export const useHasUnreadNotifications = () => useLive(sources.newestUnreadNotifications).data?.length > 0;
+export const useHasUnreadNotifications = () => useLive(sources.newestUnreadNotification).data?.length > 0;
 
 export const useMarkAllRead = () =>
     useAction(() => act('markAllNotificationsRead'), { success: t('notifications.allMarked') });
@@ -53,6 +53,7 @@ export const useOpenNotification = () => {
     return (notification) => {
         if (!notification.readAt) {
             markRead(notification.id);
+            device.alerts.dismiss(notification.id);
         }
         targets.open(notification);
     };

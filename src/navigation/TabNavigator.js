@@ -4,7 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '../components/kit';
-import { useChatBadge } from '../hooks/chat';
+import { shortCount } from '../components/kit/CountBadge';
+import { useUnreadConversationCount } from '../hooks/chat';
 import { usePalette } from '../theme';
 import { tabs } from './tabs';
 
@@ -14,10 +15,10 @@ const TabNavigator = () => {
     const { t } = useTranslation();
     const palette = usePalette();
     const insets = useSafeAreaInsets();
-    const badge = useChatBadge();
-    const unread = badge && {
-        tabBarBadge: badge,
-        tabBarAccessibilityLabel: t('chat.tabWithUnread', { badge }),
+    const count = useUnreadConversationCount();
+    const unread = count > 0 && {
+        tabBarBadge: shortCount(count),
+        tabBarAccessibilityLabel: t('chat.tabWithUnread', { count }),
     };
     return (
         <Tab.Navigator

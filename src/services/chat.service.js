@@ -1,6 +1,7 @@
 // Drafts, read markers and muting. Reading works offline: it is noted on the phone and reported later.
 import { chatMarker, readers } from '@staffroom/functions/domain/sources/chat';
 import { onlineManager } from '@tanstack/react-query';
+import { maximum } from 'firebase/firestore';
 import debounce from 'lodash.debounce';
 import { useChatStore } from '../context/chatStore';
 import { useSessionStore } from '../context/sessionStore';
@@ -25,11 +26,12 @@ const restore = async (part) => {
     useChatStore.setState((state) => ({ [part]: { ...saved, ...state[part] } }));
 };
 
+// Another phone may have read further while this one was offline, so a marker only ever moves on.
 const report = async ([conversationId, reading]) => {
     const { collection } = readers({ ...account(), conversationId });
     const writes = await Promise.allSettled([
-        writeOwn(chatMarker(account()).doc, { read: { [conversationId]: reading.count } }),
-        writeOwn(`${collection}/${account().employeeId}`, { readAt: reading.readAt }),
+        writeOwn(chatMarker(account()).doc, { read: { [conversationId]: maximum(reading.count) } }),
+        writeOwn(`${collection}/${account().employeeId}`, { readAt: maximum(reading.readAt) }),
     ]);
     const wasAnswered = writes.every(({ reason }) => reason?.status !== 'unavailable');
     if (wasAnswered && useChatStore.getState().unreported[conversationId] === reading) {

@@ -2,8 +2,8 @@
 //
 // A push is `{ id, kind, title, body, targetRoute, targetId }`. Its `kind` is `approval`, `notification`
 // or `message`, and its `id` is that of the stored notification or message.
-import { newestConversations } from '@staffroom/functions/domain/sources/chat';
-import { newestUnreadNotifications } from '@staffroom/functions/domain/sources/notifications';
+import { conversationsChanged } from '@staffroom/functions/domain/sources/chat';
+import { notificationsArrived } from '@staffroom/functions/domain/sources/notifications';
 import { QueryObserver } from '@tanstack/react-query';
 import { device } from '../context/handedIn';
 import { queryClient } from '../context/queryClient';
@@ -14,22 +14,18 @@ import { listen } from './listener.service';
 
 const TOKEN_ENTRY = 'pushToken';
 
-const notificationPushes = (notifications, { since }) =>
-    notifications
-        .filter(({ createdAt }) => createdAt >= since)
-        .map(({ id, kind, title, targetRoute, targetId }) => ({
-            id,
-            kind: kind === 'security.challenge' ? 'approval' : 'notification',
-            title,
-            targetRoute,
-            targetId,
-        }));
+const notificationPushes = (notifications) =>
+    notifications.map(({ id, kind, title, targetRoute, targetId }) => ({
+        id,
+        kind: kind === 'security.challenge' ? 'approval' : 'notification',
+        title,
+        targetRoute,
+        targetId,
+    }));
 
-const messagePushes = (conversations, { since, employeeId }) =>
+const messagePushes = (conversations, { employeeId }) =>
     conversations
-        .filter(
-            ({ lastMessage: last }) => last.sentAt >= since && last.senderId !== employeeId && !last.event,
-        )
+        .filter(({ lastMessage: last }) => last.senderId !== employeeId && !last.event)
         .map((conversation) => ({
             id: conversation.lastMessage.id,
             kind: 'message',
@@ -39,10 +35,10 @@ const messagePushes = (conversations, { since, employeeId }) =>
             targetId: conversation.id,
         }));
 
-/** Each source, with what turns its data into pushes. A screen that shows the same source shares its reads. */
+/** Each source, with what turns its data into pushes. */
 const FEEDS = [
-    [newestUnreadNotifications, notificationPushes],
-    [newestConversations, messagePushes],
+    [notificationsArrived, notificationPushes],
+    [conversationsChanged, messagePushes],
 ];
 
 const watch = (source, onData) =>
@@ -66,8 +62,9 @@ const onMessage = (handler) => {
             handler(push);
         }
     };
+    // The oldest goes first, so that the newest alert ends up on top.
     const stops = FEEDS.map(([declare, pushesOf]) =>
-        watch(declare(receiver), (data) => pushesOf(data, receiver).forEach(deliver)),
+        watch(declare(receiver), (data) => pushesOf(data, receiver).reverse().forEach(deliver)),
     );
     return () => stops.forEach((stop) => stop());
 };

@@ -37,6 +37,15 @@ export const receivedCountOf = ({ messageCount, uncounted }, memberId) =>
 export const unreadCountOf = (conversation, memberId, readCount = 0) =>
     Math.max(0, receivedCountOf(conversation, memberId) - readCount);
 
+const countFor = (conversation, personId) =>
+    conversation?.memberIds.includes(personId) ? receivedCountOf(conversation, personId) : 0;
+
+/** `[memberId, count]` for each received count that a change moved. It is 0 for someone who has left. */
+export const changedCounts = (before, after) =>
+    [...new Set([...(before?.memberIds ?? []), ...after.memberIds])]
+        .map((memberId) => [memberId, countFor(after, memberId)])
+        .filter(([memberId, count]) => count !== countFor(before, memberId));
+
 const shifted = (uncounted, memberIds, step) => ({
     ...uncounted,
     ...Object.fromEntries(memberIds.map((memberId) => [memberId, (uncounted[memberId] ?? 0) + step])),

@@ -10,8 +10,11 @@ export const conversations = ({ orgId, employeeId }) => ({
     mirror: true,
 });
 
-/** Watched on every screen, for the tab's badge and for alerts, so it is kept short. */
-export const newestConversations = (params) => ({ ...conversations(params), limit: 4 });
+/** Watched on every screen, for alerts. It starts out empty, so it costs one read. */
+export const conversationsChanged = ({ since, ...account }) => {
+    const { where, ...source } = conversations(account);
+    return { ...source, where: [...where, ['updatedAt', '>=', since]], mirror: false };
+};
 
 /** A query, not a document, so that one that is missing looks the same as one that belongs to others. */
 export const conversation = ({ orgId, employeeId, conversationId }) => ({
@@ -41,5 +44,11 @@ export const readers = ({ orgId, conversationId }) => ({
 /** `{ read, muted }`, each by conversation: how many messages this person has read, and whether it is muted. */
 export const chatMarker = ({ orgId, employeeId }) => ({
     doc: `orgs/${orgId}/employees/${employeeId}/markers/chat`,
+    mirror: true,
+});
+
+/** `{ received }`: how many messages this person has received, by conversation. */
+export const chatCounts = ({ orgId, employeeId }) => ({
+    doc: `orgs/${orgId}/employees/${employeeId}/counts/chat`,
     mirror: true,
 });

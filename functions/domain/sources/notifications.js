@@ -8,8 +8,13 @@ export const notifications = ({ orgId, employeeId, onlyUnread }) => ({
     mirror: true,
 });
 
-/** Watched on every screen, for the bell and for alerts, so it is kept short. */
-export const newestUnreadNotifications = ({ orgId, employeeId }) => ({
-    ...notifications({ orgId, employeeId, onlyUnread: true }),
-    limit: 2,
-});
+const unread = (account) => notifications({ ...account, onlyUnread: true });
+
+/** Enough for the dot on Home's bell. */
+export const newestUnreadNotification = (account) => ({ ...unread(account), limit: 1 });
+
+/** Watched on every screen, for alerts. It starts out empty, so it costs one read. */
+export const notificationsArrived = ({ since, ...account }) => {
+    const { where, ...source } = unread(account);
+    return { ...source, where: [...where, ['createdAt', '>=', since]], mirror: false };
+};

@@ -24,9 +24,9 @@ const groupAction = (input, run) => ({
     access: STAFF,
     input,
     limit: { count: 60, per: HOUR },
-    reads: ({ org, input: { id } }) => ({ group: conversationRef(org, id) }),
+    reads: ({ org, input: { id } }) => ({ conversation: conversationRef(org, id) }),
     run: async (context) => {
-        await run(context, context.docs.group);
+        await run(context, context.docs.conversation);
         return { id: context.input.id };
     },
 });

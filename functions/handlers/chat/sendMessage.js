@@ -1,4 +1,4 @@
-// Sending a message: the same few documents are read and written, whatever the size of the group.
+// Sending a message: one read and one commit, whatever the size of the group.
 import {
     directIdOf,
     newDirectConversation,

@@ -1,5 +1,4 @@
 // The Chat tab: this person's conversations, newest first.
-import { foldText, matcherFor } from '@staffroom/functions/domain/search';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import ConversationRow from '../../../components/chat/ConversationRow';
@@ -10,9 +9,8 @@ import { usePhoneDay } from '../../../hooks/phoneDay';
 const ConversationsScreen = ({ navigation }) => {
     const { t } = useTranslation();
     const today = usePhoneDay();
-    const conversations = useConversations();
     const [search, setSearch] = useState('');
-    const matches = matcherFor(search);
+    const conversations = useConversations(search);
     const action = { label: t('chat.new'), onPress: () => navigation.navigate('NewConversation') };
     return (
         <ListPage
@@ -24,7 +22,6 @@ const ConversationsScreen = ({ navigation }) => {
                 ) : null
             }
             query={conversations}
-            items={conversations.data?.filter(({ name }) => matches(foldText(name)))}
             scrollsToTopOn={search}
             renderRow={(conversation) => (
                 <ConversationRow

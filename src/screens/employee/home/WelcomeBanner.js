@@ -1,5 +1,4 @@
 // The greeting and the date, over HR's photos or else over a landscape that follows the time of day.
-import { dayAt } from '@staffroom/functions/domain/days';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -8,9 +7,10 @@ import Landscape from '../../../components/banner/Landscape';
 import Tag from '../../../components/banner/Tag';
 import { Text } from '../../../components/kit';
 import { useBanners } from '../../../hooks/banners';
+import { usePhoneDay } from '../../../hooks/phoneDay';
 import { useClock } from '../../../hooks/time';
 import { corners, spacing, usePalette } from '../../../theme';
-import { formatDay, phoneOffsetAt } from '../../../utils/format';
+import { formatDay } from '../../../utils/format';
 
 const partOfDayAt = (now) => {
     const hour = new Date(now).getHours();
@@ -22,7 +22,7 @@ const partOfDayAt = (now) => {
 
 const WelcomeBanner = ({ employee }) => {
     const { t } = useTranslation();
-    const today = useClock((now) => dayAt(now, phoneOffsetAt(now)));
+    const today = usePhoneDay();
     const partOfDay = useClock(partOfDayAt);
     const banners = (useBanners().data ?? []).filter(({ active }) => active);
     const [turnedTo, setTurnedTo] = useState(0);
