@@ -58,11 +58,26 @@ test('notifications are grouped by day, open their targets, page and are marked 
     await expect(button(page, 'Notifications')).toBeVisible();
 });
 
-test('a new notification raises an alert, which opens its target, from a cold start too', async ({
+test('each new notification raises an alert, which opens its target, from a cold start too', async ({
     phone,
     team,
 }) => {
     const page = await phone(team.employee);
+    const alerts = await page.evaluateHandle(() => {
+        const titles = [];
+        const note = ({ addedNodes }) => addedNodes.forEach(({ dataset }) => titles.push(dataset.title));
+        new window.MutationObserver((changes) => changes.forEach(note)).observe(window.phone, {
+            childList: true,
+        });
+        return titles;
+    });
+    const burst = ['One', 'Three', 'Two'];
+    await notifyEmployee(
+        team,
+        burst.map((title) => ({ title, targetRoute: 'Home' })),
+    );
+    await expect.poll(async () => (await alerts.jsonValue()).sort()).toEqual(burst);
+
     await notifyEmployee(team, [{ title: 'Fresh news', targetRoute: 'Notifications' }]);
     await button(page, 'Alert: Fresh news').click();
     await expect(heading(page, /Today|Yesterday/)).toBeVisible();

@@ -112,7 +112,9 @@ export const useConversation = ({ id, personId }) => {
     const unwritten =
         personId && personId !== employeeId ? newDirectConversation(employeeId, personId) : null;
     const meanwhile = known ?? (live.isPaused && unwritten ? unwritten : undefined);
-    const data = live.data ? (live.data[0] ?? unwritten) : meanwhile;
+    // The phone's copy may date from before the first message, so its "none" waits for the server's.
+    const none = live.isFetching ? undefined : null;
+    const data = live.data ? (live.data[0] ?? unwritten ?? none) : meanwhile;
     return combined({ found: { ...live, data }, marker }, ({ found }) => found && describe(found));
 };
 

@@ -2,6 +2,7 @@
 //
 // A push is `{ id, kind, title, body, targetRoute, targetId }`. Its `kind` is `approval`, `notification`
 // or `message`, and its `id` is that of the stored notification or message.
+import { MINUTE } from '@staffroom/functions/domain/days';
 import { conversationsChanged } from '@staffroom/functions/domain/sources/chat';
 import { notificationsArrived } from '@staffroom/functions/domain/sources/notifications';
 import { QueryObserver } from '@tanstack/react-query';
@@ -14,18 +15,25 @@ import { listen } from './listener.service';
 
 const TOKEN_ENTRY = 'pushToken';
 
+// On returning to an app that was suspended for days, the badge and the bell tell of what came meanwhile.
+const isRecent = (instant) => serverNow() - instant < 10 * MINUTE;
+
 const notificationPushes = (notifications) =>
-    notifications.map(({ id, kind, title, targetRoute, targetId }) => ({
-        id,
-        kind: kind === 'security.challenge' ? 'approval' : 'notification',
-        title,
-        targetRoute,
-        targetId,
-    }));
+    notifications
+        .filter(({ createdAt }) => isRecent(createdAt))
+        .map(({ id, kind, title, targetRoute, targetId }) => ({
+            id,
+            kind: kind === 'security.challenge' ? 'approval' : 'notification',
+            title,
+            targetRoute,
+            targetId,
+        }));
 
 const messagePushes = (conversations, { employeeId }) =>
     conversations
-        .filter(({ lastMessage: last }) => last.senderId !== employeeId && !last.event)
+        .filter(
+            ({ lastMessage: last }) => isRecent(last.sentAt) && last.senderId !== employeeId && !last.event,
+        )
         .map((conversation) => ({
             id: conversation.lastMessage.id,
             kind: 'message',
