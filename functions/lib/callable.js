@@ -1,5 +1,6 @@
 // Exposes actions as callable functions, answering a refusal as `{ code, field, params }`.
 import { HttpsError, onCall } from 'firebase-functions/https';
+import { warn } from 'firebase-functions/logger';
 import { Refusal } from '../domain/refusal.js';
 import { perform } from './perform.js';
 import { factorKey } from './settings.js';
@@ -8,23 +9,28 @@ import { factorKey } from './settings.js';
 const addressOf = (rawRequest) =>
     rawRequest.get('x-forwarded-for')?.split(',').at(-1).trim() ?? rawRequest.ip ?? null;
 
+// Many of these together are the sign of an attack, so operators get them in the log, without the input.
+const isWorthLogging = ({ status, code }) =>
+    ['permission-denied', 'resource-exhausted'].includes(status) || code.startsWith('security.');
+
 const callable = (route) =>
     onCall({ secrets: [factorKey] }, async ({ auth, data, rawRequest }) => {
+        const { action, name, input } = route(data);
+        const address = addressOf(rawRequest);
         try {
-            const { action, name, input } = route(data);
-            return await perform(action, {
-                name,
-                data: input,
-                token: auth?.token,
-                now: Date.now(),
-                address: addressOf(rawRequest),
-            });
-        } catch (error) {
-            if (error instanceof Refusal) {
-                const { status, code, field, params } = error;
-                throw new HttpsError(status, code, { code, field, params });
+            if (!action) {
+                throw new Refusal('unknownAction', { status: 'invalid-argument' });
             }
-            throw error;
+            return await perform(action, { name, data: input, token: auth?.token, now: Date.now(), address });
+        } catch (error) {
+            if (!(error instanceof Refusal)) {
+                throw error;
+            }
+            const { status, code, field, params } = error;
+            if (isWorthLogging(error)) {
+                warn('Refused', { action: name, code, uid: auth?.uid, address });
+            }
+            throw new HttpsError(status, code, { code, field, params });
         }
     });
 
@@ -34,8 +40,6 @@ export const callableForOne = (table, name) => callable((input) => ({ action: ta
 export const callableForTable = (table) =>
     callable((data) => {
         const name = data?.action;
-        if (typeof name !== 'string' || !Object.hasOwn(table, name)) {
-            throw new Refusal('unknownAction', { status: 'invalid-argument' });
-        }
-        return { action: table[name], name, input: data.input };
+        const isKnown = typeof name === 'string' && Object.hasOwn(table, name);
+        return isKnown ? { action: table[name], name, input: data.input } : {};
     });
