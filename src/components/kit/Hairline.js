@@ -1,4 +1,5 @@
 // The line between two rows.
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { spacing, usePalette } from '../../theme';
 
@@ -10,4 +11,4 @@ const styles = StyleSheet.create({
     line: { height: StyleSheet.hairlineWidth },
 });
 
-export default Hairline;
+export default memo(Hairline);

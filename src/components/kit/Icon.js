@@ -1,4 +1,5 @@
 // A decorative icon. Its control carries the label, so screen readers skip it.
+import { memo } from 'react';
 import { View } from 'react-native';
 import { Icon as PaperIcon } from 'react-native-paper';
 import { usePalette } from '../../theme';
@@ -9,4 +10,4 @@ const Icon = ({ name, size = 20, tone = 'muted', style }) => (
     </View>
 );
 
-export default Icon;
+export default memo(Icon);

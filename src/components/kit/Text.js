@@ -1,4 +1,5 @@
 // Text in one of the type scale's variants. `tone` is a palette colour's name.
+import { memo } from 'react';
 import { Text as NativeText, StyleSheet } from 'react-native';
 import { MOST_TEXT_SCALE, typeScale, usePalette } from '../../theme';
 
@@ -27,4 +28,4 @@ const styles = StyleSheet.create({
     tabular: { fontVariant: ['tabular-nums'] },
 });
 
-export default Text;
+export default memo(Text);
