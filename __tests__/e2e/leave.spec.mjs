@@ -107,7 +107,7 @@ test('Acceptance 7: an approval notifies the employee and adds to used', async (
     await expect(row(employee, /0 of 10 used/)).toBeVisible();
 });
 
-test('HR adds a type, records leave, adjusts it and declares a holiday over it', async ({ phone, team }) => {
+test('HR adds a type, records leave and adjusts the balance', async ({ phone, team }) => {
     const page = await phone(team.hr);
     await button(page, 'Add a leave type').click();
     await field(page, 'Name').fill('Annual leave');
@@ -129,7 +129,12 @@ test('HR adds a type, records leave, adjusts it and declares a holiday over it',
     await button(page, 'Save').click();
     await expect(figure(page, 'Left: 16.5')).toBeVisible();
     await expect(sheet(page)).toContainText('Sold back');
+});
 
+test('HR loads public holidays, and adds one over booked leave', async ({ phone, team }) => {
+    await offerAnnualLeave(team, 10);
+    await team.hr.act('recordLeave', longWeekend({ employeeId: team.employee.id }));
+    const page = await phone(team.hr);
     await page.goto('/admin/holidays');
     await button(page, 'Add a calendar').click();
     await field(page, 'Name').fill('Bristol');
@@ -146,6 +151,9 @@ test('HR adds a type, records leave, adjusts it and declares a holiday over it',
 
     await button(page, 'Add a holiday').click();
     await field(page, 'Name').fill('Founders’ Day');
+    await pickDate(page, 'Date', `${YEAR}-12-25`);
+    await button(page, 'Save').click();
+    await expect(sheet(page)).toContainText('Another holiday is already on this date.');
     await pickDate(page, 'Date', MONDAY);
     await button(page, 'Save').click();
     await expect(sheet(page)).toContainText('Emil Novak');

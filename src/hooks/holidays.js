@@ -1,8 +1,10 @@
 // Holiday calendars, and the changes to them.
-import { calendarInput, holidayInput, holidaysIn } from '@staffroom/functions/domain/leave/holidays';
+import { itemOf } from '@staffroom/functions/domain/catalog';
+import { MINUTE } from '@staffroom/functions/domain/days';
+import { calendarInput, holidayFormInput, holidaysIn } from '@staffroom/functions/domain/leave/holidays';
 import { scheduleOf } from '@staffroom/functions/domain/workdays';
+import { t } from 'i18next';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { act } from '../services/action.service';
 import { newId } from '../utils/newId';
 import { showToast } from '../utils/toast';
@@ -19,12 +21,19 @@ export const useMyHolidays = (year) =>
 
 export const useHolidayRegions = () => useAnswer('listHolidayRegions', {}, { staleTime: Infinity });
 
-export const usePublicHolidays = (region, year) =>
-    useAnswer('listPublicHolidays', { region, year }, { staleTime: Infinity, enabled: Boolean(region) });
+/** A date that the calendar already has keeps the name that HR gave it. */
+export const usePublicHolidays = (calendarId, region, year) => {
+    const known = itemOf(useCatalog('holidays').data, calendarId)?.days;
+    const select = (holidays) => holidays.map(({ date, name }) => ({ date, name: known?.[date] ?? name }));
+    return useAnswer(
+        'listPublicHolidays',
+        { region, year },
+        { select, staleTime: Infinity, enabled: Boolean(region) },
+    );
+};
 
-export const useCalendarForm = (calendar, onDone) => {
-    const { t } = useTranslation();
-    return useActionForm({
+export const useCalendarForm = (calendar, onDone) =>
+    useActionForm({
         schema: calendarInput,
         defaults: { id: calendar?.id ?? newId(), name: calendar?.name ?? '', isDefault: false },
         send: async (fields) => {
@@ -34,26 +43,20 @@ export const useCalendarForm = (calendar, onDone) => {
         success: t('leave.calendars.saved'),
         onDone,
     });
-};
 
-export const useDeleteCalendar = () => {
-    const { t } = useTranslation();
-    return useAction((id) => act('deleteHolidayCalendar', { id }), { success: t('leave.calendars.deleted') });
-};
+export const useDeleteCalendar = () =>
+    useAction((id) => act('deleteHolidayCalendar', { id }), { success: t('leave.calendars.deleted') });
 
-export const useRemoveHoliday = (calendarId) => {
-    const { t } = useTranslation();
-    return useAction((date) => act('removeHoliday', { calendarId, date }), {
+export const useRemoveHoliday = (calendarId) =>
+    useAction((date) => act('removeHoliday', { calendarId, date }), {
         success: t('leave.holidays.removed'),
     });
-};
 
 /** `save` takes `{ holidays, replaces }`. Where leave is booked over them, it raises a `question` instead. */
 export const useHolidaySaving = (calendarId, onSaved) => {
-    const { t } = useTranslation();
     const [question, setQuestion] = useState(null);
     const save = async (change) => {
-        const { affected } = await act('saveHolidays', { calendarId, ...change });
+        const { affected } = await act('saveHolidays', { calendarId, ...change }, { timeout: MINUTE });
         if (affected) {
             const confirm = () => save({ ...change, confirmed: true });
             setQuestion({ affected, confirm, dismiss: () => setQuestion(null) });
@@ -65,9 +68,9 @@ export const useHolidaySaving = (calendarId, onSaved) => {
     return { save, question };
 };
 
-export const useHolidayForm = (holiday, save) =>
+export const useHolidayForm = (calendar, holiday, save) =>
     useActionForm({
-        schema: holidayInput,
+        schema: holidayFormInput(calendar.days, holiday?.date),
         defaults: holiday ?? { date: null, name: '' },
         send: (fields) => save({ holidays: [fields], replaces: holiday?.date }),
     });

@@ -16,7 +16,17 @@ export const LONGEST_HOLIDAY_NAME = 80;
 
 export const calendarInput = v.object({ id, name: text(60), isDefault: flag });
 
-export const holidayInput = v.object({ date: day, name: text(LONGEST_HOLIDAY_NAME) });
+const holidayInput = v.object({ date: day, name: text(LONGEST_HOLIDAY_NAME) });
+
+/** A date holds one holiday, so the form refuses a date of the calendar's `days` that another one has. */
+export const holidayFormInput = (days, ownDate) =>
+    v.pipe(
+        holidayInput,
+        v.forward(
+            v.check(({ date, name }) => date === ownDate || (days[date] ?? name) === name, 'leave.dateTaken'),
+            ['date'],
+        ),
+    );
 
 /** `replaces` is the old date of a holiday that moves. */
 export const holidaysInput = v.object({

@@ -5,12 +5,12 @@ import { useHolidayForm, useHolidaySaving, useRemoveHoliday } from '../../hooks/
 import { Button, ConfirmSheet, DateBox, FormField, FormSheet, FormText } from '../kit';
 import RefundSheet from './RefundSheet';
 
-const HolidaySheet = ({ calendarId, holiday, startAt, onClose }) => {
+const HolidaySheet = ({ calendar, holiday, startAt, onClose }) => {
     const { t } = useTranslation();
     const [isRemoving, setIsRemoving] = useState(false);
-    const { save, question } = useHolidaySaving(calendarId, onClose);
-    const form = useHolidayForm(holiday, save);
-    const remove = useRemoveHoliday(calendarId);
+    const { save, question } = useHolidaySaving(calendar.id, onClose);
+    const form = useHolidayForm(calendar, holiday, save);
+    const remove = useRemoveHoliday(calendar.id);
     return (
         <FormSheet
             form={form}

@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 import CalendarActions from '../../../components/holidays/CalendarActions';
 import HolidayRow from '../../../components/holidays/HolidayRow';
 import HolidaySheet from '../../../components/holidays/HolidaySheet';
-import { Button, ListPage } from '../../../components/kit';
+import { Button, ListPage, MissingPage } from '../../../components/kit';
 import YearStepper from '../../../components/leave/YearStepper';
 import { useCatalog, useToday } from '../../../hooks/session';
 
@@ -20,8 +20,7 @@ const HolidayCalendarScreen = ({ navigation, route }) => {
     const holidays = useCatalog('holidays');
     const calendar = itemOf(holidays.data, id);
     if (!calendar) {
-        const gone = { icon: 'file-hidden', title: t('common.refusals.notFound') };
-        return <ListPage title={t('leave.holidays.title')} query={holidays} items={[]} empty={gone} />;
+        return <MissingPage title={t('leave.holidays.title')} query={holidays} />;
     }
     const isDefault = holidays.data.defaultId === id;
     return (
@@ -63,7 +62,7 @@ const HolidayCalendarScreen = ({ navigation, route }) => {
             />
             {editing ? (
                 <HolidaySheet
-                    calendarId={id}
+                    calendar={calendar}
                     holiday={editing.holiday}
                     startAt={year === yearOf(today) ? today : `${year}-01-01`}
                     onClose={() => setEditing(null)}

@@ -22,7 +22,7 @@ const LoadHolidaysScreen = ({ navigation, route }) => {
     const [region, setRegion] = useState(null);
     const [unticked, setUnticked] = useState({});
     const regions = useHolidayRegions();
-    const offered = usePublicHolidays(region, Number(year));
+    const offered = usePublicHolidays(id, region, Number(year));
     const { save, question } = useHolidaySaving(id, navigation.goBack);
     const saving = useAction(save);
 
