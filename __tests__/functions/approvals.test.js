@@ -76,6 +76,8 @@ test('HR decides for someone with no manager, or whose manager is disabled', asy
     await hr.act('disableEmployee', { id: manager.id });
     expect(await inboxOf(hr)).toEqual(ids);
     await approve(hr, ids[0]);
+    await ask(employee, 1);
+    expect(await titlesFor(hr)).toContain('Emil Novak submitted a timesheet');
     await hr.act('enableEmployee', { id: manager.id });
     expect(await inboxOf(hr)).toEqual([]);
 });
@@ -85,6 +87,9 @@ test('the only HR admin’s request waits until there is a second', async () => 
     expect(await hr.act('findApprovers', { id })).toEqual({ isHr: true, names: [] });
     expect(await inboxOf(hr)).toEqual([]);
     await expect(approve(hr, id)).rejects.toMatchObject(FORBIDDEN);
+    await expect(hr.act('reassignApproval', { id, assigneeId: employee.id })).rejects.toMatchObject({
+        code: 'approvals.ownReassignment',
+    });
 
     await hr.act('updateEmployee', { id: colleague.id, role: 'hr_admin' });
     expect(await hr.act('findApprovers', {})).toEqual({ isHr: true, names: ['Cleo Abara'] });

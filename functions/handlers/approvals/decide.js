@@ -6,11 +6,12 @@ import { Refusal, forbid, found, refuse } from '../../domain/refusal.js';
 import { STAFF } from '../../domain/roles.js';
 import { db } from '../../lib/admin.js';
 import { storeApproval } from '../../lib/approvals/queues.js';
-import { readRoutingOf, todayOf } from '../../lib/approvals/routing.js';
+import { readRoutingOf } from '../../lib/approvals/routing.js';
 import { readNamed, readOne } from '../../lib/store.js';
+import { todayOf } from '../../lib/zone.js';
 import * as kinds from './kinds.js';
 
-export const approvalInInput = ({ org, input }) => ({ approval: input.id && org.doc('approvals', input.id) });
+export const readsApproval = ({ org, input }) => ({ approval: input.id && org.doc('approvals', input.id) });
 
 /** An approval's kind, its routing and the kind's own documents, in one round trip. */
 export const readCase = async (context, approval) => {
@@ -56,7 +57,7 @@ const settleApproval = async (context, approval, { status, comment }) => {
 export const decideApproval = {
     access: STAFF,
     input: decisionInput,
-    reads: approvalInInput,
+    reads: readsApproval,
     run: (context) => settleApproval(context, found(context.docs.approval), context.input),
 };
 

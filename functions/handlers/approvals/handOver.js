@@ -7,11 +7,12 @@ import { HR, STAFF } from '../../domain/roles.js';
 import { queuesCoveredBy } from '../../domain/sources/approvals.js';
 import { notifyApprovers } from '../../lib/approvals/index.js';
 import { queueRef, storeApproval, storeStandIn } from '../../lib/approvals/queues.js';
-import { readApprovers, readRoutingOf, routedFields, todayOf } from '../../lib/approvals/routing.js';
+import { readApprovers, readRoutingOf, routedFields } from '../../lib/approvals/routing.js';
 import { audit } from '../../lib/audit.js';
 import { notify } from '../../lib/notify.js';
 import { readList } from '../../lib/store.js';
-import { approvalInInput, demandWaiting } from './decide.js';
+import { todayOf } from '../../lib/zone.js';
+import { readsApproval, demandWaiting } from './decide.js';
 
 // An inbox is one query, and a query can name at most 30 queues.
 const MOST_MANAGERS_COVERED = 20;
@@ -26,11 +27,14 @@ const demandActive = (person, field) => {
 export const reassignApproval = {
     access: HR,
     input: reassignmentInput,
-    reads: approvalInInput,
+    reads: readsApproval,
     run: async (context) => {
         const { assigneeId } = context.input;
         const approval = found(context.docs.approval);
         demandWaiting(approval);
+        if (approval.employeeId === context.me.id) {
+            refuse('approvals.ownReassignment');
+        }
         if (assigneeId === approval.assigneeId) {
             return;
         }
@@ -51,6 +55,7 @@ export const reassignApproval = {
         audit(context, {
             kind: 'approvals.reassigned',
             subject: routing.requester,
+            span: { from: approval.firstDay, to: approval.lastDay },
             before: { approver: approval.ownerName },
             after: { approver: after.ownerName },
         });

@@ -7,10 +7,11 @@ import { forbid, found } from '../../domain/refusal.js';
 import { HR_ADMIN, STAFF } from '../../domain/roles.js';
 import { decidedApprovals, waitingApprovals, watchedQueues } from '../../domain/sources/approvals.js';
 import { db } from '../../lib/admin.js';
-import { readApprovers, readRouting, readRoutingOf, todayOf } from '../../lib/approvals/routing.js';
+import { readApprovers, readRouting, readRoutingOf } from '../../lib/approvals/routing.js';
 import { readPage } from '../../lib/pages.js';
 import { readList } from '../../lib/store.js';
-import { approvalInInput, readCase } from './decide.js';
+import { todayOf } from '../../lib/zone.js';
+import { readsApproval, readCase } from './decide.js';
 
 // One's own requests may wait in a queue that one serves, and even fill a page of it.
 const readOthersPage = async (source, after, me) => {
@@ -43,7 +44,7 @@ export const listApprovals = {
     run: (context) => VIEWS[context.input.view](context),
 };
 
-const demandPartIn = (context, approval, routing) => {
+const demandMayView = (context, approval, routing) => {
     const { me } = context;
     const { id, managerId } = routing.requester;
     const hasPart = me.role === HR_ADMIN || [id, managerId, ...(approval.historyOf ?? [])].includes(me.id);
@@ -60,12 +61,12 @@ const namesOf = ({ queue }, approvers) => ({
 export const showApproval = {
     access: STAFF,
     input: idInput,
-    reads: approvalInInput,
+    reads: readsApproval,
     transaction: false,
     run: async (context) => {
         const approval = found(context.docs.approval);
         const { kind, routing, docs } = await readCase(context, approval);
-        demandPartIn(context, approval, routing);
+        demandMayView(context, approval, routing);
         const { requester } = routing;
         return {
             approval,
@@ -80,7 +81,7 @@ export const showApproval = {
 export const findApprovers = {
     access: STAFF,
     input: approversInput,
-    reads: approvalInInput,
+    reads: readsApproval,
     transaction: false,
     run: async (context) => {
         if (!context.input.id) {
@@ -89,7 +90,7 @@ export const findApprovers = {
         }
         const approval = found(context.docs.approval);
         const routing = await readRoutingOf(context, approval);
-        demandPartIn(context, approval, routing);
+        demandMayView(context, approval, routing);
         return namesOf(routing, await readApprovers(context, routing));
     },
 };

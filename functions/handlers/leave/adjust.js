@@ -2,13 +2,23 @@
 import { itemOf } from '../../domain/catalog.js';
 import { adjustedLedger, adjustmentInput } from '../../domain/leave/adjustment.js';
 import { balanceOf } from '../../domain/leave/balance.js';
-import { found } from '../../domain/refusal.js';
+import { found, refuse } from '../../domain/refusal.js';
 import { HR } from '../../domain/roles.js';
+import { activeAdmins } from '../../domain/sources/people.js';
 import { audit } from '../../lib/audit.js';
 import { ledgerRef, writeLedger } from '../../lib/leaveLedger.js';
 import { notify } from '../../lib/notify.js';
-import { dayIn } from '../../lib/zone.js';
+import { readList } from '../../lib/store.js';
+import { todayOf } from '../../lib/zone.js';
 import { daysInWords } from './words.js';
+
+// The only admin has nobody else to ask, and the audit log shows what they did.
+const demandOnlyAdmin = async ({ tx, org }) => {
+    const admins = await readList(tx, activeAdmins({ orgId: org.id, limit: 2 }));
+    if (admins.length > 1) {
+        refuse('leave.ownBalance');
+    }
+};
 
 export const adjustLeaveBalance = {
     access: HR,
@@ -18,17 +28,20 @@ export const adjustLeaveBalance = {
         ledger: ledgerRef(org, input.employeeId),
         leaveTypes: org.catalog('leaveTypes'),
     }),
-    run: (context) => {
-        const { docs, organization, me, now } = context;
+    run: async (context) => {
+        const { docs, me, now } = context;
         const { employeeId, ...adjustment } = context.input;
         const { year, days, reason } = adjustment;
         if (docs.ledger?.adjustments.some(({ id }) => id === adjustment.id)) {
             return;
         }
+        if (employeeId === me.id) {
+            await demandOnlyAdmin(context);
+        }
         const employee = found(docs.employee, 'employeeId');
         const type = found(itemOf(docs.leaveTypes, adjustment.leaveTypeId), 'leaveTypeId');
         const adjusted = adjustedLedger(
-            { ledger: docs.ledger, employee, type, today: dayIn(organization.timezone, now) },
+            { ledger: docs.ledger, employee, type, today: todayOf(context) },
             { ...adjustment, at: now, byName: me.fullName },
         );
         writeLedger(context, employeeId, adjusted);

@@ -8,7 +8,8 @@ import { openQueue, storeApproval, storeStandIn } from './queues.js';
 import { routedFields } from './routing.js';
 
 const MOST_VALUES_IN_A_FILTER = 30;
-const ROUTED_BY = ['managerId', 'status', 'fullName', 'photoUrl'];
+// An approval is routed by the first two, and keeps a copy of the others.
+const WATCHED_FIELDS = ['managerId', 'status', 'fullName', 'photoUrl'];
 
 const byId = (records) => new Map(records.map((record) => [record.id, record]));
 
@@ -66,7 +67,9 @@ const newManagerIdsIn = (changes) =>
  */
 export const prepareRerouting = async (context, changes) => {
     const affected = changes
-        .filter(({ before, after }) => before && ROUTED_BY.some((field) => before[field] !== after[field]))
+        .filter(
+            ({ before, after }) => before && WATCHED_FIELDS.some((field) => before[field] !== after[field]),
+        )
         .map(({ after }) => after);
     const gone = affected.filter(({ status }) => status === 'disabled');
     const [approvals, uncovered] = await Promise.all([

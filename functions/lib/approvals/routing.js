@@ -3,12 +3,10 @@ import { HR_DESK, mayDecide, queueFor, standInOn } from '../../domain/approvers.
 import { activeAdmins } from '../../domain/sources/people.js';
 import { db } from '../admin.js';
 import { readList, readNamed, readOne } from '../store.js';
-import { dayIn } from '../zone.js';
+import { todayOf } from '../zone.js';
 import { queueRef } from './queues.js';
 
 const MOST_ADMINS_NOTIFIED = 20;
-
-export const todayOf = ({ organization, now }) => dayIn(organization.timezone, now);
 
 const readPeople = async ({ org, tx = db }, { requester, employeeId, managerId, assigneeId }) => {
     const [people, managersQueue] = await Promise.all([

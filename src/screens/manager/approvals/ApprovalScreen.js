@@ -5,9 +5,10 @@ import ApprovalStatus from '../../../components/approvals/ApprovalStatus';
 import ApproverNote from '../../../components/approvals/ApproverNote';
 import { KINDS } from '../../../components/approvals/kinds';
 import { Button, ListRow, Page, Panel, QueryState, Text } from '../../../components/kit';
+import { hasData } from '../../../components/kit/QueryState';
 import PersonPortrait from '../../../components/people/PersonPortrait';
 import { useApproval } from '../../../hooks/approvals';
-import { useIsHr } from '../../../hooks/session';
+import { useAccount, useIsHr } from '../../../hooks/session';
 import { formatInstant, formatMoment, joinFacts } from '../../../utils/format';
 import DecisionButtons from './DecisionButtons';
 import ReassignSheet from './ReassignSheet';
@@ -46,8 +47,9 @@ const ApprovalScreen = ({ navigation, route }) => {
     const { t } = useTranslation();
     const query = useApproval(route.params.id);
     const [isReassigning, setIsReassigning] = useState(false);
-    const { approval, canDecide } = (query.error?.code !== 'notPermitted' && query.data) || {};
-    const canReassign = useIsHr() && approval?.status === 'pending';
+    const { employeeId } = useAccount();
+    const { approval, canDecide } = hasData(query) ? query.data : {};
+    const canReassign = useIsHr() && approval?.status === 'pending' && approval.employeeId !== employeeId;
     const reassign = (
         <Button
             compact
@@ -58,7 +60,7 @@ const ApprovalScreen = ({ navigation, route }) => {
     );
     return (
         <Page
-            title={t(query.data ? `approvals.kinds.${query.data.approval.kind}.name` : 'approvals.request')}
+            title={t(approval ? `approvals.kinds.${approval.kind}.name` : 'approvals.request')}
             actions={canReassign ? reassign : null}
             footer={
                 canDecide ? (

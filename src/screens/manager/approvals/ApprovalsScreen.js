@@ -3,6 +3,7 @@ import { MOST_AT_ONCE } from '@staffroom/functions/domain/approvalInputs';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import ApprovalRow from '../../../components/approvals/ApprovalRow';
+import { KINDS } from '../../../components/approvals/kinds';
 import { Button, Callout, IconButton, ListPage } from '../../../components/kit';
 import { useInbox } from '../../../hooks/approvals';
 import ApproveSeveral from './ApproveSeveral';
@@ -19,7 +20,7 @@ const useSelection = (items) => {
 
 const ApprovalsScreen = ({ navigation, route }) => {
     const { t } = useTranslation();
-    const kind = route.params?.kind ?? null;
+    const kind = Object.keys(KINDS).find((each) => each === route.params?.kind) ?? null;
     const [view, setView] = useState('pending');
     const [refusals, setRefusals] = useState([]);
     const inbox = useInbox(view, kind);
