@@ -24,7 +24,7 @@ test('a manager rejects one request with a comment, and approves the others at o
     await page.getByRole('radio', { name: 'Timesheets (3)' }).click();
 
     await requests(page).first().click();
-    await expect(field(page, 'Entered: 15.5 h')).toBeVisible();
+    await expect(field(page, 'Entered: 15:30')).toBeVisible();
     await button(page, 'Reject').click();
     await button(sheet(page), 'Reject').click();
     await expect(sheet(page).getByRole('alert')).toContainText('Say why');

@@ -1,5 +1,8 @@
 // Reads of leave.
 
+const LARGEST_TEAM = 250;
+const LARGEST_OTHER_GROUP = 60;
+
 const recordsOf = ({ orgId, employeeId }) => `orgs/${orgId}/employees/${employeeId}`;
 
 export const leaveLedger = (person) => ({ doc: `${recordsOf(person)}/leaveBalances/ledger`, mirror: true });
@@ -30,12 +33,12 @@ export const leaveChargedOn = ({ orgId, dates }) => ({
     ],
 });
 
-/** The active people of a department or, without one, those under a manager. */
+/** The active people of a department or, without one, those under a manager or under none. */
 export const leaveTeam = ({ orgId, managerId = null, departmentId }) => ({
     collection: `orgs/${orgId}/employees`,
     where: [
         departmentId ? ['departmentId', '==', departmentId] : ['managerId', '==', managerId],
         ['status', '==', 'active'],
     ],
-    limit: 60,
+    limit: managerId ? LARGEST_TEAM : LARGEST_OTHER_GROUP,
 });

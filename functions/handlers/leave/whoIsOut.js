@@ -11,10 +11,11 @@ import { db } from '../../lib/admin.js';
 import { readEach, readList } from '../../lib/store.js';
 import { leaveYearRef } from './books.js';
 
+/** `cutAt` is the limit, if the group reached it. */
 const readGroup = async (org, filter) => {
     const source = leaveTeam({ orgId: org.id, ...filter });
     const people = await readList(db, source);
-    return { people, isPartial: people.length === source.limit };
+    return { people, cutAt: people.length === source.limit ? source.limit : null };
 };
 
 /** A person's team: their manager, those who share that manager, and their own reports. */
@@ -27,7 +28,7 @@ export const readTeam = async (org, person) => {
     const others = [...managers, ...peers.people, ...reports.people].filter(
         (other) => other?.status === 'active' && other.id !== person.id,
     );
-    return { people: [person, ...others], isPartial: peers.isPartial || reports.isPartial };
+    return { people: [person, ...others], cutAt: reports.cutAt ?? peers.cutAt };
 };
 
 /** Those of `people` who are away in the range, each with their `absences` in order of date. */
@@ -56,9 +57,8 @@ export const listWhoIsOut = {
     transaction: false,
     run: async (context) => {
         const { org, me, input } = context;
-        const { people, isPartial } = await (input.departmentId ? readGroup(org, input) : readTeam(org, me));
+        const { people, cutAt } = await (input.departmentId ? readGroup(org, input) : readTeam(org, me));
         const range = { startDate: firstDayOf(input.month), endDate: lastDayOf(input.month) };
-        const away = await readAbsences(context, people, range);
-        return { away, size: people.length, isPartial };
+        return { away: await readAbsences(context, people, range), cutAt };
     },
 };

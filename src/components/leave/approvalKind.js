@@ -1,16 +1,19 @@
 // Leave in the approvals inbox: its row, and what the approver sees before deciding.
 import { t } from 'i18next';
-import { formatDayRange, joinFacts } from '../../utils/format';
+import { joinFacts } from '../../utils/format';
 import { Panel, Placeholder } from '../kit';
 import AwayRow from './AwayRow';
 import BalanceFigures from './BalanceFigures';
 import RequestFacts from './RequestFacts';
-import { formatDayCount } from './format';
+import { formatCut, formatDayCount, formatLeaveDates } from './format';
 
 const summarize = ({ summary, firstDay, lastDay }) =>
-    joinFacts(summary.typeName, formatDayCount(summary.days), formatDayRange(firstDay, lastDay));
+    [
+        formatLeaveDates({ startDate: firstDay, endDate: lastDay }),
+        joinFacts(formatDayCount(summary.days), summary.typeName),
+    ].join('\n');
 
-const Details = ({ details: { request, typeName, balances, othersOut } }) => (
+const Details = ({ details: { request, typeName, balances, othersOut, cutAt } }) => (
     <>
         <RequestFacts request={request} typeName={typeName} />
         {balances.map((balance) => (
@@ -22,7 +25,7 @@ const Details = ({ details: { request, typeName, balances, othersOut } }) => (
                 <BalanceFigures balance={balance} />
             </Panel>
         ))}
-        <Panel title={t('leave.approval.othersOut')}>
+        <Panel title={t('leave.approval.othersOut')} note={formatCut(cutAt)}>
             {othersOut.map((person) => (
                 <AwayRow key={person.id} person={person} />
             ))}

@@ -15,3 +15,6 @@ export const formatLeaveDates = ({ startDate, endDate }) =>
         : formatDayRange(startDate, endDate, 'medium');
 
 export const formatDateList = (dates) => dates.map((date) => formatDay(date, 'short')).join(', ');
+
+/** Says that a group was too large to be read whole. */
+export const formatCut = (cutAt) => (cutAt ? t('leave.out.partial', { count: cutAt }) : null);

@@ -1,6 +1,6 @@
 // HR's view of one person's leave, where balances are adjusted and leave is recorded.
 import { useTranslation } from 'react-i18next';
-import { Button, Page, QueryState } from '../../../components/kit';
+import { Button, MissingPage } from '../../../components/kit';
 import LeavePage from '../../../components/leave/LeavePage';
 import { useLeaveTaker } from '../../../hooks/leave';
 import { useAccount } from '../../../hooks/session';
@@ -11,14 +11,7 @@ const EmployeeLeaveScreen = ({ navigation, route }) => {
     const employee = useLeaveTaker(employeeId);
     const isOwn = useAccount().employeeId === employeeId;
     if (!employee.data) {
-        return (
-            <Page title={t('leave.title')}>
-                <QueryState
-                    query={employee}
-                    empty={{ icon: 'file-hidden', title: t('common.refusals.notFound') }}
-                />
-            </Page>
-        );
+        return <MissingPage title={t('leave.title')} query={employee} />;
     }
     return (
         <LeavePage

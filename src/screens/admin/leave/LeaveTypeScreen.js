@@ -1,16 +1,7 @@
 // Adds a leave type, or changes the one whose `id` is given.
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import {
-    Callout,
-    FormField,
-    FormPage,
-    FormText,
-    Page,
-    Placeholder,
-    QueryState,
-    SwitchBox,
-} from '../../../components/kit';
+import { Callout, FormField, FormPage, FormText, MissingPage, SwitchBox } from '../../../components/kit';
 import { useLeaveTypeForm, useLeaveTypes, useThisYear } from '../../../hooks/leave';
 
 const LeaveTypeForm = ({ type, onDone }) => {
@@ -51,11 +42,7 @@ const LeaveTypeScreen = ({ navigation, route }) => {
     const id = route.params?.id;
     const type = types.data?.find((each) => each.id === id);
     return id && !type ? (
-        <Page title={t('leave.types.edit')}>
-            <QueryState query={types}>
-                {() => <Placeholder icon="file-hidden" title={t('common.refusals.notFound')} />}
-            </QueryState>
-        </Page>
+        <MissingPage title={t('leave.types.edit')} query={types} />
     ) : (
         <LeaveTypeForm type={type} onDone={navigation.goBack} />
     );

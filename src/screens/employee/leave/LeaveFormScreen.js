@@ -12,9 +12,9 @@ import {
     FormField,
     FormPage,
     FormText,
+    MissingPage,
     Page,
     Placeholder,
-    QueryState,
     SwitchBox,
 } from '../../../components/kit';
 import { formatDaysLeft } from '../../../components/leave/format';
@@ -90,14 +90,14 @@ const LeaveFormScreen = ({ navigation, route }) => {
     const noTypes = useNoTypesPlaceholder();
     const types = typesOf(records.data?.leaveTypes).filter(({ retired }) => !retired);
     const title = t(employeeId === myId ? 'leave.form.title' : 'leave.record');
-    const gone = { icon: 'file-hidden', title: t('common.refusals.notFound') };
-    return types.length > 0 && records.data.employee ? (
+    if (!records.data?.employee) {
+        return <MissingPage title={title} query={records} />;
+    }
+    return types.length > 0 ? (
         <LeaveForm records={records.data} types={types} title={title} onDone={navigation.goBack} />
     ) : (
         <Page title={title}>
-            <QueryState query={records}>
-                {({ employee }) => <Placeholder {...(employee ? noTypes : gone)} />}
-            </QueryState>
+            <Placeholder {...noTypes} />
         </Page>
     );
 };

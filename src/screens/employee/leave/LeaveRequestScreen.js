@@ -5,7 +5,7 @@ import { mayCancel } from '@staffroom/functions/domain/leave/request';
 import { useTranslation } from 'react-i18next';
 import ApprovalStatus from '../../../components/approvals/ApprovalStatus';
 import ApproverNote from '../../../components/approvals/ApproverNote';
-import { Page, QueryState, Text } from '../../../components/kit';
+import { MissingPage, Page, QueryState, Text } from '../../../components/kit';
 import CancelLeaveButton from '../../../components/leave/CancelLeaveButton';
 import RequestFacts from '../../../components/leave/RequestFacts';
 import RequestHistory from '../../../components/leave/RequestHistory';
@@ -36,14 +36,18 @@ const LeaveRequestScreen = ({ route }) => {
     const isOwn = employeeId === myId;
     const employee = useLeaveTaker(employeeId);
     const queries = [useLeaveRequest(employeeId, id), useCatalog('leaveTypes')];
+    const footer = useFooter(queries[0].data, isOwn);
+    if (queries[0].data === null) {
+        return <MissingPage title={t('leave.request.title')} query={queries} />;
+    }
     return (
         <Page
             title={t('leave.request.title')}
             subtitle={isOwn ? null : employee.data?.fullName}
             refreshes={queries}
-            footer={useFooter(queries[0].data, isOwn)}
+            footer={footer}
         >
-            <QueryState query={queries} empty={{ icon: 'file-hidden', title: t('common.refusals.notFound') }}>
+            <QueryState query={queries}>
                 {(request, leaveTypes) => (
                     <>
                         <RequestFacts

@@ -1,7 +1,7 @@
 // One's own leave, and the way to apply for more.
 import { useTranslation } from 'react-i18next';
 import InboxRow from '../../../components/approvals/InboxRow';
-import { Button, ListRow, Panel } from '../../../components/kit';
+import { Button, ButtonRow } from '../../../components/kit';
 import LeavePage from '../../../components/leave/LeavePage';
 import { useAccount } from '../../../hooks/session';
 
@@ -14,19 +14,21 @@ const LeaveScreen = ({ navigation }) => {
             emptyHint={t('leave.requests.emptyOwn')}
             footer={<Button label={t('leave.apply')} onPress={() => navigation.navigate('LeaveForm')} />}
         >
-            <InboxRow />
-            <Panel>
-                <ListRow
-                    icon="account-group-outline"
-                    title={t('leave.out.title')}
+            <InboxRow kind="leave" />
+            <ButtonRow>
+                <Button
+                    compact
+                    variant="secondary"
+                    label={t('leave.out.title')}
                     onPress={() => navigation.navigate('WhoIsOut')}
                 />
-                <ListRow
-                    icon="calendar-star-outline"
-                    title={t('leave.holidays.title')}
+                <Button
+                    compact
+                    variant="secondary"
+                    label={t('leave.holidays.title')}
                     onPress={() => navigation.navigate('MyHolidays')}
                 />
-            </Panel>
+            </ButtonRow>
         </LeavePage>
     );
 };

@@ -6,18 +6,19 @@ import { useTranslation } from 'react-i18next';
 import { ChipBar, MonthStepper, Page, Panel, Placeholder, QueryState } from '../../../components/kit';
 import AwayCalendar from '../../../components/leave/AwayCalendar';
 import AwayRow from '../../../components/leave/AwayRow';
+import { formatCut } from '../../../components/leave/format';
 import { useWhoIsOut } from '../../../hooks/leave';
 import { useCatalogItems, useToday } from '../../../hooks/session';
 import { useWorkCalendar } from '../../../hooks/workCalendar';
 import { formatDay, joinFacts } from '../../../utils/format';
 
-const AwayMonth = ({ month, team: { away, size, isPartial }, workdays }) => {
+const AwayMonth = ({ month, team: { away, cutAt }, workdays }) => {
     const { t } = useTranslation();
     const [picked, setPicked] = useState(null);
     const listed = picked ? awayOn(away, picked) : away;
     return (
         <>
-            <Panel note={isPartial ? t('leave.out.partial', { count: size }) : null}>
+            <Panel note={formatCut(cutAt)}>
                 <AwayCalendar
                     month={month}
                     away={away}
