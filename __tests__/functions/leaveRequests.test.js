@@ -24,6 +24,13 @@ describe('submitting', () => {
         expect(await company.balance(emil)).toMatchObject({ entitled: 10, used: 0, pending: 2.5 });
     });
 
+    test('does not report success for dates that were changed after a lost reply', async () => {
+        const request = await submit(emil, '2027-03-01', '2027-03-02');
+        await expect(act(emil, 'applyForLeave', { ...request, endDate: '2027-03-04' })).rejects.toMatchObject(
+            refusal('alreadySent'),
+        );
+    });
+
     test('is refused over the balance or over another request, and writes nothing', async () => {
         await submit(emil, '2027-03-01', '2027-03-11');
         await expect(submit(emil, '2027-04-05', '2027-04-06')).rejects.toMatchObject({
@@ -74,6 +81,15 @@ describe('deciding', () => {
         ]);
     });
 
+    test('a leaver’s request is approved only for days on which they were still employed', async () => {
+        const [before, after] = [await submit(emil, '2027-01-25'), await submit(emil, '2027-03-01')];
+        await act(company.hr, 'markLeaver', { id: emil.id, leftOn: '2027-01-29' });
+        await company.decide(before, 'approved');
+        await expect(company.decide(after, 'approved')).rejects.toMatchObject(refusal('afterLeaving'));
+        await company.decide(after, 'rejected', 'Has left');
+        expect(await company.balance(emil)).toMatchObject({ used: 1, pending: 0 });
+    });
+
     test('rejecting frees the days and the dates, and keeps the comment', async () => {
         const request = await submit(emil, '2027-03-01', '2027-03-12');
         await company.decide(request, 'rejected', 'Stocktaking');
@@ -96,6 +112,26 @@ describe('cancelling', () => {
         await act(emil, 'cancelOwnLeave', request);
         await act(emil, 'cancelOwnLeave', request);
         expect(await company.balance(emil)).toMatchObject({ used: 0, pending: 0 });
+    });
+
+    test('approved leave tells its approver and the current manager, once', async () => {
+        const [former, current] = await Promise.all([company.addReport(), company.addReport()]);
+        await company.changePerson(emil, { managerId: former.id });
+        const [approved, pending] = [await submit(emil, '2027-03-01'), await submit(emil, '2027-03-02')];
+        await act(former, 'decideApproval', { id: approved.approvalId, status: 'approved' });
+        await company.changePerson(emil, { managerId: current.id });
+        for (const request of [approved, approved, pending]) {
+            await act(emil, 'cancelOwnLeave', request);
+        }
+        for (const person of [former, current]) {
+            const notifications = await company.recordsOf(person, 'notifications');
+            expect(notifications.filter(({ kind }) => kind === 'leave.cancelled')).toMatchObject([
+                { title: 'Emil Novak’s approved leave was cancelled', targetId: approved.approvalId },
+            ]);
+            await expect(act(person, 'showApproval', { id: approved.approvalId })).resolves.toMatchObject({
+                approval: { status: 'cancelled' },
+            });
+        }
     });
 
     test('approved leave is possible until the organization’s midnight, and then only for HR', async () => {
@@ -129,13 +165,24 @@ describe('cancelling', () => {
     });
 });
 
-test('leave in a closed month cannot be submitted, decided or cancelled', async () => {
-    const request = await submit(emil, '2026-11-02');
+test('a closed month’s approved leave cannot change, but what still waits in it can be cleared', async () => {
+    const [approved, rejected, withdrawn] = [
+        await submit(emil, '2026-11-02'),
+        await submit(emil, '2026-11-03'),
+        await submit(emil, '2026-11-04'),
+    ];
+    await company.decide(approved, 'approved');
     await company.org.ref.update({ closedMonths: ['2026-11'] });
     const closed = { code: 'monthClosed' };
     await expect(submit(emil, '2026-11-30', '2026-12-01')).rejects.toMatchObject(closed);
-    await expect(company.decide(request, 'approved')).rejects.toMatchObject(closed);
-    await expect(act(emil, 'cancelOwnLeave', request)).rejects.toMatchObject(closed);
+    await expect(company.decide(rejected, 'approved')).rejects.toMatchObject(closed);
+    await expect(
+        act(company.hr, 'revokeLeave', { id: approved.id, employeeId: emil.id, comment: 'Came in' }),
+    ).rejects.toMatchObject(closed);
+
+    await company.decide(rejected, 'rejected', 'Too late');
+    await act(emil, 'cancelOwnLeave', withdrawn);
+    expect(await company.balance(emil, 2026)).toMatchObject({ used: 1, pending: 0 });
 });
 
 describe('HR', () => {
@@ -171,6 +218,16 @@ describe('HR', () => {
             left: 0,
             lines: [{ days: 10 }, { days: -5, reason: 'Agreed', byName: 'Hana Reyes' }],
         });
+    });
+
+    test('adjusts their own balance only while there is no other admin to do it', async () => {
+        const adjustOwn = () =>
+            act(company.hr, 'adjustLeaveBalance', { ...adjustment(1), employeeId: company.hr.id });
+        await company.changePerson(emil, { role: 'hr_admin' });
+        await expect(adjustOwn()).rejects.toMatchObject(refusal('ownBalance'));
+        await company.changePerson(emil, { status: 'disabled' });
+        await adjustOwn();
+        expect((await company.balance(company.hr)).entitled).toBe(11);
     });
 
     test('cannot give two types one name', async () => {

@@ -2,7 +2,7 @@
 import { eachDay, yearOf } from '../days.js';
 import { bookingsOn } from './days.js';
 
-/** One person's stretches of leave in the range, as `{ dates, half, isPending }`. Their days off break none. */
+/** One person's stretches of leave in the range, as `{ dates, half, isPending }`. A day off does not split one. */
 export const absencesIn = (leaveYears, { startDate, endDate }, showsPending) => {
     const absences = [];
     let current = null;

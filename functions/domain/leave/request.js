@@ -26,6 +26,15 @@ export const revocationInput = v.object({ id, employeeId: id, comment: reason })
 export const demandOpenDates = (organization, { startDate, endDate }) =>
     demandOpenMonths(organization, { from: startDate, to: endDate, field: 'startDate' });
 
+export const demandEmployed = (employee, { startDate, endDate }) => {
+    if (startDate < employee.startDate) {
+        refuse('leave.beforeStart', 'startDate', { date: employee.startDate });
+    }
+    if (endDate > employee.leftOn) {
+        refuse('leave.afterLeaving', 'endDate', { date: employee.leftOn });
+    }
+};
+
 const demandBookableDates = ({ organization, employee, books, today }, request) => {
     const years = openYears(today);
     if (yearOf(request.startDate) < years[0]) {
@@ -34,12 +43,7 @@ const demandBookableDates = ({ organization, employee, books, today }, request) 
     if (yearOf(request.endDate) > years.at(-1)) {
         refuse('leave.tooFarAhead', 'endDate', { year: years.at(-1) });
     }
-    if (request.startDate < employee.startDate) {
-        refuse('leave.beforeStart', 'startDate', { date: employee.startDate });
-    }
-    if (request.endDate > employee.leftOn) {
-        refuse('leave.afterLeaving', 'endDate', { date: employee.leftOn });
-    }
+    demandEmployed(employee, request);
     demandOpenDates(organization, request);
     const date = firstOverlap(books, request);
     if (date) {

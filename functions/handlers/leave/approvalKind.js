@@ -2,7 +2,7 @@
 import { itemOf } from '../../domain/catalog.js';
 import { balanceOf } from '../../domain/leave/balance.js';
 import { yearsOf } from '../../domain/leave/books.js';
-import { demandOpenDates } from '../../domain/leave/request.js';
+import { demandEmployed, demandOpenDates } from '../../domain/leave/request.js';
 import { bookRefs, requestRef, writeRequest } from './books.js';
 import { readAbsences, readTeam } from './whoIsOut.js';
 
@@ -15,7 +15,10 @@ export default {
     // The days were reserved on submitting, so the balance is not checked again.
     decide: (context, { requester, docs, status, comment }) => {
         const { organization, me, now } = context;
-        demandOpenDates(organization, docs.request);
+        if (status === 'approved') {
+            demandOpenDates(organization, docs.request);
+            demandEmployed(requester, docs.request);
+        }
         writeRequest(
             context,
             { ...docs, employee: requester },
@@ -29,7 +32,7 @@ export default {
 
     describe: async (context, { requester, docs: { request, ledger, leaveTypes } }) => {
         const type = itemOf(leaveTypes, request.leaveTypeId);
-        const { people } = await readTeam(context.org, requester);
+        const { people, cutAt } = await readTeam(context.org, requester);
         return {
             request,
             typeName: type.name,
@@ -42,6 +45,7 @@ export default {
                 people.filter(({ id }) => id !== requester.id),
                 request,
             ),
+            cutAt,
         };
     },
 };

@@ -36,7 +36,7 @@ export const inboxSummaryOf = (docs, request) => ({
     days: request.days,
 });
 
-const audited = ({ status, days, startDate, endDate }) => ({ status, days, startDate, endDate });
+const audited = ({ status, days }) => ({ status, days });
 
 /**
  * Applies `change` to `docs.request`, which is null for a new one, and keeps the books in step.
@@ -64,6 +64,7 @@ export const writeRequest = (context, docs, { change, step, notice }) => {
         kind,
         subject: docs.employee,
         label: typeNameOf(docs, after),
+        span: { from: after.startDate, to: after.endDate },
         before: before && audited(before),
         after: audited(after),
         reason: step.comment,

@@ -5,9 +5,23 @@ import { demandOpenDates, mayCancel, revocationInput } from '../../domain/leave/
 import { found, refuse } from '../../domain/refusal.js';
 import { HR, STAFF } from '../../domain/roles.js';
 import { withdrawApproval } from '../../lib/approvals/index.js';
+import { notify } from '../../lib/notify.js';
 import { readNamed } from '../../lib/store.js';
-import { dayIn } from '../../lib/zone.js';
+import { todayOf } from '../../lib/zone.js';
 import { bookRefs, requestRefs, writeRequest } from './books.js';
+
+// Whoever approved the leave, and the manager, have planned around it.
+const notifyPlanners = (context) => {
+    const { request, approval, employee } = context.docs;
+    const others = [request.approverId, employee.managerId].filter((id) => id && id !== context.me.id);
+    for (const id of new Set(others)) {
+        notify(context, id, {
+            kind: 'leave.cancelled',
+            title: `${employee.fullName}’s approved leave was cancelled`,
+            ...(approval ? { targetRoute: 'Approval', targetId: approval.id } : { targetRoute: 'WhoIsOut' }),
+        });
+    }
+};
 
 const cancel = async (context, { isAllowed, comment = null, notice }) => {
     const { tx, org, organization, docs } = context;
@@ -18,7 +32,10 @@ const cancel = async (context, { isAllowed, comment = null, notice }) => {
     if (!isAllowed(request)) {
         refuse(holdsDays(request) ? 'leave.alreadyBegun' : 'leave.alreadyRejected');
     }
-    demandOpenDates(organization, request);
+    const wasApproved = request.status === 'approved';
+    if (wasApproved) {
+        demandOpenDates(organization, request);
+    }
     const books = await readNamed(tx, bookRefs(org, request.employeeId, request));
     writeRequest(
         context,
@@ -30,16 +47,16 @@ const cancel = async (context, { isAllowed, comment = null, notice }) => {
         },
     );
     withdrawApproval(context, docs.approval);
+    if (wasApproved) {
+        notifyPlanners(context);
+    }
 };
 
 export const cancelOwnLeave = {
     access: STAFF,
     input: idInput,
     reads: ({ org, caller, input }) => requestRefs(org, caller.employeeId, input.id),
-    run: (context) => {
-        const today = dayIn(context.organization.timezone, context.now);
-        return cancel(context, { isAllowed: (request) => mayCancel(request, today) });
-    },
+    run: (context) => cancel(context, { isAllowed: (request) => mayCancel(request, todayOf(context)) }),
 };
 
 export const revokeLeave = {

@@ -58,7 +58,7 @@ const payRefund = async (context, change, request) => {
     }
 };
 
-/** Each request has a transaction of its own. One person's take turns, because they share a ledger. */
+/** Each request has a transaction of its own. One person's run in turn, as they share a ledger. */
 export const payRefunds = async (context, change) => {
     for (const people of chunksOf(await findAffected(context, change), PEOPLE_AT_ONCE)) {
         await Promise.all(

@@ -7,7 +7,7 @@ import { found, refuse } from '../../domain/refusal.js';
 import { HR, STAFF } from '../../domain/roles.js';
 import { scheduleOf } from '../../domain/workdays.js';
 import { openApproval, readRouting } from '../../lib/approvals/index.js';
-import { dayIn } from '../../lib/zone.js';
+import { todayOf } from '../../lib/zone.js';
 import { bookRefs, booksIn, inboxSummaryOf, requestRef, writeRequest } from './books.js';
 import { daysInWords } from './words.js';
 
@@ -17,7 +17,16 @@ const refsFor = (org, employeeId, input) => ({
     ...bookRefs(org, employeeId, input),
 });
 
-const checkedRequest = ({ org, organization, docs, input, now }, employee) => {
+// After a lost reply the form is still open, and what it sends next may have been edited.
+const isRetry = ({ docs: { request }, input }) => {
+    if (request && Object.keys(input).some((field) => input[field] !== request[field])) {
+        refuse('leave.alreadySent');
+    }
+    return Boolean(request);
+};
+
+const checkedRequest = (context, employee) => {
+    const { org, organization, docs, input } = context;
     const type = found(itemOf(docs.leaveTypes, input.leaveTypeId), 'leaveTypeId');
     const request = {
         ...input,
@@ -30,7 +39,7 @@ const checkedRequest = ({ org, organization, docs, input, now }, employee) => {
         decidedAt: null,
         comment: null,
     };
-    const today = dayIn(organization.timezone, now);
+    const today = todayOf(context);
     demandBookable({ organization, employee, type, today, books: booksIn(docs, input) }, request);
     return type.requiresReason && !input.reason ? refuse('leave.reasonRequired', 'reason') : request;
 };
@@ -42,7 +51,7 @@ export const applyForLeave = {
     reads: ({ org, caller, input }) => refsFor(org, caller.employeeId, input),
     run: async (context) => {
         const { docs, me } = context;
-        if (docs.request) {
+        if (isRetry(context)) {
             return { days: docs.request.days, approvalId: docs.request.approvalId };
         }
         const request = checkedRequest(context, me);
@@ -78,7 +87,7 @@ export const recordLeave = {
         if (input.employeeId === me.id) {
             refuse('leave.ownRecord');
         }
-        if (docs.request) {
+        if (isRetry(context)) {
             return;
         }
         const request = checkedRequest(context, found(docs.employee, 'employeeId'));

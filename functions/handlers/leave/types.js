@@ -6,7 +6,7 @@ import { MOST_LEAVE_TYPES, leaveTypeInput, revisedType } from '../../domain/leav
 import { HR } from '../../domain/roles.js';
 import { audit } from '../../lib/audit.js';
 import { putCatalogItem } from '../../lib/catalog.js';
-import { dayIn } from '../../lib/zone.js';
+import { todayOf } from '../../lib/zone.js';
 import { demandPlaceFor } from './catalogRules.js';
 
 const settingsOf = ({ id, orgId, order, firstYear, pastTerms, ...settings }) => settings;
@@ -16,7 +16,7 @@ export const saveLeaveType = {
     input: leaveTypeInput,
     reads: ({ org }) => ({ leaveTypes: org.catalog('leaveTypes') }),
     run: (context) => {
-        const { input, docs, organization, now } = context;
+        const { input, docs } = context;
         const stored = itemOf(docs.leaveTypes, input.id);
         const before = stored && settingsOf(stored);
         const after = settingsOf(input);
@@ -24,11 +24,7 @@ export const saveLeaveType = {
             return;
         }
         demandPlaceFor(docs.leaveTypes, input, MOST_LEAVE_TYPES);
-        putCatalogItem(
-            context,
-            'leaveTypes',
-            revisedType(docs.leaveTypes, input, yearOf(dayIn(organization.timezone, now))),
-        );
+        putCatalogItem(context, 'leaveTypes', revisedType(docs.leaveTypes, input, yearOf(todayOf(context))));
         audit(context, {
             kind: stored ? 'leave.typeChanged' : 'leave.typeAdded',
             label: input.name,
