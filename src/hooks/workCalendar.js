@@ -1,17 +1,14 @@
 // Which of a person's days are working days, holidays or leave.
 import { eachDay, yearOf } from '@staffroom/functions/domain/days';
-import { approvedPortionOn } from '@staffroom/functions/domain/leave/days';
+import { describeDay } from '@staffroom/functions/domain/leave/days';
 import { leaveYear } from '@staffroom/functions/domain/sources/leave';
 import { employee } from '@staffroom/functions/domain/sources/organization';
-import { kindOfDay, scheduleOf } from '@staffroom/functions/domain/workdays';
+import { scheduleOf } from '@staffroom/functions/domain/workdays';
 import { combined } from './combined';
 import { useLive } from './data';
 import { useCatalog, useOrganization } from './session';
 
-/**
- * Its data maps each day from `from` to `to`, at most a year apart, to `{ kind, holiday, leave }`: the
- * kind of day, the holiday's name or null, and how much of it is approved leave.
- */
+/** Its data maps each day from `from` to `to`, at most a year apart, to what `describeDay` gives. */
 export const useWorkCalendar = ({ employeeId, from, to }) => {
     const person = employeeId ? { employeeId } : {};
     const queries = {
@@ -23,11 +20,8 @@ export const useWorkCalendar = ({ employeeId, from, to }) => {
     };
     return combined(queries, ({ firstYear, lastYear, ...records }) => {
         const schedule = scheduleOf(records);
-        const describe = (day) => ({
-            kind: kindOfDay(schedule, day),
-            holiday: schedule.holidays[day] ?? null,
-            leave: approvedPortionOn(yearOf(day) === yearOf(from) ? firstYear : lastYear, day),
-        });
+        const describe = (day) =>
+            describeDay(schedule, yearOf(day) === yearOf(from) ? firstYear : lastYear, day);
         return Object.fromEntries(eachDay(from, to).map((day) => [day, describe(day)]));
     });
 };

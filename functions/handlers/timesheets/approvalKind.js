@@ -1,9 +1,9 @@
 // How the inbox decides a submitted week. A rejected one is a draft again.
 import { workedOn } from '../../domain/attendance/month.js';
 import { midnightOf, monthOf, yearOf } from '../../domain/days.js';
-import { approvedPortionOn } from '../../domain/leave/days.js';
+import { describeDay } from '../../domain/leave/days.js';
 import { daysOfWeek, monthToCountIn } from '../../domain/timesheets/week.js';
-import { kindOfDay, scheduleOf } from '../../domain/workdays.js';
+import { scheduleOf } from '../../domain/workdays.js';
 import { db } from '../../lib/admin.js';
 import { audit } from '../../lib/audit.js';
 import { notify } from '../../lib/notify.js';
@@ -57,9 +57,7 @@ const describe = async ({ org, organization }, { approval, requester: employee }
     return {
         days: days.map((day) => ({
             day,
-            kind: kindOfDay(schedule, day),
-            holiday: schedule.holidays[day] ?? null,
-            leave: approvedPortionOn(periods[yearOf(day)], day),
+            ...describeDay(schedule, periods[yearOf(day)], day),
             clocked: workedOn(periods[monthOf(day)], day),
         })),
     };
