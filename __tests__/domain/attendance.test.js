@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { presenceOf } from '../../functions/domain/attendance/clock';
+import { presenceOf, slotFor } from '../../functions/domain/attendance/clock';
 import { coordinatesText, parseCoordinates } from '../../functions/domain/attendance/coordinates';
 import { demandOrder } from '../../functions/domain/attendance/corrections';
 import { placeForEvent } from '../../functions/domain/attendance/fix';
@@ -145,6 +145,16 @@ describe('the attendance rate', () => {
         expect(rateOn(1, { attended: [1] })).toBe(1);
         expect(rateOn(2, {})).toBe(0);
     });
+});
+
+test('a day holds 24 shifts, and no more', () => {
+    const today = '2027-03-01';
+    const clockInAfter = (count) => () => {
+        const clock = { day: today, shifts: Array(count).fill({ in: {}, out: {} }) };
+        slotFor('in', { clock, organization: { closedMonths: [] }, today });
+    };
+    expect(clockInAfter(23)).not.toThrow();
+    expect(clockInAfter(24)).toThrow('attendance.tooManyShifts');
 });
 
 test('no series of accepted corrections breaks the in/out order', () => {

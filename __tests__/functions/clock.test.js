@@ -1,5 +1,4 @@
 import { Transaction } from 'firebase-admin/firestore';
-import { MOST_SHIFTS_A_DAY } from '../../functions/domain/attendance/shifts';
 import { db } from '../../functions/lib/admin';
 import { readList, readOne } from '../../functions/lib/store';
 import { SITE, createTeamWithSite } from './attendanceTeam';
@@ -117,15 +116,6 @@ test('a clock-out is taken for 16 hours, and no longer', async () => {
         code: 'attendance.leavingTimeNeeded',
     });
     expect(await worker.hours('2026-06-02')).toBe(0);
-});
-
-test('a day holds a bounded number of shifts', async () => {
-    for (let minute = 10; minute < 10 + MOST_SHIFTS_A_DAY; minute++) {
-        await worker.work(`2026-06-01 09:${minute}`, `2026-06-01 09:${minute + 1}`);
-    }
-    await expect(worker.clock('in', '2026-06-01 11:00')).rejects.toMatchObject({
-        code: 'attendance.tooManyShifts',
-    });
 });
 
 describe('sites', () => {

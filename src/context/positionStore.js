@@ -1,5 +1,6 @@
 // Where the phone is. It is held in memory only.
 import { create } from 'zustand';
+import { onSignOut } from './sessionStore';
 
 export const usePositionStore = create(() => ({
     /** The latest `{ lat, lng, accuracyM, mocked, takenAt }`, whether or not it is good enough to clock with. */
@@ -8,3 +9,5 @@ export const usePositionStore = create(() => ({
     obstacle: null,
     isSearching: false,
 }));
+
+onSignOut(() => usePositionStore.setState(usePositionStore.getInitialState()));

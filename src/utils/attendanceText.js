@@ -23,7 +23,7 @@ export const spanText = (shifts, day) => {
     return out ? `${from} – ${stampTime(out, day)}` : t('attendance.since', { time: from });
 };
 
-export const distanceText = (metres) =>
+const distanceText = (metres) =>
     Math.round(metres) < 1000
         ? t('attendance.metres', { distance: Math.round(metres) })
         : t('attendance.kilometres', { distance: formatNumber(metres / 1000, { maximumFractionDigits: 1 }) });

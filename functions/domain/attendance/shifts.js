@@ -5,7 +5,7 @@ import { HOUR, MINUTE, dayAt } from '../days.js';
 export const EVENT_TYPES = ['in', 'out'];
 
 /** A shift that stays open for longer earns hours only through a correction. */
-export const LONGEST_SHIFT = 16 * HOUR;
+const LONGEST_SHIFT = 16 * HOUR;
 
 export const MOST_SHIFTS_A_DAY = 24;
 

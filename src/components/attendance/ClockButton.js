@@ -15,7 +15,7 @@ const NextEvent = ({ clock, ignoresTaps }) => {
     const event = useNextClockEvent(clock);
     return (
         <>
-            <PositionFailure failure={event.failure} onRetry={event.tap} onCured={event.forgetFailure} />
+            <PositionFailure failure={event.failure} onRetry={event.tap} onPermitted={event.forgetFailure} />
             {isOnline ? null : (
                 <Text variant="detail" centered>
                     {t('attendance.needsConnection')}

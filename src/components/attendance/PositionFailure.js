@@ -8,15 +8,15 @@ import { Callout, FailureNote } from '../kit';
 
 const PERMISSION_REFUSALS = ['attendance.denied', 'attendance.approximate'];
 
-const PositionFailure = ({ failure, onRetry, onCured }) => {
+const PositionFailure = ({ failure, onRetry, onPermitted }) => {
     const { t } = useTranslation();
     const lacksPermission = PERMISSION_REFUSALS.includes(failure?.code);
-    const isCured = usePositionStore(({ obstacle }) => lacksPermission && !obstacle);
+    const isNowPermitted = usePositionStore(({ obstacle }) => lacksPermission && !obstacle);
     useEffect(() => {
-        if (isCured) {
-            onCured();
+        if (isNowPermitted) {
+            onPermitted();
         }
-    }, [isCured, onCured]);
+    }, [isNowPermitted, onPermitted]);
 
     return lacksPermission ? (
         <Callout

@@ -38,7 +38,7 @@ const CentreField = ({ form }) => {
                 autoCapitalize="none"
                 autoCorrect={false}
             />
-            <PositionFailure failure={fix.error} onCured={fix.reset} />
+            <PositionFailure failure={fix.error} onPermitted={fix.reset} />
             <Button
                 variant="secondary"
                 icon="crosshairs-gps"

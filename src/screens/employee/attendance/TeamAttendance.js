@@ -27,10 +27,14 @@ const TeamAttendance = ({ toolbar, ...page }) => {
     const [search, setSearch] = useState('');
     const { query, matches, whole } = useTeamClocks(search);
 
-    const isCounted = whole?.length > 0;
     const overview = (
         <Panel>
-            {isCounted ? <Headcount people={whole} present={present} /> : null}
+            {whole ? <Headcount people={whole} present={present} /> : null}
+            <ListRow
+                icon="beach"
+                title={t('leave.out.title')}
+                onPress={() => navigation.navigate('WhoIsOut')}
+            />
             {isHr ? (
                 <ListRow
                     icon="clock-alert-outline"
@@ -52,7 +56,7 @@ const TeamAttendance = ({ toolbar, ...page }) => {
             }
             query={query}
             items={matches}
-            header={!search && (isCounted || isHr) ? overview : null}
+            header={!search && matches?.length > 0 ? overview : null}
             renderRow={(person) => (
                 <TeamRow
                     person={person}

@@ -1,6 +1,6 @@
 // One's own timesheet for the week that `id`, a date, falls in, or for this week.
 import { isDay } from '@staffroom/functions/domain/days';
-import { weekStartOf } from '@staffroom/functions/domain/timesheets/week';
+import { furthestWeekOn, weekStartOf } from '@staffroom/functions/domain/timesheets/week';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import InboxRow from '../../../components/approvals/InboxRow';
@@ -28,7 +28,8 @@ const footerFor = (sheet, { days, refusal }) => {
 const TimesheetScreen = ({ navigation, route }) => {
     const { t } = useTranslation();
     const thisWeek = weekStartOf(useToday());
-    const weekStart = isDay(route.params?.id) ? weekStartOf(route.params.id) : thisWeek;
+    const wanted = isDay(route.params?.id) && weekStartOf(route.params.id);
+    const weekStart = wanted && wanted <= furthestWeekOn(thisWeek) ? wanted : thisWeek;
     const sheet = useSheet(weekStart);
     const days = useWeekDays(weekStart);
     const refusal = useDraftRefusal(weekStart);
