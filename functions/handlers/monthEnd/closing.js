@@ -4,19 +4,19 @@ import { monthInput, obstacleToClosing, reopeningInput } from '../../domain/mont
 import { refuse } from '../../domain/refusal.js';
 import { HR } from '../../domain/roles.js';
 import { audit } from '../../lib/audit.js';
-import { dayIn } from '../../lib/zone.js';
+import { todayOf } from '../../lib/zone.js';
 import { readMissingClockOuts } from './review.js';
 
 export const closeMonth = {
     access: HR,
     input: monthInput,
     run: async (context) => {
-        const { tx, org, organization, now } = context;
+        const { tx, org, organization } = context;
         const { month } = context.input;
         if (organization.closedMonths.includes(month)) {
             return;
         }
-        const today = dayIn(organization.timezone, now);
+        const today = todayOf(context);
         const missingClockOuts = await readMissingClockOuts(context, today);
         const obstacle = obstacleToClosing(month, { today, missingClockOuts });
         if (obstacle) {

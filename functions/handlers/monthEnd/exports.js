@@ -8,7 +8,7 @@ import { HR } from '../../domain/roles.js';
 import { employeesByName } from '../../domain/sources/people.js';
 import { audit } from '../../lib/audit.js';
 import { readPage } from '../../lib/pages.js';
-import { dayIn, utcOffsetAt } from '../../lib/zone.js';
+import { todayOf, utcOffsetAt } from '../../lib/zone.js';
 import { readEntries, searchFor } from './auditLog.js';
 import { withRecords } from './records.js';
 
@@ -42,7 +42,7 @@ export const startExport = {
 
 const scopeOf = ({ organization, docs: { started, departments, holidays } }) => {
     const { month, leaveTypes, startedAt: now } = started;
-    const today = dayIn(organization.timezone, now);
+    const today = todayOf({ organization, now });
     const year = started.year ?? yearOf(month ?? today);
     const utcOffset = utcOffsetAt(organization.timezone, now);
     return { month, year, today, now, utcOffset, organization, departments, holidays, leaveTypes };

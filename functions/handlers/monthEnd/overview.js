@@ -8,7 +8,7 @@ import { db } from '../../lib/admin.js';
 import { readRouting } from '../../lib/approvals/index.js';
 import { factorsRef } from '../../lib/factors.js';
 import { readEach, readList } from '../../lib/store.js';
-import { dayIn } from '../../lib/zone.js';
+import { dayIn, todayOf } from '../../lib/zone.js';
 
 const MOST_ADMINS_CHECKED = 100;
 
@@ -45,7 +45,7 @@ export const listConcerns = {
             callerId: context.me.id,
             closedMonths,
             foundedOn: dayIn(timezone, createdAt),
-            today: dayIn(timezone, context.now),
+            today: todayOf(context),
         });
     },
 };

@@ -13,7 +13,7 @@ import { approvalsWaitingIn, handedInTimesheets } from '../../domain/sources/mon
 import { db } from '../../lib/admin.js';
 import { readPage } from '../../lib/pages.js';
 import { readList } from '../../lib/store.js';
-import { dayIn } from '../../lib/zone.js';
+import { todayOf } from '../../lib/zone.js';
 import { readById } from './records.js';
 
 export const readMissingClockOuts = async ({ tx = db, org, input: { month } }, today) => {
@@ -28,10 +28,10 @@ export const reviewMonth = {
     input: monthInput,
     transaction: false,
     run: async (context) => {
-        const { org, organization, input, now } = context;
+        const { org, input } = context;
         const days = { from: firstDayOf(input.month), to: lastDayOf(input.month) };
         const [missingClockOuts, approvals] = await Promise.all([
-            readMissingClockOuts(context, dayIn(organization.timezone, now)),
+            readMissingClockOuts(context, todayOf(context)),
             readList(db, approvalsWaitingIn({ orgId: org.id, ...days })),
         ]);
         return { missingClockOuts, approvals };
