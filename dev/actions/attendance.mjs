@@ -9,7 +9,14 @@ const site = () => ({ name: unique('Depot'), ...PLACE, radiusM: 100 });
 
 const missedShift = () => {
     const day = addDays(today(), -2);
-    return { day, inTime: '09:00', outDay: day, outTime: '17:00', reason: 'My phone was flat' };
+    return {
+        day,
+        inTime: '09:00',
+        outDay: day,
+        outTime: '17:00',
+        removes: false,
+        reason: 'My phone was flat',
+    };
 };
 
 export const recordClockEvent = byNewcomer(() => ({

@@ -1,6 +1,9 @@
 // Valid calls of the timesheets' actions.
+import { randomUUID } from 'node:crypto';
 import { byNewcomer, thisWeek } from './setUp.mjs';
 
-export const saveTimesheet = byNewcomer(thisWeek);
+const firstDraft = () => ({ ...thisWeek(), draft: { id: randomUUID(), basedOn: 0 } });
 
-export const submitTimesheet = byNewcomer(thisWeek);
+export const saveTimesheet = byNewcomer(firstDraft);
+
+export const submitTimesheet = byNewcomer(firstDraft);

@@ -9,7 +9,7 @@ import { malformationsOf, mutated, odditiesOf } from './mutations.mjs';
 import { inTurn, replyTo, shuffled, tally, unlessEqual } from './tools.mjs';
 
 // A company is read whole around each refusal, so it is replaced before it grows.
-const CALLS_PER_COMPANY = 12;
+const CALLS_PER_COMPANY = 25;
 
 const sceneMaker = () => {
     let team;
@@ -54,10 +54,8 @@ const tryAction = async (name, { malformed, odd, seed }, newScene) => {
         await liftLimit(scene.call.caller, name);
         const reply = await send(scene.call, mutation);
         replies.push(reply);
-        if (reply.status === 200) {
-            scene = null;
-        } else if (reply.code === 'security.wrongCode') {
-            // The one refusal that is meant to write: it counts towards the lock.
+        // A wrong code is the one refusal that is meant to write: it counts towards the lock.
+        if (reply.status === 200 || reply.code === 'security.wrongCode') {
             scene = null;
         } else {
             faults.push(...reply.faults, ...(await scene.checkUnchanged(reply.what)));

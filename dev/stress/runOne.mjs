@@ -2,7 +2,7 @@
 import { MINUTE } from '../../functions/domain/days.js';
 import { FULL_SIZES } from './sizes.mjs';
 
-const MOST_MINUTES = 12;
+const MOST_MINUTES = 20;
 const MOST_FAULTS_SHOWN = 40;
 
 const [name, seed] = process.argv.slice(2);

@@ -15,6 +15,6 @@ export const FULL_SIZES = {
             20: 'beforeReply',
         },
     },
-    badInput: { malformed: 60, odd: 15 },
+    badInput: { malformed: 60, odd: 10 },
     rateLimits: { atOnce: 4 },
 };

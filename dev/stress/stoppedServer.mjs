@@ -65,32 +65,25 @@ const payroll = async (scene) => {
     ];
 };
 
+const emailsOf = (records) => records.map(({ email }) => email);
+
 const employeeImport = async (scene) => {
-    const { org, hr, crowd } = scene;
+    const { org, hr, steadyHr, crowd } = scene;
     const emails = crowd.map(newEmail);
     const file = csvFile([
         ['Name', 'Email'],
         ...emails.map((email, number) => [`Newcomer ${number}`, email]),
     ]);
-    const { unsentCount } = await importFile(hr, { kind: 'employees', file });
-    // What the app tells HR to do about invitations that did not go out.
-    if (unsentCount > 0) {
-        await importFile(hr, { kind: 'employees', file });
-    }
+    const { unconfirmed } = await importFile(hr, { kind: 'employees', file });
+    await importFile(steadyHr, { kind: 'employees', file });
     const employees = await readGroup(org, 'employees');
     const mails = (await inTurn(emails, (email) => mailsTo(email))).flat();
+    // A mail cannot be part of a commit, so HR is shown whose may not have gone out.
+    const shownToHr = employees.filter(({ id }) => unconfirmed.some((entry) => entry.id === id));
     const { byStatus } = await readOne(db, org.catalog('headcount'));
     return [
-        unlessOneEach(
-            'records',
-            emails,
-            employees.map(({ email }) => email),
-        ),
-        unlessOneEach(
-            'invitations',
-            emails,
-            mails.map(({ email }) => email),
-        ),
+        unlessOneEach('records', emails, emailsOf(employees)),
+        unlessOneEach('invitations, mailed or shown to HR', emails, emailsOf([...mails, ...shownToHr])),
         unlessEqual('Invited in the headcount', byStatus.invited, emails.length),
         await checkAudit(scene, 'people.added', emails.length),
     ];
