@@ -1,4 +1,11 @@
-import { HR_DESK, countWaiting, isApprover, mayDecide, queueFor } from '../../functions/domain/approvers.js';
+import {
+    HR_DESK,
+    approversOf,
+    countWaiting,
+    isApprover,
+    mayDecide,
+    queueFor,
+} from '../../functions/domain/approvers.js';
 
 const person = (id, fields) => ({ id, role: 'employee', status: 'active', ...fields });
 
@@ -9,13 +16,17 @@ const deputy = person('deputy');
 const admin = person('admin', { role: 'hr_admin' });
 const standIn = { id: 'deputy', from: '2027-03-08', to: '2027-03-12' };
 
+/** Also checks that those who are named and notified are exactly those who may decide. */
 const decidersOf = (parties, today = '2027-03-01') => {
     const routing = { requester, ...parties };
     const { id, ownerId } = queueFor(routing);
     const queue = { id, ownerId, standIn: id === 'manager' ? (parties.standIn ?? standIn) : null };
-    return [requester, manager, assignee, deputy, admin]
+    const ids = [requester, manager, assignee, deputy, admin]
         .filter((each) => mayDecide(each, { ...routing, queue }, today))
         .map((each) => each.id);
+    const named = approversOf({ ...routing, queue, admins: { admin: 'Hana Reyes' } }, today);
+    expect(named.map((each) => each.id)).toEqual(ids);
+    return ids;
 };
 
 test('the assignee comes first, then the manager, then HR', () => {

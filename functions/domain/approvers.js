@@ -17,6 +17,10 @@ export const queueFor = ({ requester, assignee, manager }) => {
     return { id: ownerId, ownerId };
 };
 
+/** The person whose queue it is. HR's has none. */
+export const ownerOf = ({ assignee, manager, queue }) =>
+    [assignee, manager].find((person) => person?.id === queue.ownerId);
+
 /** The names under which a person owns queues. */
 export const ownerIdsOf = ({ id, role }) => (role === HR_ADMIN ? [id, HR_DESK] : [id]);
 
@@ -27,6 +31,15 @@ export const serves = (person, queue, today) =>
 
 export const mayDecide = (person, { requester, queue }, today) =>
     person.status === 'active' && person.id !== requester.id && serves(person, queue, today);
+
+/** Everyone who may decide today, each with an `id` and `fullName`. `admins` maps the active ones' ids to names. */
+export const approversOf = ({ requester, assignee, manager, queue, admins = {} }, today) => {
+    const candidates =
+        queue.ownerId === HR_DESK
+            ? Object.entries(admins).map(([id, fullName]) => ({ id, fullName }))
+            : [ownerOf({ assignee, manager, queue }), standInOn(queue, today)];
+    return candidates.filter((person) => person && person.id !== requester.id);
+};
 
 /** How many requests of each kind wait for a person, given the queues that they watch. */
 export const countWaiting = (person, queues, today) => {

@@ -1,7 +1,7 @@
 // A person's balances and requests, and the changes to them.
 import { itemOf } from '@staffroom/functions/domain/catalog';
 import { yearOf } from '@staffroom/functions/domain/days';
-import { adjustmentInput } from '@staffroom/functions/domain/leave/adjustment';
+import { adjustmentInput, mayAdjust } from '@staffroom/functions/domain/leave/adjustment';
 import { balancesOf } from '@staffroom/functions/domain/leave/balance';
 import { previewLeave } from '@staffroom/functions/domain/leave/preview';
 import { leaveRequestInput, revocationInput } from '@staffroom/functions/domain/leave/request';
@@ -20,7 +20,7 @@ import { newId } from '../utils/newId';
 import { combined } from './combined';
 import { useAction, useAnswer, useLive, useLivePages } from './data';
 import { useActionForm } from './form';
-import { useAccount, useCatalog, useOrganization, useToday } from './session';
+import { useAccount, useCatalog, useIsHr, useOrganization, useToday } from './session';
 
 export const useThisYear = () => yearOf(useToday());
 
@@ -105,6 +105,13 @@ export const useRevokeLeaveForm = ({ id, employeeId }, onDone) =>
         outdates: WHO_IS_OUT,
         onDone,
     });
+
+export const useMayAdjust = (employeeId) => {
+    const myId = useAccount().employeeId;
+    const isHr = useIsHr();
+    const headcount = useCatalog('headcount', { enabled: isHr }).data;
+    return isHr && Boolean(headcount) && mayAdjust(myId, employeeId, headcount);
+};
 
 /** A phone's number pad has no minus sign, so `isDeduction` supplies it. */
 export const useAdjustmentForm = ({ employeeId, leaveTypeId, year }, isDeduction, onDone) =>

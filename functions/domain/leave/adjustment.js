@@ -19,6 +19,10 @@ export const adjustmentInput = v.object({
     reason: text(200),
 });
 
+/** An admin adjusts their own balance only while there is no other admin to ask. */
+export const mayAdjust = (adminId, employeeId, { admins = {} }) =>
+    employeeId !== adminId || Object.keys(admins).every((each) => each === adminId);
+
 /** Gives the ledger with the adjustment in it, or refuses. */
 export const adjustedLedger = ({ ledger, ...account }, adjustment) => {
     if (!openYears(account.today).includes(adjustment.year)) {

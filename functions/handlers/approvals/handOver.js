@@ -7,7 +7,7 @@ import { HR, STAFF } from '../../domain/roles.js';
 import { queuesCoveredBy } from '../../domain/sources/approvals.js';
 import { notifyApprovers } from '../../lib/approvals/index.js';
 import { queueRef, storeApproval, storeStandIn } from '../../lib/approvals/queues.js';
-import { readApprovers, readRoutingOf, routedFields } from '../../lib/approvals/routing.js';
+import { readRoutingOf, routedFields } from '../../lib/approvals/routing.js';
 import { audit } from '../../lib/audit.js';
 import { notify } from '../../lib/notify.js';
 import { readList } from '../../lib/store.js';
@@ -45,10 +45,9 @@ export const reassignApproval = {
         if (assigneeId) {
             demandActive(routing.assignee, 'assigneeId');
         }
-        const approvers = await readApprovers(context, routing);
         const after = { ...approval, ...routedFields(routing) };
         storeApproval(context, approval, after);
-        notifyApprovers(context, approvers, {
+        notifyApprovers(context, routing, {
             id: approval.id,
             title: `A request from ${after.fullName} was passed to you`,
         });

@@ -7,7 +7,7 @@ import { forbid, found } from '../../domain/refusal.js';
 import { HR_ADMIN, STAFF } from '../../domain/roles.js';
 import { decidedApprovals, waitingApprovals, watchedQueues } from '../../domain/sources/approvals.js';
 import { db } from '../../lib/admin.js';
-import { readApprovers, readRouting, readRoutingOf } from '../../lib/approvals/routing.js';
+import { readRouting, readRoutingOf } from '../../lib/approvals/routing.js';
 import { readPage } from '../../lib/pages.js';
 import { readList } from '../../lib/store.js';
 import { todayOf } from '../../lib/zone.js';
@@ -53,7 +53,7 @@ const demandMayView = (context, approval, routing) => {
     }
 };
 
-const namesOf = ({ queue }, approvers) => ({
+const namesOf = ({ queue, approvers }) => ({
     isHr: queue.ownerId === HR_DESK,
     names: approvers.map(({ fullName }) => fullName),
 });
@@ -85,12 +85,11 @@ export const findApprovers = {
     transaction: false,
     run: async (context) => {
         if (!context.input.id) {
-            const routing = await readRouting(context, context.me);
-            return namesOf(routing, routing.approvers);
+            return namesOf(await readRouting(context, context.me));
         }
         const approval = found(context.docs.approval);
         const routing = await readRoutingOf(context, approval);
         demandMayView(context, approval, routing);
-        return namesOf(routing, await readApprovers(context, routing));
+        return namesOf(routing);
     },
 };

@@ -1,24 +1,14 @@
 // Adding days to someone's balance, or taking days from it.
 import { itemOf } from '../../domain/catalog.js';
-import { adjustedLedger, adjustmentInput } from '../../domain/leave/adjustment.js';
+import { adjustedLedger, adjustmentInput, mayAdjust } from '../../domain/leave/adjustment.js';
 import { balanceOf } from '../../domain/leave/balance.js';
 import { found, refuse } from '../../domain/refusal.js';
 import { HR } from '../../domain/roles.js';
-import { activeAdmins } from '../../domain/sources/people.js';
 import { audit } from '../../lib/audit.js';
 import { ledgerRef, writeLedger } from '../../lib/leaveLedger.js';
 import { notify } from '../../lib/notify.js';
-import { readList } from '../../lib/store.js';
 import { todayOf } from '../../lib/zone.js';
 import { daysInWords } from './words.js';
-
-// The only admin has nobody else to ask, and the audit log shows what they did.
-const demandOnlyAdmin = async ({ tx, org }) => {
-    const admins = await readList(tx, activeAdmins({ orgId: org.id, limit: 2 }));
-    if (admins.length > 1) {
-        refuse('leave.ownBalance');
-    }
-};
 
 export const adjustLeaveBalance = {
     access: HR,
@@ -26,17 +16,18 @@ export const adjustLeaveBalance = {
     reads: ({ org, input }) => ({
         employee: org.employee(input.employeeId),
         ledger: ledgerRef(org, input.employeeId),
+        headcount: org.catalog('headcount'),
         leaveTypes: org.catalog('leaveTypes'),
     }),
-    run: async (context) => {
+    run: (context) => {
         const { docs, me, now } = context;
         const { employeeId, ...adjustment } = context.input;
         const { year, days, reason } = adjustment;
         if (docs.ledger?.adjustments.some(({ id }) => id === adjustment.id)) {
             return;
         }
-        if (employeeId === me.id) {
-            await demandOnlyAdmin(context);
+        if (!mayAdjust(me.id, employeeId, docs.headcount)) {
+            refuse('leave.ownBalance');
         }
         const employee = found(docs.employee, 'employeeId');
         const type = found(itemOf(docs.leaveTypes, adjustment.leaveTypeId), 'leaveTypeId');

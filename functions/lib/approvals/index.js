@@ -7,14 +7,16 @@ import { routedFields } from './routing.js';
 export { prepareRerouting } from './rerouting.js';
 export { readRouting } from './routing.js';
 
+const MOST_NOTIFIED = 20;
+
 /** Derived from the request, so that both can be read in the same round trip. */
 export const approvalRef = (org, { kind, employeeId, requestId }) => {
     const hash = createHash('sha256').update(`${kind}/${employeeId}/${requestId}`);
     return org.doc('approvals', hash.digest('hex').slice(0, 32));
 };
 
-export const notifyApprovers = (context, approvers, { id, title }) =>
-    approvers.forEach((approver) =>
+export const notifyApprovers = (context, { approvers }, { id, title }) =>
+    approvers.slice(0, MOST_NOTIFIED).forEach((approver) =>
         notify(context, approver.id, {
             kind: 'approvals.waiting',
             title,
@@ -40,7 +42,7 @@ export const openApproval = (context, routing, { kind, requestId, firstDay, last
         submittedAt: context.now,
         ...routedFields(routing),
     });
-    notifyApprovers(context, routing.approvers, { id, title });
+    notifyApprovers(context, routing, { id, title });
     return id;
 };
 

@@ -1,60 +1,44 @@
-// Reads what the who-may-decide rule needs. A routing is `{ requester, manager, assignee, queue }`.
-import { HR_DESK, mayDecide, queueFor, standInOn } from '../../domain/approvers.js';
-import { activeAdmins } from '../../domain/sources/people.js';
+// Reads what the who-may-decide rule needs. A routing is `{ requester, manager, assignee, queue, approvers }`.
+import { approversOf, ownerOf, queueFor } from '../../domain/approvers.js';
 import { db } from '../admin.js';
-import { readList, readNamed, readOne } from '../store.js';
+import { readNamed } from '../store.js';
 import { todayOf } from '../zone.js';
 import { queueRef } from './queues.js';
 
-const MOST_ADMINS_NOTIFIED = 20;
-
-const readPeople = async ({ org, tx = db }, { requester, employeeId, managerId, assigneeId }) => {
-    const [people, managersQueue] = await Promise.all([
+const readRoutingFor = async (context, { requester, employeeId, managerId, assigneeId }) => {
+    const { org, tx = db } = context;
+    const [people, { managersQueue, headcount }] = await Promise.all([
         readNamed(tx, {
             requester: !requester && org.employee(employeeId),
             manager: managerId && org.employee(managerId),
             assignee: assigneeId && org.employee(assigneeId),
         }),
-        // Outside the transaction, because its lock would make a team's requests wait for each other.
-        managerId && readOne(db, queueRef(org, managerId)),
+        // Outside the transaction, because its locks would make colleagues' requests wait for each other.
+        readNamed(db, {
+            managersQueue: managerId && queueRef(org, managerId),
+            headcount: org.catalog('headcount'),
+        }),
     ]);
-    const routing = { ...people, requester: requester ?? people.requester };
-    const queue = queueFor(routing);
-    return {
-        ...routing,
-        queue: { ...queue, standIn: queue.id === managerId ? managersQueue?.standIn : null },
-    };
+    const parties = { ...people, requester: requester ?? people.requester };
+    const { id, ownerId } = queueFor(parties);
+    // Disabling someone ends their standing in, so a stand-in on record is active.
+    const queue = { id, ownerId, standIn: id === managerId ? managersQueue?.standIn : null };
+    const approvers = approversOf({ ...parties, queue, admins: headcount.admins }, todayOf(context));
+    return { ...parties, queue, approvers };
 };
 
 /** One round trip. The approval's own `managerId` only saves a second one: the requester's record decides. */
 export const readRoutingOf = async (context, approval) => {
-    const routing = await readPeople(context, approval);
+    const routing = await readRoutingFor(context, approval);
     const { requester } = routing;
     return requester.managerId === approval.managerId
         ? routing
-        : readPeople(context, { ...approval, requester, managerId: requester.managerId });
+        : readRoutingFor(context, { ...approval, requester, managerId: requester.managerId });
 };
 
-const readCandidates = (context, { manager, assignee, queue }) => {
-    const { org, tx = db } = context;
-    if (queue.ownerId === HR_DESK) {
-        return readList(tx, activeAdmins({ orgId: org.id, limit: MOST_ADMINS_NOTIFIED }));
-    }
-    const owner = queue.id === manager?.id ? manager : assignee;
-    const standIn = standInOn(queue, todayOf(context));
-    // Disabling someone ends their standing in, so a stand-in on record is active.
-    return standIn ? [owner, { ...standIn, status: 'active' }] : [owner];
-};
-
-/** Everyone who may decide today, each with at least `id` and `fullName`. Only HR's queue costs a read. */
-export const readApprovers = async (context, routing) =>
-    (await readCandidates(context, routing)).filter((person) => mayDecide(person, routing, todayOf(context)));
-
-/** Where a new request of this employee would go, with its `approvers`. */
-export const readRouting = async (context, requester) => {
-    const routing = await readPeople(context, { requester, managerId: requester.managerId });
-    return { ...routing, approvers: await readApprovers(context, routing) };
-};
+/** Where a new request of this employee would go. One round trip. */
+export const readRouting = (context, requester) =>
+    readRoutingFor(context, { requester, managerId: requester.managerId });
 
 /** What an approval keeps of its routing, so that an inbox is one query. */
 export const routedFields = ({ requester, manager, assignee, queue }) => ({
@@ -66,5 +50,5 @@ export const routedFields = ({ requester, manager, assignee, queue }) => ({
     involvedIds: [requester.id, requester.managerId, assignee?.id].filter(Boolean),
     queueId: queue.id,
     ownerId: queue.ownerId,
-    ownerName: [assignee, manager].find((person) => person?.id === queue.ownerId)?.fullName ?? null,
+    ownerName: ownerOf({ assignee, manager, queue })?.fullName ?? null,
 });

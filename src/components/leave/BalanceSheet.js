@@ -1,8 +1,7 @@
 // Explains a balance, line by line. HR can adjust it from here.
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useThisYear } from '../../hooks/leave';
-import { useIsHr } from '../../hooks/session';
+import { useMayAdjust, useThisYear } from '../../hooks/leave';
 import { formatInstant, formatNumber, joinFacts } from '../../utils/format';
 import { BottomSheet, Button, ListRow, Panel, Text } from '../kit';
 import AdjustSheet from './AdjustSheet';
@@ -36,7 +35,7 @@ const LineRow = ({ line, year }) => {
 const BalanceSheet = ({ balance, onClose }) => {
     const { t } = useTranslation();
     const [isAdjusting, setIsAdjusting] = useState(false);
-    const isHr = useIsHr();
+    const mayAdjust = useMayAdjust(balance.employeeId);
     const { name, year, uncapped, used, pending, left } = balance;
     const lines = [...balance.lines, { kind: 'used', days: -used }, { kind: 'pending', days: -pending }];
     return (
@@ -44,7 +43,7 @@ const BalanceSheet = ({ balance, onClose }) => {
             title={joinFacts(name, year)}
             onClose={onClose}
             footer={
-                isHr && !uncapped ? (
+                mayAdjust && !uncapped ? (
                     <Button
                         variant="secondary"
                         label={t('leave.adjust.title')}
