@@ -7,7 +7,7 @@ import { contentOf, problemIn, rowsOf, timesheetInput } from '../../domain/times
 import { furthestWeekOn, isLocked, weekEndOf } from '../../domain/timesheets/week.js';
 import { openApproval, readRouting } from '../../lib/approvals/index.js';
 import { audit } from '../../lib/audit.js';
-import { dayIn } from '../../lib/zone.js';
+import { todayOf } from '../../lib/zone.js';
 import { demandAnOpenDay, demandClosedDaysKept } from './closedDays.js';
 
 const UNDECIDED = { comment: null, approverId: null, approverName: null, decidedAt: null };
@@ -30,7 +30,8 @@ const wasChangedElsewhere = ({ revision, draftId }, draft) =>
     Boolean(draft) && revision !== draft.basedOn && draftId !== draft.id;
 
 /** The caller's week with the input's hours, or null for a retry that finds it locked with those hours. */
-const filledIn = ({ org, me, organization, now, docs, input }) => {
+const filledIn = (context) => {
+    const { org, me, organization, docs, input } = context;
     const problem = problemIn(input);
     if (problem) {
         refuse(problem.code, problem.field, problem.params);
@@ -49,7 +50,7 @@ const filledIn = ({ org, me, organization, now, docs, input }) => {
     if (wasChangedElsewhere(before, draft)) {
         refuse('timesheets.changedElsewhere', null, { revision: before.revision, total: before.total ?? 0 });
     }
-    if (weekStart > furthestWeekOn(dayIn(organization.timezone, now))) {
+    if (weekStart > furthestWeekOn(todayOf(context))) {
         refuse('timesheets.tooFarAhead', 'weekStart');
     }
     demandAnOpenDay(organization, weekStart);

@@ -2,7 +2,7 @@
 import { isDay } from '@staffroom/functions/domain/days';
 import { useTranslation } from 'react-i18next';
 import { useAttendee } from '../../hooks/attendance';
-import { Page, Placeholder, QueryState } from '../kit';
+import { MissingPage } from '../kit';
 import { hasData } from '../kit/QueryState';
 
 /** `children` is a function of the employee. A `day` that came in a link is checked too. */
@@ -12,13 +12,7 @@ const AttendeeGate = ({ employeeId, day, children }) => {
     if (hasData(employee) && employee.data && (day === undefined || isDay(day))) {
         return children(employee.data);
     }
-    return (
-        <Page title={t('common.tabs.Attendance')}>
-            <QueryState query={employee}>
-                {() => <Placeholder icon="file-hidden" title={t('common.refusals.notFound')} />}
-            </QueryState>
-        </Page>
-    );
+    return <MissingPage title={t('common.tabs.Attendance')} query={employee} />;
 };
 
 export default AttendeeGate;

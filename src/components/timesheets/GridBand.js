@@ -11,7 +11,7 @@ const Heading = ({ title, subtitle, total, action }) => {
             style={styles.heading}
             {...(action && { 'aria-label': action.label, onPress: action.onPress })}
         >
-            <Text variant="strong" numberOfLines={2} style={styles.title}>
+            <Text variant="strong" style={styles.title}>
                 {title}
                 {subtitle ? <Text tone="muted">{` · ${subtitle}`}</Text> : null}
             </Text>

@@ -2,8 +2,7 @@
 import { parseHours, totalOf } from '@staffroom/functions/domain/timesheets/hours';
 import { memo, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform, StyleSheet } from 'react-native';
-import { sizes, spacing } from '../../theme';
+import { Platform } from 'react-native';
 import { formatDay, formatDuration } from '../../utils/format';
 import { Button } from '../kit';
 import GridBand from './GridBand';
@@ -47,10 +46,9 @@ const HoursRow = ({ row, days, onType, onEdit }) => {
     const colonKey = (
         <Button
             compact
-            variant="secondary"
-            label=":"
-            aria-label={t('timesheets.colon')}
-            style={styles.colon}
+            variant="quiet"
+            icon="plus"
+            label={t('timesheets.minutes')}
             onPress={() => events.type(focused, `${row.hours[focused]}:`)}
         />
     );
@@ -59,7 +57,7 @@ const HoursRow = ({ row, days, onType, onEdit }) => {
         <GridBand
             title={row.project}
             subtitle={row.task}
-            total={formatDuration(totalOf(row.hours))}
+            total={offersColon ? null : formatDuration(totalOf(row.hours))}
             action={onEdit && { label: t('timesheets.row.edit', { name }), onPress: () => onEdit(row) }}
             problem={wrong.includes(true) && t('timesheets.refusals.hours')}
             accessory={offersColon ? colonKey : null}
@@ -79,9 +77,5 @@ const HoursRow = ({ row, days, onType, onEdit }) => {
         />
     );
 };
-
-const styles = StyleSheet.create({
-    colon: { minWidth: sizes.target, marginRight: spacing.md },
-});
 
 export default memo(HoursRow);

@@ -5,6 +5,7 @@ import { hoursAndMinutes, sumOf } from '@staffroom/functions/domain/timesheets/h
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../theme';
+import { unbroken } from '../../utils/attendanceText';
 import { formatDuration, joinFacts } from '../../utils/format';
 import { FigureStrip, Hairline, Panel } from '../kit';
 import DayHeader from './DayHeader';
@@ -50,6 +51,7 @@ const styles = StyleSheet.create({
     edgeToEdge: { marginHorizontal: -spacing.lg },
 });
 
-const summarize = ({ firstDay, summary }) => joinFacts(weekInWords(firstDay), formatDuration(summary.total));
+const summarize = ({ firstDay, summary }) =>
+    joinFacts(weekInWords(firstDay), unbroken(formatDuration(summary.total)));
 
 export default { summarize, Details };

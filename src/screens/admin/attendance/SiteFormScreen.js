@@ -5,16 +5,7 @@ import { itemOf } from '@staffroom/functions/domain/catalog';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import PositionFailure from '../../../components/attendance/PositionFailure';
-import {
-    Button,
-    ConfirmSheet,
-    FormPage,
-    FormText,
-    IconButton,
-    Page,
-    Placeholder,
-    QueryState,
-} from '../../../components/kit';
+import { Button, ConfirmSheet, FormPage, FormText, IconButton, MissingPage } from '../../../components/kit';
 import { useAsOpened } from '../../../hooks/asOpened';
 import { useTakeFix } from '../../../hooks/position';
 import { useCatalog } from '../../../hooks/session';
@@ -110,11 +101,7 @@ const SiteFormScreen = ({ navigation, route }) => {
     return site || !id ? (
         <SiteForm site={site} onDone={navigation.goBack} />
     ) : (
-        <Page title={t('attendance.sites.edit')}>
-            <QueryState query={sites}>
-                {() => <Placeholder icon="file-hidden" title={t('common.refusals.notFound')} />}
-            </QueryState>
-        </Page>
+        <MissingPage title={t('attendance.sites.edit')} query={sites} />
     );
 };
 

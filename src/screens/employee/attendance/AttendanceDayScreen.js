@@ -12,7 +12,7 @@ import { formatDay, formatDuration } from '../../../utils/format';
 
 const Overview = ({ entry }) => {
     const { t } = useTranslation();
-    if (entry.shifts.length === 0) {
+    if (entry.shifts.length === 0 && entry.corrections.length === 0) {
         return (
             <Placeholder
                 icon="clock-outline"

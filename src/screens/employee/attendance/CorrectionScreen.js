@@ -13,9 +13,7 @@ import {
     FormPage,
     FormText,
     IconButton,
-    Page,
-    Placeholder,
-    QueryState,
+    MissingPage,
 } from '../../../components/kit';
 import { useAsOpened } from '../../../hooks/asOpened';
 import { useAttendanceDay } from '../../../hooks/attendance';
@@ -93,11 +91,7 @@ const ShiftLoader = ({ employee, day, shiftId }) => {
     return shift || !shiftId ? (
         <CorrectionForm employee={employee} day={day} shift={shift} />
     ) : (
-        <Page title={t('attendance.correction.title')}>
-            <QueryState query={query}>
-                {() => <Placeholder icon="file-hidden" title={t('common.refusals.notFound')} />}
-            </QueryState>
-        </Page>
+        <MissingPage title={t('attendance.correction.title')} query={query} />
     );
 };
 
