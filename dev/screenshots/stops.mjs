@@ -114,11 +114,9 @@ export const hrStops = ({ colleagueId, calendarId, period, today }) => ({
 /** Gives `{ route, name, path }` for each address. */
 export const eachStop = (stops) =>
     Object.entries(stops).flatMap(([route, paths]) =>
-        [paths]
-            .flat()
-            .map((path, index) => ({
-                route,
-                name: index > 0 ? `${route}${index + 1}` : route,
-                path: `/${path}`,
-            })),
+        [paths].flat().map((path, index) => ({
+            route,
+            name: index > 0 ? `${route}${index + 1}` : route,
+            path: `/${path}`,
+        })),
     );

@@ -1,0 +1,51 @@
+import { execFile } from 'node:child_process';
+import { readFileSync, readdirSync } from 'node:fs';
+import { promisify } from 'node:util';
+import AxeBuilder from '@axe-core/playwright';
+import { tourAs, tourSignedOut } from '../../dev/screenshots/tour.mjs';
+import { auth } from '../../functions/lib/admin.js';
+import { expect, test } from './fixtures.mjs';
+
+const [, manager, hr] = JSON.parse(readFileSync('dev/logins.json'));
+
+const declaredRoutes = () =>
+    ['tabs.js', ...readdirSync('src/navigation/routes').map((file) => `routes/${file}`)]
+        .flatMap((file) => [...readFileSync(`src/navigation/${file}`, 'utf8').matchAll(/name: '(\w+)'/g)])
+        .map(([, name]) => name);
+
+test('every route opens with a clean console and nothing serious for axe', async ({ phone }) => {
+    test.setTimeout(600_000);
+    await auth.getUserByEmail(hr.email).catch(() => promisify(execFile)('node', ['dev/seed/index.mjs']));
+
+    const visited = new Set();
+    const faults = [];
+    const inspect = async (walk) => {
+        // Only React's development build warns.
+        const page = await phone(null, { build: 'development' });
+        page.on('console', (message) => {
+            if (['warning', 'error'].includes(message.type())) {
+                faults.push(`${page.url()}: ${message.text()}`);
+            }
+        });
+        await walk(page, async ({ route, name }) => {
+            visited.add(route);
+            const { violations } = await new AxeBuilder({ page })
+                .setLegacyMode()
+                .options({ resultTypes: ['violations'] })
+                .analyze();
+            for (const { id, impact, nodes } of violations) {
+                if (['serious', 'critical'].includes(impact)) {
+                    faults.push(`${name}: ${id} at ${nodes[0].html}`);
+                }
+            }
+        });
+        await page.close();
+    };
+
+    await inspect(tourSignedOut);
+    await inspect((page, look) => tourAs(page, hr, look));
+    await inspect((page, look) => tourAs(page, manager, look, ['Home', 'Approvals', 'Approval']));
+
+    expect(faults).toEqual([]);
+    expect([...visited].sort()).toEqual(declaredRoutes().sort());
+});
