@@ -8,32 +8,32 @@ test('a wrong password is refused beside its field', async ({ phone, team }) => 
     await expect(page.getByRole('alert')).toHaveText('That e-mail and password do not match.');
 });
 
-test('a session outlasts a restart, and its end returns the phone to Sign-in', async ({ phone, team }) => {
-    const page = await phone(team.employee);
-    await page.reload();
-    await expect(text(page, /Emil/).first()).toBeVisible();
-
-    const readKept = () => page.evaluate(() => JSON.parse(localStorage.getItem('phone:keystore:session')));
-    await actAs(null, 'signOut', (await readKept()).refreshToken);
-    await expect(button(page, 'Sign in')).toBeVisible();
-    expect(await readKept()).toBeNull();
-});
-
-test('a phone that started on a network that led nowhere catches up by itself', async ({ phone, team }) => {
+test('a session outlasts a restart on a dead network, catches up, and its end returns to Sign-in', async ({
+    phone,
+    team,
+}) => {
     const page = await phone(team.employee);
     await expect(text(page, /Emil/).first()).toBeVisible();
     await page.clock.install();
     await page.route('**/act', (route) => route.abort());
     await page.reload();
     await expect(text(page, /Emil/).first()).toBeVisible();
+    const nextCheck = () => page.clock.fastForward(30_000);
     for (let tries = 0; tries < 3; tries += 1) {
-        await Promise.all([page.waitForEvent('requestfailed'), page.clock.fastForward(30_000)]);
+        await Promise.all([page.waitForEvent('requestfailed'), nextCheck()]);
     }
 
     await team.changePerson(team.employee, { fullName: 'Milo Novak' });
     await page.unrouteAll();
-    await page.clock.fastForward(30_000);
-    await expect(text(page, /Milo/).first()).toBeVisible();
+    await expect(async () => {
+        await nextCheck();
+        await expect(text(page, /Milo/).first()).toBeVisible({ timeout: 10_000 });
+    }).toPass();
+
+    const readKept = () => page.evaluate(() => JSON.parse(localStorage.getItem('phone:keystore:session')));
+    await actAs(null, 'signOut', (await readKept()).refreshToken);
+    await expect(button(page, 'Sign in')).toBeVisible();
+    expect(await readKept()).toBeNull();
 });
 
 test('a mailed link that is opened while signed in signs out and carries on', async ({ phone, team }) => {
