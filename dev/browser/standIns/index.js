@@ -10,5 +10,6 @@ export * from './imagePicker';
 export * from './keystore';
 export * from './location';
 export * from './network';
+export * from './openSettings';
 export * from './pushGateway';
 export * from './storage';
