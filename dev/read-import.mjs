@@ -4,7 +4,7 @@ import { basename } from 'node:path';
 import { parseArgs } from 'node:util';
 import i18next from 'i18next';
 import { FORMATS } from '../functions/domain/imports/formats.js';
-import { previewInput } from '../functions/domain/imports/request.js';
+import { previewInput, unanswered } from '../functions/domain/imports/request.js';
 import { readRows } from '../functions/domain/imports/rows.js';
 import { parseInput } from '../functions/domain/input.js';
 import { Refusal } from '../functions/domain/refusal.js';
@@ -37,7 +37,7 @@ const inWords = ({ row, column, field, code, params }) => {
     };
 };
 
-const asProblem = ([name, { row, column, value }]) => ({
+const asProblem = (name, { row, column, value }) => ({
     row,
     column,
     code: `imports.${name}`,
@@ -57,8 +57,8 @@ const read = async () => {
     const { rows, problems, questions } = readRows(await readTable(file, format.fieldNamed), format, {
         answers,
     });
-    const unanswered = Object.entries(questions).filter(([name]) => !answers[name]);
-    return { rows, problems: [...unanswered.map(asProblem), ...problems.map(inWords)] };
+    const open = unanswered(questions, answers).map((name) => asProblem(name, questions[name]));
+    return { rows, problems: [...open, ...problems.map(inWords)] };
 };
 
 const { rows, problems } = await read().catch((error) => {

@@ -1,18 +1,7 @@
 import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 import iconv from 'iconv-lite';
 import writeExcelFile from 'write-excel-file/universal';
-import { fileOf } from '../../dev/company/files.mjs';
-import { FORMATS } from '../../functions/domain/imports/formats';
-import { readRows } from '../../functions/domain/imports/rows';
-import { readTable } from '../../functions/lib/spreadsheet';
-
-const read = async (kind, content, answers = {}) => {
-    const format = FORMATS[kind]({ leaveTypes: null });
-    const { rows, ...rest } = readRows(await readTable(fileOf(content), format.fieldNamed), format, {
-        answers,
-    });
-    return { rows: rows.map(({ row, ...values }) => values), ...rest };
-};
+import { placesOf, read } from './readImport';
 
 const asText = (rows, delimiter = ',') =>
     rows
@@ -27,8 +16,6 @@ const asWorkbook = async (rows) => {
 };
 
 const replaced = (rows, pattern, by) => rows.map((cells) => cells.map((cell) => cell.replace(pattern, by)));
-
-const placesOf = ({ problems }) => problems.map(({ row, column, code }) => [row, column, code]);
 
 const TABLES = {
     employees: [
@@ -159,7 +146,7 @@ Doe, Dan,d@example.com,employee,2024-01-01,20`;
     ]);
     const mistyped = replaced(replaced(TABLES.payslips, '3290.15', '3290.17'), '510.00', '510.0001');
     expect(placesOf(await read('payslips', asText(mistyped)))).toEqual([
-        [2, 'Net', 'payslips.net'],
+        [2, 'Net', 'imports.netOfColumns'],
         [3, 'Income tax', 'payslips.decimals'],
     ]);
 });

@@ -2,7 +2,7 @@ import { csvFile } from '../../dev/company/files.mjs';
 import { mailsTo } from '../../dev/company/http.mjs';
 import { newEmail } from '../../dev/company/index.mjs';
 import { chooseFile, unlock } from '../../dev/drive/pay.mjs';
-import { button, choose, expect, sheet, test, text } from './fixtures.mjs';
+import { button, choose, expect, field, sheet, test, text } from './fixtures.mjs';
 
 test('HR imports employees past a problem, a question and an interruption, and then their payslips', async ({
     phone,
@@ -28,6 +28,9 @@ test('HR imports employees past a problem, a question and an interruption, and t
     await chooseFile(page, staffWith(ben));
     await choose(page, 'How dates are written', 'Day first');
     await button(page, 'Preview').click();
+    await field(page, 'Annual leave: days in a full year').fill('26');
+    await button(page, 'Preview').click();
+    await expect(text(page, 'Later years give 26')).toBeVisible();
     await expect(text(page, '1 new department')).toBeVisible();
     await page.route('**/act', (route) =>
         route.request().postData()?.includes('continueImport') ? route.abort() : route.continue(),

@@ -44,6 +44,7 @@ const importEmployees = async (page, staff) => {
         page,
         csvFile([['Employee number', 'Name', 'Email', 'Start date', 'Annual leave'], ...rows]),
     );
+    await field(page, 'Annual leave: days in a full year').fill('25');
     await button(page, 'Preview').click();
     await button(page, 'Import 300 employees').click();
     await expect(text(page, '300 invitations were sent.')).toBeVisible({ timeout: 120_000 });

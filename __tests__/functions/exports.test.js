@@ -116,7 +116,7 @@ describe('the employee export', () => {
             unchanged: { count: everAdded },
         });
         const unread = preview.columns.filter(({ role }) => !role);
-        expect(unread.map(({ header }) => header)).toEqual(['Status', 'Last day']);
+        expect(unread.map(({ header }) => header)).toEqual(['Last day']);
     });
 
     test('makes the same person in another organization', async () => {

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { csvFile, fileOf } from '../../dev/company/files.mjs';
 import { mailsTo } from '../../dev/company/http.mjs';
-import { actUntilDone, importFile } from '../../dev/company/imports.mjs';
+import { actUntilDone, continueWithoutMailing, importFile } from '../../dev/company/imports.mjs';
 import { createTeam, newEmail } from '../../dev/company/index.mjs';
 import { itemsOf } from '../../functions/domain/catalog';
 import { balancesOf } from '../../functions/domain/leave/balance';
@@ -20,7 +20,7 @@ beforeEach(async () => {
 });
 
 const preview = (rows, more) => team.hr.act('previewImport', { kind, file: csvFile(rows), ...more });
-const run = (rows) => importFile(team.hr, { kind, file: csvFile(rows) });
+const run = (rows, answers) => importFile(team.hr, { kind, file: csvFile(rows), answers });
 const stored = (path) => readList(db, { collection: `orgs/${team.org.id}/${path}` });
 const named = async (fullName) => (await stored('employees')).find((each) => each.fullName === fullName);
 
@@ -47,6 +47,8 @@ test('a file adds people, departments, managers in any order and balances, and a
         ['0072', 'Ben Roth', ben, 'CAFE', team.manager.email, '2020-01-13', '28'],
     ];
     expect(await preview(rows)).toMatchObject({
+        isSound: false,
+        questions: { allowances: { leaveTypes: ['Annual leave'] } },
         new: { count: 2 },
         extras: { invitationCount: 2, departments: ['Café'] },
     });
@@ -56,7 +58,8 @@ test('a file adds people, departments, managers in any order and balances, and a
         [],
     ]);
 
-    await run(rows);
+    await run(rows, { allowances: [{ name: 'Annual leave', days: '25' }] });
+    expect(itemsOf(await readOne(db, team.org.catalog('leaveTypes')))).toMatchObject([{ annualDays: 25 }]);
     const [department] = itemsOf(await readOne(db, team.org.catalog('departments')));
     const boss = await named('Ben Roth');
     expect(boss).toMatchObject({ role: 'manager', managerId: team.manager.id, departmentId: department.id });
@@ -124,6 +127,15 @@ test('a mistyped address is put right by its number until it is accepted', async
     expect(await mailsTo(right)).toHaveLength(1);
 });
 
+test('the preview of a CSV file puts accented names before HR', async () => {
+    const rows = [
+        ['Name', 'Email'],
+        ['Ada Obi', newEmail()],
+        ['Søren Kjær', newEmail()],
+    ];
+    expect((await preview(rows)).extras.accentedNames).toEqual(['Søren Kjær']);
+});
+
 test('HR can match columns whose names mean nothing to the server', async () => {
     const rows = [
         ['Nom', 'Courriel'],
@@ -140,7 +152,7 @@ test('nothing is written from a file with problems', async () => {
     await team.changePerson(team.colleague, { employeeNumber: '5' });
     const [twice, self] = [newEmail(), newEmail()];
     const rows = [
-        ['Name', 'Email', 'Manager', 'Role', 'Staff number'],
+        ['Name', 'Email', 'Manager', 'Role', 'Staff number', 'Status'],
         ['Ada', twice, 'Mara Lindgren'],
         ['Ada again', twice],
         ['Ben', newEmail(), 'nobody@example.com'],
@@ -148,6 +160,7 @@ test('nothing is written from a file with problems', async () => {
         ['Mara Lindgren', team.manager.email, team.employee.email],
         ['Hana Reyes', team.hr.email, '', 'employee'],
         ['Cleo Abara', newEmail(), '', '', '5'],
+        ['Dan', newEmail(), '', '', '', 'Terminated'],
     ];
     expect((await preview(rows)).problems.first.map(({ row, column, code }) => [row, column, code])).toEqual([
         [3, 'Email', 'imports.repeated'],
@@ -156,6 +169,7 @@ test('nothing is written from a file with problems', async () => {
         [6, 'Manager', 'imports.managerLoop'],
         [7, 'Role', 'imports.ownRole'],
         [8, 'Staff number', 'imports.numberTaken'],
+        [9, 'Status', 'imports.former'],
     ]);
     await expect(run(rows)).rejects.toMatchObject({ code: 'imports.hasProblems' });
     expect([(await stored('employees')).length, await stored('imports')]).toEqual([4, []]);
@@ -206,6 +220,15 @@ describe('an import that stops halfway', () => {
         for (const email of [emails[0], emails[50], emails[103]]) {
             expect(await mailsTo(email)).toHaveLength(1);
         }
+    });
+
+    test('between marking and mailing names those left in doubt, also when the file is imported afresh', async () => {
+        await team.hr.act('continueImport', request);
+        await continueWithoutMailing(team.hr, request);
+
+        const { unconfirmed, sentCount } = await importFile(team.hr, { kind, file: request.file });
+        expect([unconfirmed.length, sentCount]).toEqual([50, 54]);
+        expect(await mailsTo((await named(unconfirmed[0].fullName)).email)).toEqual([]);
     });
 
     test('does not double someone who was added by hand meanwhile', async () => {

@@ -92,6 +92,13 @@ test('a row must name one person, once', async () => {
     ]);
 });
 
+test('a file that repeats a person cannot find out their published figures', async () => {
+    await importFile(team.hr, requestFor([team.employee]));
+    await publishPayroll(team.hr, period);
+    const tries = [2900, 3000, 3100].map((gross) => ({ ...team.employee, gross }));
+    expect((await team.hr.act('previewImport', requestFor(tries))).unchanged.count).toBe(0);
+});
+
 test('a publish that stops halfway is finished by a retry, with nobody notified twice', async () => {
     const people = Array.from({ length: 105 }, (_, at) =>
         newEmployee({ id: `p${at}`, fullName: `Person ${at}`, email: `p${at}@example.com` }),

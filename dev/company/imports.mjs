@@ -1,9 +1,10 @@
 // Imports files and publishes payroll through the server's actions, as the app does.
 import '../stack/attach.mjs';
 import { randomUUID } from 'node:crypto';
+import { continueImport } from '../../functions/handlers/imports/job.js';
 import { db } from '../../functions/lib/admin.js';
 import { payrollRefs } from '../../functions/lib/payroll.js';
-import { orgRefs, readOne } from '../../functions/lib/store.js';
+import { orgRefs, readNamed, readOne } from '../../functions/lib/store.js';
 
 export const actUntilDone = async (person, action, input, options) => {
     const answer = await person.act(action, input, options);
@@ -17,6 +18,13 @@ export const importFile = async (hr, request, options) => {
     await actUntilDone(hr, 'continueImport', { id, kind: request.kind }, options);
     return readOne(db, orgRefs(hr.orgId).doc('imports', request.kind));
 };
+
+/** Applies a batch of invitations as a server does that stops straight after its commit. */
+export const continueWithoutMailing = (hr, input) =>
+    db.runTransaction(async (tx) => {
+        const context = { tx, input, org: orgRefs(hr.orgId), now: Date.now(), afterCommit: () => {} };
+        return continueImport.run({ ...context, docs: await readNamed(tx, continueImport.reads(context)) });
+    });
 
 export const readPayroll = (hr, period) => readOne(db, payrollRefs(orgRefs(hr.orgId), period).summary);
 

@@ -5,7 +5,7 @@ import { amount, currency, decimalsOf, fitsCurrency, isWithinOneHundredth, minus
 
 export const MOST_LINES = 100;
 
-const LINE_KINDS = ['earning', 'deduction'];
+export const LINE_KINDS = ['earning', 'deduction'];
 
 const line = v.object({ label: text(60), kind: v.picklist(LINE_KINDS), amount });
 

@@ -1,4 +1,5 @@
 // The steps of an import: `pick` a file, `match` its columns, see its `problems` or its `preview`, and `run` it.
+import { unanswered } from '@staffroom/functions/domain/imports/request';
 import { latestImport } from '@staffroom/functions/domain/sources/imports';
 import { useState } from 'react';
 import { act } from '../services/action.service';
@@ -9,7 +10,7 @@ import { useAction, useLive } from './data';
 export const useLatestImport = (kind) => useLive(latestImport, { kind });
 
 const stepFor = ({ preview, request }) => {
-    if (Object.keys(preview.questions).some((name) => !request.answers[name])) {
+    if (unanswered(preview.questions, request.answers).length > 0) {
         return 'match';
     }
     return preview.isSound ? 'preview' : 'problems';
@@ -22,9 +23,10 @@ export const useImportFlow = (kind) => {
     const work = useAction((task) => task());
     const asWork = (task) => (input) => work.mutate(() => task(input));
 
-    const run = (job) => {
+    const run = async (job) => {
         setState({ step: 'run', job });
-        return actUntilDone('continueImport', { kind, id: job.importId });
+        await actUntilDone('continueImport', { kind, id: job.importId });
+        setState({ step: 'run', job, isDone: true });
     };
 
     const show = (checked) => setState({ ...checked, step: stepFor(checked) });

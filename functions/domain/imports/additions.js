@@ -5,6 +5,7 @@ import { MOST_LEAVE_TYPES, revisedType } from '../leave/types.js';
 import { refuse } from '../refusal.js';
 import { foldText } from '../search.js';
 import { tidy } from './cells.js';
+import { allowanceFor } from './request.js';
 
 const keyOfName = (name) => foldText(tidy(name));
 
@@ -18,7 +19,7 @@ const extended = (catalog, names, { make, limit, code }) => {
         if (items.size >= limit) {
             refuse(code, null, { limit });
         }
-        added.push(make(name));
+        added.push(make(name, items.size));
         items.set(keyOfName(name), added.at(-1));
     }
     return { added, named: (name) => items.get(keyOfName(name)) };
@@ -31,15 +32,23 @@ export const departmentsFor = (rows, { departments, newId }) =>
         code: 'imports.tooManyDepartments',
     });
 
-/** A new type's yearly allowance is the median of its column, until HR sets another. */
-export const leaveTypesFor = (rows, { leaveTypes, year, newId }) => {
+/**
+ * A new type's yearly allowance is the figure that its whole column holds. Where the figures differ, the type
+ * is listed as `unclear`, and HR gives its allowance in `allowances`.
+ */
+export const leaveTypesFor = (rows, { leaveTypes, allowances, year, newId }) => {
     const cells = rows.flatMap(({ leave }) => leave);
-    const make = (name) => {
-        const days = cells.filter((cell) => cell.name === name).map((cell) => cell.days);
-        const annualDays = days.sort((a, b) => a - b)[Math.floor(days.length / 2)];
+    const unclear = [];
+    const make = (name, order) => {
+        const figures = new Set(cells.filter((cell) => cell.name === name).map(({ days }) => days));
+        if (figures.size > 1) {
+            unclear.push(name);
+        }
+        const annualDays = figures.size > 1 ? allowanceFor(name, allowances) : [...figures][0];
         const terms = { annualDays, carryOverCap: 0, uncapped: false, requiresReason: false, retired: false };
-        return revisedType(null, { id: newId(), name, ...terms }, year);
+        return { ...revisedType(null, { id: newId(), name, ...terms }, year), order };
     };
     const names = cells.map(({ name }) => name);
-    return extended(leaveTypes, names, { make, limit: MOST_LEAVE_TYPES, code: 'imports.tooManyLeaveTypes' });
+    const limits = { limit: MOST_LEAVE_TYPES, code: 'imports.tooManyLeaveTypes' };
+    return { ...extended(leaveTypes, names, { make, ...limits }), unclear };
 };

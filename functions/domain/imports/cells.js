@@ -15,12 +15,37 @@ export const tidy = (text) =>
 /** A spreadsheet's error, or characters that are no text. */
 export const isDamaged = (cell) => /^#(N\/A$|[A-Z/0]+[!?]$|#+$)|[\p{Cc}\ufffd]/u.test(cell);
 
+/** What an export writes where it has no value. */
+export const isPlaceholder = (cell) => /^([-–—]+|n\/a|N\/A|NULL)$/.test(cell);
+
+/** A spreadsheet saves a long code as 1.23457E+11, and its last digits are gone. */
+export const isShortened = (cell) => /^\d([.,]\d+)?E\+\d+$/i.test(cell);
+
 const plain = (cell) =>
     String(cell)
         .normalize('NFKC')
         .replace(/[\u2010-\u2015\u2212]/g, '-');
 
-const CURRENCY_MARK = new RegExp(` ?(\\p{Sc}|${CURRENCIES.join('|')}) ?`, 'u');
+const CURRENCY_MARK = new RegExp(
+    ` ?(?:(${CURRENCIES.join('|')})|[A-Z]{0,2}(\\p{Sc})|(?:Rs|S?Fr|kr)\\.?|R[Mp]?|zł|Kč|Ft) ?`,
+    'u',
+);
+
+const signs = new Map();
+
+const signOf = (currency) => {
+    if (!signs.has(currency)) {
+        const options = { style: 'currency', currency, currencyDisplay: 'narrowSymbol' };
+        signs.set(currency, (0).toLocaleString('en', options));
+    }
+    return signs.get(currency);
+};
+
+/** Whether an amount is written with the code or sign of a currency other than this one. */
+export const showsOtherCurrency = (cell, currency) => {
+    const [, code = currency, sign = ''] = CURRENCY_MARK.exec(plain(cell)) ?? [];
+    return code !== currency || !signOf(currency).includes(sign);
+};
 
 // Thousands come in groups of three, or of two and then three as in India.
 const numberPattern = (mark, group) =>
@@ -42,10 +67,12 @@ export const numberReadings = (cell) => {
     if (typeof cell === 'number') {
         return { point: cell, comma: cell };
     }
-    // Accountants write a negative amount in brackets, and zero as a dash.
+    // Accountants write a negative amount in brackets or with its minus last, and a dash for zero or no cents.
     const text = plain(cell)
         .replace(CURRENCY_MARK, '')
         .replace(/^\((.+)\)$/, '-$1')
+        .replace(/[.,]-+$/, '')
+        .replace(/^(.+)-$/, '-$1')
         .replace(/^-$/, '0');
     return { point: numberBy(WITH_POINT, text), comma: numberBy(WITH_COMMA, text) };
 };
@@ -76,8 +103,8 @@ const dateParts = (cell) =>
 const eitherWay = (value) => ({ dayFirst: value, monthFirst: value });
 
 export const dayReadings = (cell) => {
-    if (/^[2-5]\d{4}$/.test(cell)) {
-        return eitherWay(addDays(SPREADSHEET_DAY_ZERO, Number(cell)));
+    if (/^[2-5]\d{4}([.,]\d+)?$/.test(cell)) {
+        return eitherWay(addDays(SPREADSHEET_DAY_ZERO, parseInt(cell, 10)));
     }
     const parts = dateParts(cell);
     if (parts.length !== 3) {

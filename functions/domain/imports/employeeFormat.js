@@ -5,23 +5,30 @@ import { departmentName } from '../departments.js';
 import { employeeFields } from '../employee.js';
 import { checkInput, optional, text } from '../input.js';
 import { dayAmount } from '../leave/amounts.js';
+import { fieldsOf, keyOf, vocabulary } from './headers.js';
 import { IDENTITY_HEADERS } from './identity.js';
-import { fieldsOf, filledCellsOf, holdsNumbers, keyOf, vocabulary } from './table.js';
+import { filledCellsOf, holdsNumbers } from './table.js';
 
 const HEADERS = {
-    fullName: 'full name, name, employee name, employee, display name',
-    firstName: 'first name, given name, forename',
-    lastName: 'last name, family name, surname',
+    fullName: 'full name, employee name, display name, name, employee',
+    firstName: 'first name, given name, forename, forenames, legal first name',
+    lastName: 'last name, family name, surname, legal last name',
     ...IDENTITY_HEADERS,
-    phone: 'phone, work phone, phone number, telephone, tel, mobile',
-    title: 'title, job title, position, designation',
-    department: 'department, dept, team',
+    phone: 'work phone, phone (work), phone, phone number, telephone, tel, mobile, mobile phone',
+    title: 'job title, position, designation, title',
+    department: 'department, department name, dept, team',
     manager: "manager email, manager's email, manager, line manager, manager name, reports to, supervisor",
-    role: 'role, access, access level',
+    role: 'access level, access, role',
     startDate: 'start date, hire date, date hired, date of joining, joining date, joined',
+    status: 'status, employee status, employment status',
 };
 
 const NEW_LEAVE_TYPE = 'newLeaveType';
+
+const LEAVE_HEADER =
+    /^(annual|holidays?|vacation|pto|(?!on|unpaid).*leave)(days|balance|entitlement|allowance)?$/;
+const HONORIFIC = /^(mr|mrs|ms|miss|mx|dr|prof)\.?$/i;
+const FORMER = /^(terminated|inactive|left|leaver|resigned|retired|dismissed|former|disabled)\b/i;
 
 const fieldNamed = vocabulary(HEADERS);
 
@@ -41,7 +48,13 @@ const rowSchema = v.object({
     title,
     department: optional(departmentName),
     manager: optional(text(254)),
-    role: optional(v.pipe(v.string(), v.transform(roleNamed), v.string('imports.role'))),
+    role: optional(
+        v.pipe(
+            v.string(),
+            v.transform((word) => roleNamed(word)?.meaning),
+            v.string('imports.role'),
+        ),
+    ),
     startDate,
     leave: v.array(v.object({ name: text(60), days: dayAmount })),
 });
@@ -58,9 +71,25 @@ const leaveRoleOf = (table, column, types) => {
         return type.role;
     }
     const holdsDays = filledCellsOf(table, column).length > 0 && holdsNumbers(table, column);
-    return holdsDays && /^(annual|holidays?|vacation|pto)$|leave(days)?$/.test(keyOf(header))
-        ? NEW_LEAVE_TYPE
-        : null;
+    return holdsDays && LEAVE_HEADER.test(keyOf(header)) ? NEW_LEAVE_TYPE : null;
+};
+
+/** "Name" and "Title" mean different things from one file to the next. */
+const fieldsIn = (table) => {
+    const fields = fieldsOf(table, fieldNamed);
+    return fields.map((field, column) => {
+        if (field === 'title') {
+            return HONORIFIC.test(filledCellsOf(table, column)[0]) ? null : field;
+        }
+        const key = keyOf(table.headers[column]);
+        if (field !== 'fullName' || key === 'fullname' || !fields.includes('lastName')) {
+            return field;
+        }
+        if (fields.includes('firstName')) {
+            return null;
+        }
+        return key === 'name' ? 'firstName' : field;
+    });
 };
 
 /** `leaveTypes` is the organization's catalog. A type that is retired or has no cap takes no balance. */
@@ -71,6 +100,7 @@ export const employeeFormat = ({ leaveTypes }) => {
     }));
     const typeNames = new Map(types.map(({ role, name }) => [role, name]));
     const isLeave = (role) => role === NEW_LEAVE_TYPE || typeNames.has(role);
+    const typeNameOf = ({ role, header }) => typeNames.get(role) ?? header.replace(/ \(days\)$/i, '');
 
     const build = (cells) => {
         const fields = Object.fromEntries(cells.map(({ role, value }) => [role, value]));
@@ -78,12 +108,10 @@ export const employeeFormat = ({ leaveTypes }) => {
         const checked = checkInput(rowSchema, {
             fullName: [fields.firstName, fields.lastName].join(' '),
             ...fields,
-            leave: leave.map(({ role, header, value }) => ({
-                name: typeNames.get(role) ?? header,
-                days: value,
-            })),
+            leave: leave.map((cell) => ({ name: typeNameOf(cell), days: cell.value })),
         });
-        return { ...checked, listed: leave };
+        const former = FORMER.test(fields.status) && { formerStatus: fields.status };
+        return { value: { ...checked.value, ...former }, problems: checked.problems, listed: leave };
     };
 
     return {
@@ -94,12 +122,10 @@ export const employeeFormat = ({ leaveTypes }) => {
             { role: NEW_LEAVE_TYPE },
         ],
         proposals: (table) => [
-            fieldsOf(table.headers, fieldNamed).map(
-                (field, column) => field ?? leaveRoleOf(table, column, types),
-            ),
+            fieldsIn(table).map((field, column) => field ?? leaveRoleOf(table, column, types)),
         ],
         typeOf: (role) => (isLeave(role) ? 'number' : { startDate: 'day' }[role]),
-        repeatable: [NEW_LEAVE_TYPE],
+        slotOf: (column) => (isLeave(column.role) ? `leave:${keyOf(typeNameOf(column))}` : column.role),
         needs: [['email'], ['fullName', 'firstName', 'lastName']],
         asks: [],
         build,

@@ -23,7 +23,7 @@ const identify = (rows, { employees, callerId, newId }) => {
     const [withEmail, withNumber] = ['email', 'employeeNumber'].map((field) => finderBy(employees, field));
     const problems = [];
     const identified = rows.map((values) => {
-        const { row, email, employeeNumber, role } = values;
+        const { row, email, employeeNumber, role, formerStatus } = values;
         const [numberHolder = null] = withNumber(employeeNumber);
         const [before = numberHolder] = withEmail(email);
         if (
@@ -37,6 +37,9 @@ const identify = (rows, { employees, callerId, newId }) => {
         // This also keeps the last HR admin from being demoted.
         if (before?.id === callerId && role && role !== before.role) {
             problems.push({ row, field: 'role', code: 'imports.ownRole' });
+        }
+        if (formerStatus && !before) {
+            problems.push({ row, field: 'status', code: 'imports.former', params: { value: formerStatus } });
         }
         return { ...values, before, id: before?.id ?? newId() };
     });
@@ -59,8 +62,8 @@ const changedFields = (before, values) =>
 
 /**
  * Gives an entry for each row, managers first, with its `outcome`, the `fields` to set and the `leave`
- * entitlements to set; the `departments` and `leaveTypes` to add; and the `problems`.
- * `state` is `{ employees, ledgers, departments, leaveTypes, year, callerId, newId }`.
+ * entitlements to set; the `departments` and `leaveTypes` to add; the `questions` and the `problems`.
+ * `state` is `{ employees, ledgers, departments, leaveTypes, allowances, year, callerId, newId }`.
  */
 export const planEmployees = (fileRows, state) => {
     const { employees, ledgers, year } = state;
@@ -112,6 +115,7 @@ export const planEmployees = (fileRows, state) => {
         entries,
         departments: departments.added,
         leaveTypes: leaveTypes.added,
+        questions: leaveTypes.unclear.length > 0 ? { allowances: { leaveTypes: leaveTypes.unclear } } : {},
         problems: [...identified.problems, ...problems],
     };
 };

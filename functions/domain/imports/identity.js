@@ -1,9 +1,9 @@
 // Telling who a row is about.
 
 export const IDENTITY_HEADERS = {
-    email: 'work email, email, email address, work email address, employee email',
-    employeeNumber:
-        'employee number, employee no, employee id, emp no, staff number, staff id, payroll number',
+    email: 'work email, email (work), work email address, business email, company email, employee email, email, email address, email id',
+    employeeNumber: `employee number, employee no, employee id, employee code, emp no, emp id, emp code,
+        staff number, staff no, staff id, personnel number, payroll number, payroll no, payroll id`,
 };
 
 /** Gives a function that finds the people with a value of `field`, whatever its case. */

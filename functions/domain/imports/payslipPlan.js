@@ -27,7 +27,9 @@ export const withEmployees = (fileRows, employees) => {
         return { ...payslip, employee: { id: employee.id, fullName: employee.fullName } };
     });
     const repeats = repeatsAmong(rows, 'email', ({ employee, period }) => employee.id + period);
-    return { rows, problems: [...problems, ...repeats] };
+    // A preview says which rows equal a published payslip, so repeats would let one file try thousands of figures.
+    const repeated = new Set(repeats.map(({ row }) => row));
+    return { rows: rows.filter(({ row }) => !repeated.has(row)), problems: [...problems, ...repeats] };
 };
 
 /** `payslip` and `draft` are what is stored for the row's person and period. */

@@ -1,6 +1,8 @@
 // What HR sends to import a file, and the limits on it.
 import * as v from 'valibot';
-import { id, list, month, optional, text } from '../input.js';
+import { checkInput, id, list, month, optional, text } from '../input.js';
+import { dayAmount } from '../leave/amounts.js';
+import { MOST_LEAVE_TYPES } from '../leave/types.js';
 import { currency } from '../money.js';
 import { reason } from '../payslip.js';
 
@@ -14,13 +16,25 @@ export const IMPORT_KINDS = ['employees', 'payslips'];
 export const CONVENTIONS = { dateOrder: ['dayFirst', 'monthFirst'], decimalMark: ['point', 'comma'] };
 
 /** What a file may leave unsaid, so that HR is asked. */
-export const answers = v.object({
+const answers = v.object({
     dateOrder: optional(v.picklist(CONVENTIONS.dateOrder)),
     decimalMark: optional(v.picklist(CONVENTIONS.decimalMark)),
     period: optional(month),
     currency: optional(currency),
     reason: optional(reason),
+    allowances: optional(list(v.object({ name: text(60), days: optional(dayAmount) }), MOST_LEAVE_TYPES)),
 });
+
+export const allowanceFor = (name, allowances) =>
+    allowances?.find((each) => each.name === name)?.days ?? null;
+
+/** The names of the `questions` that have no usable answer yet. */
+export const unanswered = (questions, given) =>
+    Object.keys(questions).filter((question) => {
+        const { value, problems } = checkInput(answers.entries[question], given[question]);
+        const lacks = (name) => allowanceFor(name, value) === null;
+        return problems.length > 0 || !value || questions[question].leaveTypes?.some(lacks);
+    });
 
 const kind = v.picklist(IMPORT_KINDS);
 

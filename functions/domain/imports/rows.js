@@ -1,14 +1,21 @@
 // Reading a table's rows, once each column has a role. A `format` describes one kind of file:
-//   fieldNamed  gives the field that a header names
+//   fieldNamed  the vocabulary of its headers
 //   options     the roles that a column may have
 //   proposals   gives ways to match a table's columns, likeliest first
 //   typeOf      gives `number`, `day` or `month` for a role that is not text
-//   repeatable  the roles that several columns may share
+//   slotOf      names what a `{ role, header, index }` column fills; no two columns may fill the same
 //   needs       lists of roles, one of each of which must be matched
 //   asks        the fields that HR is asked for when no column holds them
-//   build       turns a row's `{ role, header, value }` cells into `{ value, problems, listed }`, where
-//               `listed` holds the cells behind the value's one list, so that a problem finds its column
-import { dayReadings, isDamaged, monthReadings, numberReadings } from './cells.js';
+//   build       turns a row's `{ role, header, written, value }` cells into `{ value, problems, listed }`,
+//               where `listed` holds the cells behind the value's one list, so that a problem finds its column
+import {
+    dayReadings,
+    isDamaged,
+    isPlaceholder,
+    isShortened,
+    monthReadings,
+    numberReadings,
+} from './cells.js';
 import { filledCellsOf } from './table.js';
 
 const TYPES = {
@@ -19,7 +26,7 @@ const TYPES = {
 
 const TRIAL_ROWS = 50;
 
-// These let a proposal's sums be tried before HR has answered. What they read is thrown away.
+// These let a proposal's sums be tried before HR has answered. KWD has decimals enough for any amount.
 const TRIAL_ANSWERS = { dateOrder: 'dayFirst', decimalMark: 'point', period: '2000-01', currency: 'KWD' };
 
 /** A cell that can be read only one way, such as 27/09/2021, shows how the whole file is written. */
@@ -42,7 +49,7 @@ const readCell = (cell, type, shown, answers) => {
         return { code: 'imports.damaged' };
     }
     if (!type) {
-        return { value: String(cell) };
+        return isShortened(cell) ? { code: 'imports.shortened' } : { value: String(cell) };
     }
     const readings = type.readingsOf(cell);
     const values = [...new Set(Object.values(readings))].filter((value) => value !== null);
@@ -55,14 +62,18 @@ const readCell = (cell, type, shown, answers) => {
         : { value: readings[answers[question]], question };
 };
 
-const matchingProblems = (columns, { needs, repeatable }) => {
+// Among numbers a dash is zero, and "n/a" is reported.
+const holdsValue = (cell, type) => cell !== '' && (type === TYPES.number || !isPlaceholder(cell));
+
+const matchingProblems = (columns, { needs, slotOf }) => {
     const roles = columns.map(({ role }) => role);
+    const slots = columns.map(slotOf);
     return [
         ...needs
             .filter((anyOf) => !anyOf.some((role) => roles.includes(role)))
             .map(([role]) => ({ code: 'imports.columnNeeded', params: { role } })),
         ...columns
-            .filter(({ role }, at) => !repeatable.includes(role) && roles.indexOf(role) < at)
+            .filter((_, at) => slots.indexOf(slots[at]) < at)
             .map(({ header }) => ({ column: header, code: 'imports.columnRepeated' })),
     ];
 };
@@ -83,7 +94,7 @@ const readMatched = (table, format, roles, answers) => {
             problems.push({ row, code: 'imports.extraCells' });
             return [];
         }
-        const filled = columns.filter(({ index }) => (cells[index] ?? '') !== '');
+        const filled = columns.filter(({ index, type }) => holdsValue(cells[index] ?? '', type));
         const read = filled.map(({ index, header, role, type }) => {
             const { value, code, question } = readCell(cells[index], type, shown, answers);
             if (code) {
@@ -91,17 +102,17 @@ const readMatched = (table, format, roles, answers) => {
             } else if (question) {
                 questions[question] ??= { row, column: header, value: cells[index] };
             }
-            return { role, header, value };
+            return { role, header, written: cells[index], value };
         });
         read.push(...given);
         if (read.some(({ value }) => value === undefined)) {
             return [];
         }
         const built = format.build(read);
-        for (const { field, code, params } of built.problems) {
+        for (const { field, ...problem } of built.problems) {
             const [role, position] = field?.split('.') ?? [];
             const cell = built.listed[position] ?? columns.find((column) => column.role === role);
-            problems.push({ row, column: cell?.header, code, params });
+            problems.push({ row, column: cell?.header, ...problem });
         }
         return built.problems.length > 0 ? [] : { row, ...built.value };
     };
@@ -109,12 +120,15 @@ const readMatched = (table, format, roles, answers) => {
     return { rows: problems.length > 0 ? [] : table.rows.flatMap(readRow), problems, questions };
 };
 
+// The trial's currency is made up, so a clash with it says nothing about a proposal.
+const countsInTrial = ({ code }) => code !== 'imports.otherCurrency';
+
 /** The proposal that reads the first rows with the fewest problems, and then leaves out the fewest columns. */
 const proposeRoles = (table, format) => {
     const trial = { ...table, rows: table.rows.slice(0, TRIAL_ROWS) };
     const rated = format.proposals(table).map((roles) => ({
         roles,
-        problems: readMatched(trial, format, roles, TRIAL_ANSWERS).problems.length,
+        problems: readMatched(trial, format, roles, TRIAL_ANSWERS).problems.filter(countsInTrial).length,
         leftOut: roles.filter((role) => !role).length,
     }));
     return rated.sort((a, b) => a.problems - b.problems || a.leftOut - b.leftOut)[0].roles;

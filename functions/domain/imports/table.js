@@ -1,26 +1,11 @@
-// Finding the table in a sheet: its header under any titles, and its rows above any totals.
+// Finding the table in a sheet: its header under any titles, and its rows without any totals.
 import { refuse } from '../refusal.js';
-import { foldText } from '../search.js';
 import { numberReadings, tidy } from './cells.js';
 import { MOST_COLUMNS, MOST_ROWS } from './request.js';
 
 export const ROWS_ABOVE_TABLE = 30;
 
 const LONGEST_CELL = 1000;
-
-/** A name without its case, accents, spaces and punctuation. */
-export const keyOf = (name) => foldText(String(name)).replace(/[^\p{L}\p{M}\p{N}]/gu, '');
-
-/** Turns `{ meaning: 'spelling, spelling' }` into a function that gives a word's meaning, or null. */
-export const vocabulary = (spellings) => {
-    const meanings = new Map(
-        Object.entries(spellings).flatMap(([meaning, words]) =>
-            words.split(',').map((word) => [keyOf(word), meaning]),
-        ),
-    );
-    // A remark in brackets, as in "Gross (GBP)", changes nothing.
-    return (word) => meanings.get(keyOf(String(word).replace(/\((?!YTD)[^()]*\)$/i, ''))) ?? null;
-};
 
 // No field is anywhere near this long, so a cut cell is still refused.
 const tidyCell = (cell) => (typeof cell === 'string' ? tidy(cell.slice(0, LONGEST_CELL)) : cell);
@@ -32,7 +17,7 @@ export const findHeader = (sheet, fieldNamed) =>
     sheet.slice(0, ROWS_ABOVE_TABLE).reduce(
         (best, row, index) => {
             const names = row.slice(0, MOST_COLUMNS).map(tidyCell).filter(saysSomething);
-            const known = new Set(names.map(fieldNamed).filter(Boolean)).size;
+            const known = new Set(names.map((name) => fieldNamed(name)?.meaning).filter(Boolean)).size;
             const isKnown = known > 1;
             const score = (isKnown ? known * MOST_COLUMNS : 0) + names.length;
             return score > best.score ? { index, score, isKnown } : best;
@@ -40,30 +25,31 @@ export const findHeader = (sheet, fieldNamed) =>
         { index: 0, score: 0 },
     );
 
-const isTotals = ({ cells }) =>
-    /^(grand)?totals?$/.test(keyOf(cells.find(saysSomething))) &&
+// "Subtotal", "Warehouse total" and "Total employees: 12", but not a department called "Total Rewards".
+const TOTALS = /\b(sub)?totals?( for .+| employees)?[\s\d:()]*$/i;
+
+const isTotals = (cells) =>
+    TOTALS.test(cells.find((cell) => /\p{L}/u.test(cell))) &&
     !cells.some((cell) => String(cell).includes('@'));
 
 /** Gives the `headers`, and the `rows` as `{ number, cells }`, numbered as a spreadsheet shows them. */
 export const findTable = (sheet, fieldNamed) => {
     const { index } = findHeader(sheet, fieldNamed);
-    const headers = sheet[index] ?? [];
-    const rows = sheet.flatMap((cells, at) =>
-        at > index && cells.some(saysSomething) ? { number: at + 1, cells } : [],
-    );
-    if (rows.length > 0 && isTotals(rows.at(-1))) {
-        rows.pop();
-    }
+    const headers = (sheet[index] ?? []).map((cell) => String(tidyCell(cell)));
+    // A printed report repeats its header on each page.
+    const isHeader = (cells) => headers.every((header, column) => cells[column] === header);
+    const rows = sheet
+        .flatMap((cells, at) =>
+            at > index && cells.some(saysSomething) ? { number: at + 1, cells: cells.map(tidyCell) } : [],
+        )
+        .filter(({ cells }) => !isTotals(cells) && !isHeader(cells));
     if (rows.length === 0) {
         refuse('imports.empty');
     }
     if (rows.length > MOST_ROWS || headers.length > MOST_COLUMNS) {
         refuse('imports.tooManyCells');
     }
-    return {
-        headers: headers.map((cell) => String(tidyCell(cell))),
-        rows: rows.map(({ number, cells }) => ({ number, cells: cells.map(tidyCell) })),
-    };
+    return { headers, rows };
 };
 
 export const filledCellsOf = ({ rows }, column) =>
@@ -75,7 +61,3 @@ export const holdsNumbers = (table, column) => {
     const numbers = cells.map(numberReadings).filter(({ point, comma }) => (point ?? comma) !== null);
     return numbers.length * 2 >= cells.length;
 };
-
-/** Each header's field. Of two columns with one meaning, the first is taken. */
-export const fieldsOf = (headers, fieldNamed) =>
-    headers.map(fieldNamed).map((field, column, all) => (all.indexOf(field) === column ? field : null));

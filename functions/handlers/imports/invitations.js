@@ -22,6 +22,7 @@ const recordResult = ({ org, jobRef }, waiting, unsent) => {
     unsent.forEach(({ id }) => batch.update(org.employee(id), { invitedAt: null }));
     batch.update(jobRef, {
         unconfirmed: FieldValue.arrayRemove(...entriesFor(waiting)),
+        sentCount: FieldValue.increment(waiting.length - unsent.length),
         unsentCount: FieldValue.increment(unsent.length),
     });
     return batch.commit();

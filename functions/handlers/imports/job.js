@@ -51,8 +51,10 @@ export const startImport = {
                 extras: preview.extras,
                 batchCount: batches.length,
                 remaining: batches.length,
+                sentCount: 0,
                 unsentCount: 0,
-                unconfirmed: [],
+                // HR has not yet been shown those of an import that never finished.
+                unconfirmed: earlier?.remaining > 0 ? earlier.unconfirmed : [],
                 plannedRevision: docs.headcount.revision,
             };
             // Compressed, the largest file's batches fit in one transaction.

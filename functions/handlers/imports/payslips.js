@@ -31,10 +31,11 @@ export const planPayslipImport = async ({ org, input }, fileRows) => {
         .filter(({ outcome }) => outcome !== 'unchanged')
         .map(({ values, corrects }) => ({ ...values, reason: corrects ? input.answers.reason : null }));
     return {
-        entries: effects.map(({ values: { row, period, employee }, outcome, corrects }) => ({
+        entries: effects.map(({ values: { row, employee, currency, net }, outcome, corrects }) => ({
             row,
             fullName: employee.fullName,
-            period,
+            currency,
+            net,
             outcome,
             corrects,
         })),

@@ -1,7 +1,7 @@
 // Working out what a file would change, without changing anything.
 import { HOUR } from '../../domain/days.js';
 import { FORMATS } from '../../domain/imports/formats.js';
-import { previewInput } from '../../domain/imports/request.js';
+import { previewInput, unanswered } from '../../domain/imports/request.js';
 import { readRows } from '../../domain/imports/rows.js';
 import { HR } from '../../domain/roles.js';
 import { readTable } from '../../lib/spreadsheet.js';
@@ -54,7 +54,7 @@ export const planImport = async (context) => {
         changed: withOutcome('changed'),
         unchanged: withOutcome('unchanged'),
         extras: plan.extras,
-        isSound: problems.length === 0 && Object.keys(questions).every((name) => answers[name]),
+        isSound: problems.length === 0 && unanswered(questions, answers).length === 0,
     };
     return { preview, batches: plan.batches };
 };

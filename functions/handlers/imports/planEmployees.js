@@ -12,6 +12,7 @@ import { withFields } from './applyEmployees.js';
 import { batchesOf, readEveryEmployee, readInChunks } from './bulk.js';
 
 const INVITATIONS_PER_BATCH = 50;
+const NAMES_TO_CHECK = 3;
 
 const readLedgers = async (org, employees, rows) => {
     const named = new Set(
@@ -39,7 +40,17 @@ const shownPartOf = (entry) => {
     return { row, fullName, outcome, ...(outcome === 'changed' ? { changes: changesOf(entry) } : { email }) };
 };
 
-export const planEmployeeImport = async ({ org, me, organization, docs, now }, rows, { isWholeFile }) => {
+// A CSV file does not say what its encoding is, and only HR can tell whether Søren came out as Sřren.
+const accentedNamesIn = (file, changes) =>
+    /\.xlsx$/i.test(file.name)
+        ? []
+        : changes
+              .map(({ fields }) => fields.fullName ?? '')
+              .filter((name) => /[^ -~]/.test(name))
+              .slice(0, NAMES_TO_CHECK);
+
+export const planEmployeeImport = async (context, rows, { isWholeFile }) => {
+    const { org, me, organization, input, docs, now } = context;
     const employees = await readEveryEmployee(org, [
         ...IMPORTED_FIELDS,
         'status',
@@ -47,11 +58,12 @@ export const planEmployeeImport = async ({ org, me, organization, docs, now }, r
         'invitedAt',
         'createdAt',
     ]);
-    const { entries, departments, leaveTypes, problems } = planEmployees(rows, {
+    const { entries, departments, leaveTypes, questions, problems } = planEmployees(rows, {
         ...docs,
         employees,
         ledgers: await readLedgers(org, employees, rows),
         year: yearOf(dayIn(organization.timezone, now)),
+        allowances: input.answers.allowances,
         callerId: me.id,
         newId: randomUUID,
     });
@@ -65,9 +77,11 @@ export const planEmployeeImport = async ({ org, me, organization, docs, now }, r
         entries: entries.map(shownPartOf),
         // The manager may be in a row that could not be read, whose own problem is the one to fix.
         problems: problems.filter(({ code }) => isWholeFile || code !== 'imports.unknownManager'),
+        questions,
         extras: {
             invitationCount: invitedIds.length,
             adminCount: changes.filter(({ fields }) => fields.role === HR_ADMIN).length,
+            accentedNames: accentedNamesIn(input.file, changes),
             departments: departments.map(({ name }) => name),
             leaveTypes: leaveTypes.map(({ name, annualDays }) => ({ name, annualDays })),
         },

@@ -8,6 +8,7 @@ const Consequences = ({
     adminCount,
     departments = [],
     leaveTypes = [],
+    accentedNames = [],
     periods,
     correctionCount,
 }) => {
@@ -31,6 +32,11 @@ const Consequences = ({
             title: t('imports.preview.leaveType', type),
             subtitle: t('imports.preview.leaveTypeHint', type),
         })),
+        accentedNames.length > 0 && {
+            icon: 'file-outline',
+            title: t('imports.preview.accents', { names: accentedNames.join(', ') }),
+            subtitle: t('imports.preview.accentsHint'),
+        },
     ].filter(Boolean);
     return rows.length > 0 ? (
         <Panel>

@@ -1,9 +1,10 @@
-// One row of a preview: who it is about, and each value that it would change.
+// One row of a preview: who it is about, and their net pay or each value that it would change.
 import { useTranslation } from 'react-i18next';
 import { ListRow, Portrait, Text } from '../../../components/kit';
 import { formatDay, formatNumber, joinFacts } from '../../../utils/format';
+import { formatMoney } from '../../../utils/payText';
 
-const EntryRow = ({ row, fullName, email, corrects, changes = [] }) => {
+const EntryRow = ({ row, fullName, email, currency, net, corrects, changes = [] }) => {
     const { t } = useTranslation();
     const formats = { role: (role) => t(`people.roles.${role}`), startDate: formatDay };
     const inWords = ({ role, name, value }) =>
@@ -19,6 +20,7 @@ const EntryRow = ({ row, fullName, email, corrects, changes = [] }) => {
                 email,
                 corrects && t('imports.preview.correction'),
             )}
+            value={currency && formatMoney(net, currency)}
             below={changes.map((change) => (
                 <Text key={change.role ?? change.name} variant="detail" tone="text">
                     {t('imports.preview.change', inWords(change))}

@@ -1,4 +1,5 @@
 // Shows what each column was taken for, to be checked, and asks what the file leaves open.
+import { unanswered } from '@staffroom/functions/domain/imports/request';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ChoiceSheet, ListRow, Page, Panel } from '../../../components/kit';
@@ -25,7 +26,7 @@ const MatchStep = ({ flow, bar }) => {
             flow={flow}
             main={{
                 label: t('imports.match.submit'),
-                disabled: names.some((name) => !answers[name]?.trim()),
+                disabled: unanswered(questions, answers).length > 0,
                 onPress: flow.review,
             }}
             other={{ label: t('imports.pick.another'), onPress: flow.pick }}

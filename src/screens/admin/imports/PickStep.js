@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Callout, ListRow, Page, Panel, Placeholder } from '../../../components/kit';
 import { useLatestImport } from '../../../hooks/imports';
 import StepFooter from './StepFooter';
+import UnconfirmedInvitations from './UnconfirmedInvitations';
 
 const PickStep = ({ flow, bar }) => {
     const { t } = useTranslation();
@@ -20,6 +21,7 @@ const PickStep = ({ flow, bar }) => {
                     action={{ label: t('imports.run.finish'), onPress: () => flow.finish(job) }}
                 />
             ) : null}
+            {job?.remaining === 0 ? <UnconfirmedInvitations people={job.unconfirmed} /> : null}
             <Placeholder
                 icon="file-table-outline"
                 title={t(`imports.${kind}.intro`)}

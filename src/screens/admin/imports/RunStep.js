@@ -1,16 +1,16 @@
 // An import's progress, and then its result or the way to finish it.
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { Button, Callout, ListRow, Meter, Page, Panel, Placeholder, Text } from '../../../components/kit';
+import { Button, Callout, Meter, Page, Panel, Placeholder, Text } from '../../../components/kit';
 import { useLatestImport } from '../../../hooks/imports';
 import { formatPercent } from '../../../utils/format';
 import OutcomeCounts from './OutcomeCounts';
 import StepFooter from './StepFooter';
+import UnconfirmedInvitations from './UnconfirmedInvitations';
 
-const Finished = ({ kind, bar, job: { counts, extras, unsentCount, unconfirmed } }) => {
+const Finished = ({ kind, bar, job: { counts, extras, sentCount, unsentCount, unconfirmed } }) => {
     const { t } = useTranslation();
     const navigation = useNavigation();
-    const sent = extras.invitationCount - unsentCount - unconfirmed.length;
     const goOn = () =>
         kind === 'payslips'
             ? navigation.popTo('Payroll', { period: extras.periods[0], list: 'drafts' })
@@ -21,20 +21,9 @@ const Finished = ({ kind, bar, job: { counts, extras, unsentCount, unconfirmed }
                 icon="check"
                 tone="success"
                 title={t(`imports.${kind}.finished`)}
-                message={sent > 0 ? t('imports.run.invited', { count: sent }) : null}
+                message={sentCount > 0 ? t('imports.run.invited', { count: sentCount }) : null}
             />
             <OutcomeCounts countOf={(outcome) => counts[outcome]} />
-            {unconfirmed.length > 0 ? (
-                <Panel title={t('imports.run.unconfirmed')} note={t('imports.run.unconfirmedHint')}>
-                    {unconfirmed.map(({ id, fullName }) => (
-                        <ListRow
-                            key={id}
-                            title={fullName}
-                            onPress={() => navigation.navigate('EmployeeDetail', { id })}
-                        />
-                    ))}
-                </Panel>
-            ) : null}
             {unsentCount > 0 ? (
                 <Callout
                     tone="warning"
@@ -42,6 +31,7 @@ const Finished = ({ kind, bar, job: { counts, extras, unsentCount, unconfirmed }
                     message={t('imports.run.unsentHint')}
                 />
             ) : null}
+            <UnconfirmedInvitations people={unconfirmed} />
         </Page>
     );
 };
@@ -54,7 +44,9 @@ const RunStep = ({ flow, bar }) => {
     if (job.remaining === 0 && !flow.isBusy) {
         return <Finished kind={flow.kind} bar={bar} job={job} />;
     }
-    const state = flow.isBusy ? 'working' : 'stopped';
+    // The last call's answer can arrive before the progress that it stored.
+    const isWorking = flow.isBusy || flow.isDone;
+    const state = isWorking ? 'working' : 'stopped';
     const fraction = 1 - job.remaining / job.batchCount;
     const footer = (
         <StepFooter
@@ -64,7 +56,7 @@ const RunStep = ({ flow, bar }) => {
         />
     );
     return (
-        <Page {...bar} footer={flow.isBusy ? null : footer}>
+        <Page {...bar} footer={isWorking ? null : footer}>
             <Panel padded>
                 <Text variant="title">{t(`imports.run.${state}`, { fileName: job.fileName })}</Text>
                 <Text variant="figure">{formatPercent(fraction)}</Text>
