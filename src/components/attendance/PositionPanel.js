@@ -34,7 +34,7 @@ const NoFixRow = ({ obstacle, trailing }) => {
             title={t(`attendance.position.${obstacle ?? 'searching'}`)}
             subtitle={obstacle ? t(`attendance.position.${obstacle}Hint`) : null}
             lines={3}
-            onPress={lacksPermission ? device.location.openSettings : undefined}
+            onPress={lacksPermission ? device.openSettings : undefined}
             trailing={trailing}
         />
     );
