@@ -1,14 +1,13 @@
 // The back camera, looking for a QR code. `onFail` gets `denied` or `unavailable`.
 import { useEffect, useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { Camera, VisionCamera, useCameraDevice } from 'react-native-vision-camera';
+import { Camera, VisionCamera } from 'react-native-vision-camera';
 import { useBarcodeScannerOutput } from 'react-native-vision-camera-barcode-scanner';
 
 const FORMATS = ['qr-code'];
 
 export const QrScanner = ({ onScan, onFail }) => {
     const [isAllowed, setIsAllowed] = useState(false);
-    const camera = useCameraDevice('back');
     const onError = () => onFail('unavailable');
     const output = useBarcodeScannerOutput({
         barcodeFormats: FORMATS,
@@ -23,13 +22,7 @@ export const QrScanner = ({ onScan, onFail }) => {
         );
     }, [onFail]);
 
-    return isAllowed && camera ? (
-        <Camera
-            isActive
-            device={camera}
-            outputs={[output]}
-            onError={onError}
-            style={StyleSheet.absoluteFill}
-        />
+    return isAllowed ? (
+        <Camera isActive device="back" outputs={[output]} onError={onError} style={StyleSheet.absoluteFill} />
     ) : null;
 };
