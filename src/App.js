@@ -3,7 +3,7 @@ import { QueryClientProvider } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { SafeAreaProvider, initialWindowMetrics } from 'react-native-safe-area-context';
+import { initialWindowMetrics } from 'react-native-safe-area-context';
 import { CrashBoundary, KeyboardRoom, KitProvider, Toasts } from './components/kit';
 import { handIn } from './context/handedIn';
 import { queryClient } from './context/queryClient';
@@ -23,18 +23,16 @@ const App = (outside) => {
 
     return (
         <GestureHandlerRootView style={styles.root}>
-            <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+            <KeyboardRoom initialMetrics={initialWindowMetrics}>
                 <QueryClientProvider client={queryClient}>
                     <KitProvider>
                         <CrashBoundary>
-                            <KeyboardRoom>
-                                <RootNavigator />
-                            </KeyboardRoom>
+                            <RootNavigator />
                         </CrashBoundary>
                         <Toasts />
                     </KitProvider>
                 </QueryClientProvider>
-            </SafeAreaProvider>
+            </KeyboardRoom>
         </GestureHandlerRootView>
     );
 };

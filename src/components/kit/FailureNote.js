@@ -2,9 +2,12 @@
 import { useTranslation } from 'react-i18next';
 import { refusalText } from '../../i18n/refusalText';
 import Callout from './Callout';
+import { useSpoken } from './useSpoken';
 
 const FailureNote = ({ failure, onRetry }) => {
     const { t } = useTranslation();
+    const message = failure && refusalText(failure);
+    useSpoken(message);
     if (!failure) {
         return null;
     }
@@ -12,7 +15,7 @@ const FailureNote = ({ failure, onRetry }) => {
     return (
         <Callout
             tone="danger"
-            message={refusalText(failure)}
+            message={message}
             action={canRetry ? { label: t('common.retry'), onPress: onRetry } : null}
         />
     );

@@ -9,7 +9,6 @@ const Page = ({ refreshes, contentStyle, children, ...frame }) => (
     <PageFrame {...frame}>
         <Scroller
             tabIndex={0}
-
             contentContainerStyle={[styles.content, contentStyle]}
             refreshControl={refreshes ? <PullToRefresh query={refreshes} /> : undefined}
         >

@@ -1,11 +1,25 @@
 // A labelled text input. `secret` hides what is typed behind a button that shows it.
-import { useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, TextInput, View } from 'react-native';
+import { Keyboard, StyleSheet, TextInput, View } from 'react-native';
 import { MOST_TEXT_SCALE, spacing, usePalette } from '../../theme';
 import IconButton from './IconButton';
 import Labelled from './Labelled';
+import { useReveal } from './Scroller';
 import { useBoxStyle } from './useBoxStyle';
+
+// iOS scrolls a single line clear of the keyboard, but not several.
+const useClearOfKeyboard = (isWanted) => {
+    const frame = useRef(null);
+    const reveal = useReveal();
+    useEffect(() => {
+        const opening = isWanted
+            ? Keyboard.addListener('keyboardDidShow', () => reveal(frame.current))
+            : null;
+        return () => opening?.remove();
+    }, [isWanted, reveal]);
+    return frame;
+};
 
 const TextBox = ({
     label,
@@ -27,8 +41,9 @@ const TextBox = ({
     const [isFocused, setIsFocused] = useState(false);
     const [isRevealed, setIsRevealed] = useState(false);
     const box = useBoxStyle({ error, isFocused, disabled });
+    const frame = useClearOfKeyboard(isFocused && input.multiline);
     return (
-        <Labelled label={hideLabel ? null : label} hint={hint} error={error} style={style}>
+        <Labelled ref={frame} label={hideLabel ? null : label} hint={hint} error={error} style={style}>
             <View style={box}>
                 {leading}
                 <TextInput

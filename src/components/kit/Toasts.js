@@ -5,15 +5,19 @@ import Toast from 'react-native-toast-message';
 import { corners, spacing, usePalette } from '../../theme';
 import Icon from './Icon';
 import Text from './Text';
+import { useSpoken } from './useSpoken';
 
-const Note = ({ text, tone }) => (
-    <View role="status" aria-live="polite" style={[styles.note, { backgroundColor: usePalette().text }]}>
-        <Icon name={tone === 'success' ? 'check-circle' : 'alert-circle'} size={18} tone="surface" />
-        <Text variant="label" tone="surface" style={styles.text}>
-            {text}
-        </Text>
-    </View>
-);
+const Note = ({ text, tone }) => {
+    useSpoken(text);
+    return (
+        <View role="status" style={[styles.note, { backgroundColor: usePalette().text }]}>
+            <Icon name={tone === 'success' ? 'check-circle' : 'alert-circle'} size={18} tone="surface" />
+            <Text variant="label" tone="surface" style={styles.text}>
+                {text}
+            </Text>
+        </View>
+    );
+};
 
 const config = {
     note: ({ text1, props, isVisible }) => (isVisible ? <Note text={text1} tone={props.tone} /> : null),
@@ -25,6 +29,7 @@ const Toasts = () => (
             config={config}
             type="note"
             position="bottom"
+            avoidKeyboard={false}
             visibilityTime={3000}
             bottomOffset={useSafeAreaInsets().bottom + 148}
         />

@@ -8,7 +8,7 @@ export { default as ChipBar } from './ChipBar';
 export { default as ChoiceBox } from './ChoiceBox';
 export { default as ChoiceSheet } from './ChoiceSheet';
 export { default as ConfirmSheet } from './ConfirmSheet';
-export { default as CountBadge } from './CountBadge';
+export { default as CountBadge, shortCount } from './CountBadge';
 export { default as CrashBoundary } from './CrashBoundary';
 export { default as DateBox } from './DateBox';
 export { default as DiscardSheet } from './DiscardSheet';
