@@ -40,7 +40,7 @@ test('the payroll summary counts what is approved and falls in the month', async
         {
             'Working days': 22,
             'Days attended': 3,
-            'Days absent': 16,
+            'Days absent': 15.5,
             'Hours clocked': 22.33,
             'Missing clock-outs': 0,
             'Approved timesheet hours': 15.5,

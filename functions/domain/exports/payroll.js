@@ -1,19 +1,16 @@
 // The payroll summary: a row for each person who was employed, or has hours, in the month.
 import { summarizeMonth } from '../attendance/month.js';
-import { daysOfMonth, firstDayOf, lastDayOf, monthOf } from '../days.js';
-import { approvedLeaveOn, approvedPortionOn, sumDays } from '../leave/days.js';
+import { daysOfMonth, firstDayOf, lastDayOf } from '../days.js';
+import { approvedLeaveOn, describeDay, sumDays } from '../leave/days.js';
 import { typesOf } from '../leave/types.js';
 import { approvedTimeIn } from '../timesheets/week.js';
-import { kindOfDay, scheduleOf } from '../workdays.js';
+import { scheduleOf } from '../workdays.js';
 import { employmentColumns, identityColumns, inHours, wasEmployed } from './columns.js';
 
 const summaryOf = ({ employee, attendanceMonth, leaveYear }, scope) => {
     const schedule = scheduleOf({ ...scope, employee });
     const calendar = Object.fromEntries(
-        daysOfMonth(scope.month).map((day) => [
-            day,
-            { kind: kindOfDay(schedule, day), leave: approvedPortionOn(leaveYear, day) },
-        ]),
+        daysOfMonth(scope.month).map((day) => [day, describeDay(schedule, leaveYear, day)]),
     );
     return summarizeMonth({ ...scope, attendanceMonth, calendar, employee });
 };
@@ -35,6 +32,10 @@ const linesOf = (person, scope) => {
 
 const daysWhere = (holds) => (line) => line.days.filter(holds).length;
 
+// Half a day's leave leaves only half a day to miss.
+const daysAbsent = ({ days }) =>
+    sumDays(days.filter(({ isAbsent }) => isAbsent).map(({ leave }) => 1 - leave));
+
 const leaveColumn = ({ id, name }) => [
     `${name} (days)`,
     ({ leave }) =>
@@ -49,7 +50,7 @@ export const payroll = {
         ...employmentColumns,
         ['Working days', daysWhere(({ isEmployed, kind }) => isEmployed && kind === 'working')],
         ['Days attended', ({ daysAttended }) => daysAttended],
-        ['Days absent', ({ daysAbsent }) => daysAbsent],
+        ['Days absent', daysAbsent],
         ['Hours clocked', ({ worked }) => inHours(worked)],
         ['Missing clock-outs', daysWhere(({ flags }) => flags.includes('missingOut'))],
         ['Approved timesheet hours', ({ approvedTime }) => inHours(approvedTime)],
