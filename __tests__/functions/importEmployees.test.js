@@ -116,6 +116,17 @@ test('a change sets only the filled cells, and an entitlement includes its adjus
     expect(await mailsTo(email)).toEqual([]);
 });
 
+test('an admin imports their own balance only while there is no other admin', async () => {
+    await team.hr.act('saveLeaveType', { id: 'annual', name: 'Annual', annualDays: 20 });
+    const rows = [
+        ['Name', 'Email', 'Annual'],
+        ['Hana Reyes', team.hr.email, 40],
+    ];
+    expect((await preview(rows)).isSound).toBe(true);
+    await team.addPerson({ role: 'hr_admin' });
+    expect((await preview(rows)).problems.first).toMatchObject([{ row: 2, code: 'leave.ownBalance' }]);
+});
+
 test('a mistyped address is put right by its number until it is accepted', async () => {
     const rowsWith = (email) => [
         ['Name', 'Email', 'Staff number'],

@@ -78,10 +78,10 @@ const leaveRoleOf = (table, column, types) => {
 const fieldsIn = (table) => {
     const fields = fieldsOf(table, fieldNamed);
     return fields.map((field, column) => {
-        if (field === 'title') {
-            return HONORIFIC.test(filledCellsOf(table, column)[0]) ? null : field;
-        }
         const key = keyOf(table.headers[column]);
+        if (key === 'title' && HONORIFIC.test(filledCellsOf(table, column)[0])) {
+            return null;
+        }
         if (field !== 'fullName' || key === 'fullname' || !fields.includes('lastName')) {
             return field;
         }

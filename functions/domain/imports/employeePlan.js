@@ -1,5 +1,6 @@
 // What a file's rows would change among the employees. An empty cell leaves its field as it is.
 import { hasAccepted } from '../employee.js';
+import { mayAdjust } from '../leave/adjustment.js';
 import { balanceOf } from '../leave/balance.js';
 import { departmentsFor, leaveTypesFor } from './additions.js';
 import { tidy } from './cells.js';
@@ -60,44 +61,41 @@ const changedFields = (before, values) =>
         ),
     );
 
+/** The row's entitlements that differ from the stored ones, each with the `balance` that it replaces, if any. */
+const changedLeave = ({ id, before, leave }, fields, { leaveTypes, ledgers, year }) =>
+    leave.flatMap(({ name, days }) => {
+        const type = leaveTypes.named(name);
+        const isOnRecord = before && !leaveTypes.added.includes(type);
+        const balance = isOnRecord
+            ? balanceOf({ ledger: ledgers.get(id), employee: { ...before, ...fields }, type, year })
+            : null;
+        return balance?.entitled === days || balance?.uncapped
+            ? []
+            : { leaveTypeId: type.id, name: type.name, year, days, balance };
+    });
+
+const leaveProblems = ({ row, id, leave }, { callerId, headcount }) =>
+    leave
+        .filter(({ balance }) => balance)
+        .flatMap(({ name: column, days, balance: { used, pending } }) => {
+            if (!mayAdjust(callerId, id, headcount)) {
+                return { row, column, code: 'leave.ownBalance' };
+            }
+            const count = used + pending;
+            return days < count ? { row, column, code: 'imports.belowBooked', params: { count } } : [];
+        });
+
 /**
  * Gives an entry for each row, managers first, with its `outcome`, the `fields` to set and the `leave`
  * entitlements to set; the `departments` and `leaveTypes` to add; the `questions` and the `problems`.
- * `state` is `{ employees, ledgers, departments, leaveTypes, allowances, year, callerId, newId }`.
+ * `state` is `{ employees, ledgers, departments, leaveTypes, headcount, allowances, year, callerId, newId }`.
  */
 export const planEmployees = (fileRows, state) => {
-    const { employees, ledgers, year } = state;
     const identified = identify(fileRows, state);
-    const { rows, problems } = withManagers(identified.rows, employees);
+    const { rows, problems } = withManagers(identified.rows, state.employees);
     const departments = departmentsFor(fileRows, state);
     const leaveTypes = leaveTypesFor(fileRows, state);
     const managerIds = new Set(rows.map(({ managerId }) => managerId));
-
-    const changedLeave = ({ row, id, before, leave }, fields) =>
-        leave.flatMap(({ name, days }) => {
-            const type = leaveTypes.named(name);
-            if (before && !leaveTypes.added.includes(type)) {
-                const employee = { ...before, ...fields };
-                const { entitled, used, pending } = balanceOf({
-                    ledger: ledgers.get(id),
-                    employee,
-                    type,
-                    year,
-                });
-                if (entitled === days || entitled === null) {
-                    return [];
-                }
-                if (days < used + pending) {
-                    problems.push({
-                        row,
-                        column: name,
-                        code: 'imports.belowBooked',
-                        params: { count: used + pending },
-                    });
-                }
-            }
-            return { leaveTypeId: type.id, name: type.name, year, days };
-        });
 
     const entries = rows.map((values) => {
         const { id, before, department } = values;
@@ -106,7 +104,7 @@ export const planEmployees = (fileRows, state) => {
             departmentId: department && departments.named(department).id,
             role: values.role ?? (!before && managerIds.has(id) ? 'manager' : null),
         });
-        const leave = changedLeave(values, fields);
+        const leave = changedLeave(values, fields, { ...state, leaveTypes });
         const isChanged = Object.keys(fields).length + leave.length > 0;
         const outcome = (!before && 'new') || (isChanged ? 'changed' : 'unchanged');
         return { ...values, outcome, fields, leave };
@@ -116,6 +114,10 @@ export const planEmployees = (fileRows, state) => {
         departments: departments.added,
         leaveTypes: leaveTypes.added,
         questions: leaveTypes.unclear.length > 0 ? { allowances: { leaveTypes: leaveTypes.unclear } } : {},
-        problems: [...identified.problems, ...problems],
+        problems: [
+            ...identified.problems,
+            ...problems,
+            ...entries.flatMap((entry) => leaveProblems(entry, state)),
+        ],
     };
 };

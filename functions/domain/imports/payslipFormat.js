@@ -2,25 +2,9 @@
 import * as v from 'valibot';
 import { checkInput, email, optional, text } from '../input.js';
 import { LINE_KINDS, figureProblems, linesOfKind, payslipFields } from '../payslip.js';
-import { foldText } from '../search.js';
 import { showsOtherCurrency } from './cells.js';
-import { fieldsOf, keyOf, vocabulary } from './headers.js';
-import { IDENTITY_HEADERS } from './identity.js';
-import { holdsNumbers } from './table.js';
-
-const HEADERS = {
-    ...IDENTITY_HEADERS,
-    period: 'period, pay period, month, pay month, payroll month',
-    currency: 'currency, currency code, ccy',
-    gross: 'gross, gross pay, total gross, total gross pay, gross earnings, total earnings, gross salary',
-    net: 'net, net pay, total net pay, net payable, net amount, net salary, take home, take home pay',
-};
-
-const LINES = {
-    earning: { kind: 'earning', sign: 1 },
-    deduction: { kind: 'deduction', sign: 1 },
-    negativeDeduction: { kind: 'deduction', sign: -1 },
-};
+import { keyOf } from './headers.js';
+import { HEADERS, LINES, fieldNamed, proposals } from './payslipColumns.js';
 
 const TYPES = { period: 'month', gross: 'number', net: 'number' };
 
@@ -28,51 +12,7 @@ const typeOf = (role) => (LINES[role] ? 'number' : TYPES[role]);
 
 const CURRENCY_BY_SIGN = { '€': 'EUR', '£': 'GBP', '₹': 'INR' };
 
-const anyOf = (words) => new RegExp(`\\b(${words.split(/,\s+/).join('|')})\\b`);
-
-const NOT_PAY = anyOf(`hours, days, rate, code, number, no, id, year, ytd, date, name, department, age, grade,
-    fte, cost cent(re|er), bank account, employer'?s?, ers?, annual salary, ctc,
-    (taxable|pensionable|niable) (pay|gross|income|earnings|wages)`);
-const SURELY_PAY = anyOf('bonus, allowance, out of hours');
-const DEDUCTION = anyOf(
-    'tax, paye, ni, pf, tds, pension, insurance, social, medicare, loan, union, dues, deductions?',
-);
-const TOTAL = /^total\b|\btotal$/;
-
-const fieldNamed = vocabulary(HEADERS);
-
 const rowSchema = v.object({ email: optional(email), employeeNumber: optional(text(40)), ...payslipFields });
-
-/** Deductions lie between Gross and Net, and earnings on the other side of Gross. Failing that, names tell. */
-const proposals = (table) => {
-    const fields = fieldsOf(table, fieldNamed);
-    const [gross, net] = [fields.indexOf('gross'), fields.indexOf('net')];
-    const names = table.headers.map(foldText);
-    const isAmount = names.map(
-        (name, column) =>
-            name && (SURELY_PAY.test(name) || !NOT_PAY.test(name)) && holdsNumbers(table, column),
-    );
-    const byPlace = (column) => {
-        const towardsNet = (column - gross) / (net - gross);
-        return (towardsNet < 0 && 'earning') || (towardsNet < 1 && 'deduction') || null;
-    };
-    const byName = (column) => (DEDUCTION.test(names[column]) ? 'deduction' : 'earning');
-    // "Total deductions" is a line only in a file that does not list them.
-    const unlessTotal = (role, column, roles) =>
-        LINES[role] && TOTAL.test(names[column]) && roles.indexOf(role) !== roles.lastIndexOf(role)
-            ? null
-            : role;
-    return (gross < 0 || net < 0 ? [byName] : [byPlace, byName])
-        .map((roleOf) =>
-            fields
-                .map((field, column) => field ?? (isAmount[column] ? roleOf(column) : null))
-                .map(unlessTotal),
-        )
-        .flatMap((roles) => [
-            roles,
-            roles.map((role) => (role === 'deduction' ? 'negativeDeduction' : role)),
-        ]);
-};
 
 // Lines are listed from the first earning towards Net, whichever way the columns run.
 const lineCellsOf = (cells) => {
@@ -95,24 +35,20 @@ const namingColumns = (problem, lines) => {
     return columns ? { ...problem, code, params: { ...problem.params, columns } } : problem;
 };
 
-const amountProblems = (payslip, cells) => {
-    const { currency, lines } = payslip;
-    const foreign = cells.find(
-        ({ role, written }) => typeOf(role) === 'number' && showsOtherCurrency(written, currency),
-    );
-    return [
-        ...figureProblems(payslip).map((problem) => namingColumns(problem, lines)),
-        ...(foreign
-            ? [
-                  {
-                      column: foreign.header,
-                      code: 'imports.otherCurrency',
-                      params: { value: foreign.written, currency },
-                  },
-              ]
-            : []),
-    ];
-};
+const currencyProblems = (cells, currency) =>
+    cells
+        .filter(({ role, written }) => typeOf(role) === 'number' && showsOtherCurrency(written, currency))
+        .slice(0, 1)
+        .map(({ header, written }) => ({
+            column: header,
+            code: 'imports.otherCurrency',
+            params: { value: written, currency },
+        }));
+
+const amountProblems = (payslip, cells) => [
+    ...figureProblems(payslip).map((problem) => namingColumns(problem, payslip.lines)),
+    ...currencyProblems(cells, payslip.currency),
+];
 
 const currencyIn = (cell = '') => keyOf(cell) || (CURRENCY_BY_SIGN[cell] ?? cell);
 

@@ -69,7 +69,11 @@ export const planEmployeeImport = async (context, rows, { isWholeFile }) => {
     });
     const changes = entries
         .filter(({ outcome }) => outcome !== 'unchanged')
-        .map(({ id, fields, leave }) => ({ id, fields, leave }));
+        .map(({ id, fields, leave }) => ({
+            id,
+            fields,
+            leave: leave.map(({ balance, ...entitlement }) => entitlement),
+        }));
     const invitedIds = entries
         .filter((entry) => awaitsMail(withFields(entry.before, entry)))
         .map(({ id }) => id);
