@@ -13,7 +13,8 @@ const listeners = new Map();
 
 const close = (hash) => {
     clearTimeout(listeners.get(hash)?.closing);
-    listeners.get(hash)?.stop();
+    // A source that the SDK rejects outright, such as an id with a slash, never got a `stop`.
+    listeners.get(hash)?.stop?.();
     listeners.delete(hash);
 };
 

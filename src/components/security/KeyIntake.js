@@ -25,7 +25,7 @@ const Scan = ({ email }) => {
             </>
         );
     }
-    const settings = { label: t('security.onPhone.settings'), onPress: device.alerts.openSettings };
+    const settings = { label: t('security.onPhone.settings'), onPress: device.openSettings };
     return (
         <>
             <Text tone="muted">{t('security.onPhone.how')}</Text>
