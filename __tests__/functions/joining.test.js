@@ -112,6 +112,13 @@ describe('an invitation', () => {
         });
     });
 
+    test('cannot repeat an employee number in another case, though its holder may change the case', async () => {
+        const { id } = await invite(hr, { employeeNumber: 'e12' });
+        await expect(invite(hr, { employeeNumber: 'E12' })).rejects.toMatchObject({ code: 'people.taken' });
+        await hr.act('updateEmployee', { id, employeeNumber: 'E12' });
+        expect(await stored({ id })).toMatchObject({ employeeNumber: 'E12' });
+    });
+
     test('follows a corrected address, and is void at the old one', async () => {
         const ivy = await invite(hr);
         const email = newEmail();

@@ -18,7 +18,11 @@ const withoutDomain = (text) => text.replace(/@\S*/g, '');
 const beginningsOf = (word) =>
     [...word].slice(0, LONGEST_KEY).map((_, index, letters) => letters.slice(0, index + 1).join(''));
 
+/** Employee numbers that differ only in case are the same number. */
+export const numberKeyOf = ({ employeeNumber }) => employeeNumber?.toLowerCase() ?? null;
+
 export const searchFieldsOf = (employee) => ({
+    numberKey: numberKeyOf(employee),
     sortName: foldText(employee.fullName),
     searchKeys: [...new Set(wordsOfEmployee(employee, withoutDomain(employee.email)).flatMap(beginningsOf))],
 });

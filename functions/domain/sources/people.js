@@ -20,8 +20,8 @@ export const employeesByName = ({ orgId, statuses, searchKey }) => ({
 
 export const employeesWithEmail = ({ orgId, email }) => employees(orgId, [['email', '==', email]], 1);
 
-export const employeesWithNumber = ({ orgId, employeeNumber }) =>
-    employees(orgId, [['employeeNumber', '==', employeeNumber]], 1);
+export const employeesWithNumber = ({ orgId, numberKey }) =>
+    employees(orgId, [['numberKey', '==', numberKey]], 1);
 
 export const activeAdmins = ({ orgId, limit }) =>
     employees(

@@ -1,6 +1,7 @@
 // Checks of an employee's details that need the rest of the organization.
 import { itemOf } from '../../domain/catalog.js';
 import { hasAccepted } from '../../domain/employee.js';
+import { numberKeyOf } from '../../domain/employeeSearch.js';
 import { found, refuse } from '../../domain/refusal.js';
 import { employeesWithEmail, employeesWithNumber } from '../../domain/sources/people.js';
 import { readList, readOne } from '../../lib/store.js';
@@ -23,9 +24,9 @@ export const demandNotDisabled = (employee, field) => {
     }
 };
 
-const demandUnused = async ({ tx }, source, field) => {
+const demandUnused = async ({ tx }, { id }, source, field) => {
     const [holder] = await readList(tx, source);
-    if (holder) {
+    if (holder && holder.id !== id) {
         const isFormer = holder.status === 'disabled' && hasAccepted(holder);
         refuse(isFormer ? 'people.takenByFormer' : 'people.taken', field, { name: holder.fullName });
     }
@@ -35,11 +36,12 @@ const CHECKS = {
     email: (context, { email, ...employee }) =>
         hasAccepted(employee)
             ? refuse('people.addressFixed', 'email')
-            : demandUnused(context, employeesWithEmail({ orgId: context.org.id, email }), 'email'),
-    employeeNumber: (context, { employeeNumber }) =>
+            : demandUnused(context, employee, employeesWithEmail({ orgId: context.org.id, email }), 'email'),
+    employeeNumber: (context, employee) =>
         demandUnused(
             context,
-            employeesWithNumber({ orgId: context.org.id, employeeNumber }),
+            employee,
+            employeesWithNumber({ orgId: context.org.id, numberKey: numberKeyOf(employee) }),
             'employeeNumber',
         ),
     departmentId: ({ docs }, { departmentId }) =>
