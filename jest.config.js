@@ -12,8 +12,35 @@ const inNode = (name) => ({
 
 const onEmulators = (name) => ({ ...inNode(name), setupFiles: ['<rootDir>/dev/stack/attach.mjs'] });
 
+// These packages ship ES modules or JSX, which Metro would compile.
+const UNCOMPILED = [
+    '@?react-native',
+    '@react-navigation',
+    '@shopify/flash-list',
+    '@?firebase',
+    'otpauth',
+    'standard-navigation',
+];
+
+const asOnPhone = {
+    displayName: 'app',
+    testMatch: ['<rootDir>/__tests__/app/**/*.test.js'],
+    preset: '@react-native/jest-preset',
+    transform: {
+        '\\.mjs$': 'babel-jest',
+        '\\.ttf$': '@react-native/jest-preset/jest/assetFileTransformer.js',
+    },
+    transformIgnorePatterns: [`node_modules/(?!${UNCOMPILED.join('|')})`],
+    setupFiles: [
+        'react-native-gesture-handler/jestSetup',
+        '@shopify/flash-list/jestSetup',
+        '<rootDir>/dev/stack/attach.mjs',
+        '<rootDir>/__tests__/app/phoneGlobals.js',
+    ],
+};
+
 module.exports = {
     testTimeout: 90_000,
     maxWorkers: 2,
-    projects: [inNode('domain'), onEmulators('rules'), onEmulators('functions')],
+    projects: [inNode('domain'), onEmulators('rules'), onEmulators('functions'), asOnPhone],
 };
