@@ -7,6 +7,7 @@ import { initialWindowMetrics } from 'react-native-safe-area-context';
 import { CrashBoundary, KeyboardRoom, KitProvider, Toasts } from './components/kit';
 import { handIn } from './context/handedIn';
 import { queryClient } from './context/queryClient';
+import { useSessionStore } from './context/sessionStore';
 import './i18n';
 import RootNavigator from './navigation/RootNavigator';
 import { followDevice } from './services/lifecycle.service';
@@ -17,7 +18,10 @@ const App = (outside) => {
 
     useEffect(() => {
         const stopFollowing = followDevice();
-        restoreSession();
+        // Android mounts the app again in a running process, as after Back or a change of text size.
+        if (useSessionStore.getState().status === 'starting') {
+            restoreSession();
+        }
         return stopFollowing;
     }, []);
 
