@@ -3,7 +3,7 @@
 // inner one and leave the outer one over the app.
 import { useIsFocused } from '@react-navigation/native';
 import { createContext, useContext, useEffect, useEffectEvent, useState } from 'react';
-import { Modal, StyleSheet, View } from 'react-native';
+import { Keyboard, Modal, StyleSheet, View } from 'react-native';
 import { Portal } from 'react-native-paper';
 import KeyboardRoom from './KeyboardRoom';
 
@@ -21,6 +21,13 @@ const Overlay = ({ label, onClose, children }) => {
         setCoverBelow?.({ close: () => close() });
         return () => setCoverBelow?.(null);
     }, [setCoverBelow]);
+
+    // A keyboard that is already open belongs to a field underneath.
+    useEffect(() => {
+        if (Keyboard.isVisible()) {
+            Keyboard.dismiss();
+        }
+    }, []);
 
     const layer = (
         <SetCover value={setCover}>
