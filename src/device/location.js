@@ -6,7 +6,6 @@ import {
     RESULTS,
     checkLocationAccuracy,
     checkMultiple,
-    openSettings,
     requestLocationAccuracy,
     requestMultiple,
 } from 'react-native-permissions';
@@ -98,6 +97,4 @@ export const location = {
             }
         };
     },
-
-    openSettings: () => openSettings('application'),
 };

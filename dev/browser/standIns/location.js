@@ -1,5 +1,4 @@
 // The browser's own position, unless the panel has set another.
-import { showToast } from '../../../src/utils/toast';
 import { chosenPosition, onPositionChosen } from '../position';
 
 const askBrowser = () =>
@@ -50,6 +49,4 @@ export const location = {
             stop();
         };
     },
-
-    openSettings: async () => showToast('A phone would open its settings now'),
 };
