@@ -43,7 +43,7 @@ const Carousel = ({ banners, index, onTurn }) => {
                 // A screen that another one covers may be laid out with no width.
                 onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width || width)}
                 onScroll={({ nativeEvent }) =>
-                    onTurn(Math.max(0, Math.round(nativeEvent.contentOffset.x / width)))
+                    onTurn(Math.max(0, Math.round(nativeEvent.contentOffset.x / (width || 1))))
                 }
                 style={StyleSheet.absoluteFill}
             >

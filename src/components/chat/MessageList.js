@@ -1,7 +1,7 @@
 // The scrolling part of a thread. It opens at the first unread message, or else at the newest.
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { column, spacing, usePalette } from '../../theme';
 import { IconButton, LongList, QueryState } from '../kit';
 
@@ -10,6 +10,9 @@ const FOLLOW_THE_END = {
     autoscrollToBottomThreshold: 0.2,
     animateAutoScrollToBottom: false,
 };
+
+// iOS has no key that puts the keyboard away.
+const DISMISS_KEYBOARD = Platform.select({ ios: 'on-drag', default: 'none' });
 
 const keyOf = (row) => row.id;
 const typeOf = (row) => (row.event ? 'event' : String(row.isMine));
@@ -50,6 +53,7 @@ const MessageList = ({ rows, older, renderRow }) => {
                 getItemType={typeOf}
                 initialScrollIndex={firstUnread < 0 ? undefined : firstUnread}
                 maintainVisibleContentPosition={FOLLOW_THE_END}
+                keyboardDismissMode={DISMISS_KEYBOARD}
                 contentContainerStyle={styles.content}
                 onScroll={({ nativeEvent }) => setIsScrolledUp(isFarFromEnd(nativeEvent))}
                 onStartReached={older?.load}
