@@ -1,7 +1,7 @@
 // Shows pushes as the phone's own alerts.
 import notifee, { AndroidImportance, AuthorizationStatus, EventType } from '@notifee/react-native';
 import { t } from 'i18next';
-import { Linking, Platform } from 'react-native';
+import { Platform } from 'react-native';
 import { storage } from './storage';
 
 const ASKED = 'alertsAsked';
@@ -46,8 +46,6 @@ export const alerts = {
 
     areBlocked: async () =>
         (await notifee.getNotificationSettings()).authorizationStatus === AuthorizationStatus.DENIED,
-
-    openSettings: () => Linking.openSettings(),
 
     /** An alert replaces any other with the same `tag`. */
     show: async (tag, push) => {

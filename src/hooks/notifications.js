@@ -93,7 +93,7 @@ export const useAlerts = () => {
 
 /** Whether the phone's settings block alerts, and the way to those settings. */
 export const useAlertSettings = () => {
-    const { areBlocked, openSettings } = device.alerts;
+    const { areBlocked } = device.alerts;
     const { data } = useQuery({ queryKey: ['alertsBlocked'], queryFn: areBlocked, networkMode: 'always' });
-    return { areBlocked: data, openSettings };
+    return { areBlocked: data, openSettings: device.openSettings };
 };

@@ -31,7 +31,6 @@ const show = async (tag, push) => {
 export const alerts = {
     askOnce: async () => {},
     areBlocked: async () => false,
-    openSettings: async () => {},
     show,
     dismiss: async (tag) => shown?.tag === tag && dismissAll(),
     dismissAll,
