@@ -5,7 +5,7 @@ import {
     isApprover,
     mayDecide,
     queueFor,
-} from '../../functions/domain/approvers.js';
+} from '../../functions/domain/approvals/approvers.js';
 
 const person = (id, fields) => ({ id, role: 'employee', status: 'active', ...fields });
 

@@ -1,7 +1,12 @@
 import fc from 'fast-check';
-import { audienceOf, isUnread, reachOf, reshapedDepartments } from '../../functions/domain/announcements';
-import { EMPTY_DIRECTORY, searchOver, versionOf, withShards } from '../../functions/domain/directory';
-import { branchesOf, headcountByDepartment, treeRows } from '../../functions/domain/orgTree';
+import {
+    audienceOf,
+    isUnread,
+    reachOf,
+    reshapedDepartments,
+} from '../../functions/domain/updates/announcements';
+import { EMPTY_DIRECTORY, searchOver, versionOf, withShards } from '../../functions/domain/people/directory';
+import { branchesOf, headcountByDepartment, treeRows } from '../../functions/domain/people/orgTree';
 
 const catalogOf = (departments) => ({
     items: Object.fromEntries(

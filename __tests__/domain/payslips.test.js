@@ -1,8 +1,8 @@
 import fc from 'fast-check';
 import { checkInput } from '../../functions/domain/input';
-import { amount, decimalsOf, sumOf } from '../../functions/domain/money';
-import { figureProblems } from '../../functions/domain/payslip';
-import { changesSinceMonthBefore, yearToDate } from '../../functions/domain/payslipHistory';
+import { amount, decimalsOf, sumOf } from '../../functions/domain/payslips/money';
+import { figureProblems } from '../../functions/domain/payslips/payslip';
+import { changesSinceMonthBefore, yearToDate } from '../../functions/domain/payslips/history';
 
 const earning = (label, value) => ({ label, kind: 'earning', amount: value });
 const deduction = (label, value) => ({ label, kind: 'deduction', amount: value });

@@ -1,8 +1,12 @@
 import fc from 'fast-check';
-import { demandPlaceInTree, departmentTree, withDescendants } from '../../functions/domain/departments';
-import { employeeChangeInput, employeeFields } from '../../functions/domain/employee';
-import { matchesSearch, searchFieldsOf, searchKeyOf } from '../../functions/domain/employeeSearch';
-import { ancestorsOf, isOwnAncestor } from '../../functions/domain/hierarchy';
+import {
+    demandPlaceInTree,
+    departmentTree,
+    withDescendants,
+} from '../../functions/domain/people/departments';
+import { employeeChangeInput, employeeFields } from '../../functions/domain/people/employee';
+import { matchesSearch, searchFieldsOf, searchKeyOf } from '../../functions/domain/people/employeeSearch';
+import { ancestorsOf, isOwnAncestor } from '../../functions/domain/people/hierarchy';
 import { checkInput, parseInput } from '../../functions/domain/input';
 
 const department = (name, parentId = null) => ({ id: name.toLowerCase(), name, parentId });

@@ -1,8 +1,8 @@
-import { challengeStatus, placeOfTimezone } from '../../functions/domain/challenge';
-import { codeInput, keyInput, recoveryInput } from '../../functions/domain/factorInput';
+import { challengeStatus, placeOfTimezone } from '../../functions/domain/security/challenge';
+import { codeInput, keyInput, recoveryInput } from '../../functions/domain/security/input';
 import { checkInput, parseInput } from '../../functions/domain/input';
-import { newPassword } from '../../functions/domain/password';
-import { codeAt, enrolmentLink, readEnrolmentLink, stepOfCode } from '../../functions/domain/totp';
+import { newPassword } from '../../functions/domain/security/password';
+import { codeAt, enrolmentLink, readEnrolmentLink, stepOfCode } from '../../functions/domain/security/totp';
 
 const RFC_KEY = 'GEZDGNBVGY3TQOJQGEZDGNBVGY3TQOJQ';
 

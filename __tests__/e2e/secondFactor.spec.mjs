@@ -1,5 +1,5 @@
 import { beginSignIn, enrolAuthenticator, wrongCodeFor } from '../../dev/company/factors.mjs';
-import { STEP, codeAt } from '../../functions/domain/totp.js';
+import { STEP, codeAt } from '../../functions/domain/security/totp.js';
 import { button, enterPassword, expect, field, openTab, sheet, test, text } from './fixtures.mjs';
 
 const RECOVERY_CODE = /^[A-Z\d]{5}-[A-Z\d]{5}$/;

@@ -1,6 +1,6 @@
 import { createTeam } from '../../dev/company/index.mjs';
 import { weekOf } from '../../dev/company/timesheets.mjs';
-import { countWaiting } from '../../functions/domain/approvers.js';
+import { countWaiting } from '../../functions/domain/approvals/approvers.js';
 import { addDays, dayAt, midnightOf } from '../../functions/domain/days.js';
 import { watchedQueues } from '../../functions/domain/sources/approvals.js';
 import { addWeeks } from '../../functions/domain/timesheets/week.js';

@@ -2,7 +2,7 @@ import { GrpcStatus } from 'firebase-admin/firestore';
 import { beginSignIn, enrolAuthenticator, swapKey, wrongCodeFor } from '../../dev/company/factors.mjs';
 import { createCompany, withNewSession } from '../../dev/company/index.mjs';
 import { MINUTE } from '../../functions/domain/days';
-import { codeAt } from '../../functions/domain/totp';
+import { codeAt } from '../../functions/domain/security/totp';
 import { auth } from '../../functions/lib/admin';
 import { factorsRef } from '../../functions/lib/factors';
 import { unseal } from '../../functions/lib/secrets';

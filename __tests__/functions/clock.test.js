@@ -1,7 +1,7 @@
 import { Transaction } from 'firebase-admin/firestore';
 import { db } from '../../functions/lib/admin';
 import { readList, readOne } from '../../functions/lib/store';
-import { SITE, createTeamWithSite } from './attendanceTeam';
+import { SITE, createTeamWithSite } from './support/attendanceTeam';
 
 let team;
 let worker;

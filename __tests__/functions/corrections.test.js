@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { SITE, createTeamWithSite } from './attendanceTeam';
+import { SITE, createTeamWithSite } from './support/attendanceTeam';
 
 const MONDAY = '2026-06-01';
 const TUESDAY = '2026-06-02';

@@ -4,7 +4,7 @@ import { fileOf } from '../../dev/company/files.mjs';
 import { importFile } from '../../dev/company/imports.mjs';
 import { createCompany, newEmail } from '../../dev/company/index.mjs';
 import { csvOf } from '../../functions/domain/exports/csv';
-import { createMonthEndTeam, month } from './monthEndTeam';
+import { createMonthEndTeam, month } from './support/monthEndTeam';
 
 let team;
 let worker;

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import fc from 'fast-check';
 import { addDays } from '../../functions/domain/days';
 import { Refusal } from '../../functions/domain/refusal';
-import { act, createLeaveCompany, submit } from './leaveCompany';
+import { act, createLeaveCompany, submit } from './support/leaveCompany';
 
 let company;
 

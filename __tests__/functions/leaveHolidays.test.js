@@ -1,4 +1,4 @@
-import { act, createLeaveCompany, submit } from './leaveCompany';
+import { act, createLeaveCompany, submit } from './support/leaveCompany';
 
 let company;
 

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { act, createLeaveCompany, leaveOn, submit } from './leaveCompany';
+import { act, createLeaveCompany, leaveOn, submit } from './support/leaveCompany';
 
 const refusal = (code, field) => ({ code: `leave.${code}`, ...(field && { field }) });
 

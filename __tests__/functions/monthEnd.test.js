@@ -1,8 +1,8 @@
 import { enrolAuthenticator } from '../../dev/company/factors.mjs';
 import { createCompany, newEmail } from '../../dev/company/index.mjs';
 import { HOUR } from '../../functions/domain/days';
-import { SITE } from './attendanceTeam';
-import { createMonthEndTeam, month } from './monthEndTeam';
+import { SITE } from './support/attendanceTeam';
+import { createMonthEndTeam, month } from './support/monthEndTeam';
 
 const refused = (attempt, code) => expect(attempt).rejects.toMatchObject({ code });
 

@@ -1,7 +1,7 @@
 import { randomBytes } from 'node:crypto';
 import sharp from 'sharp';
 import { createCompany } from '../../dev/company/index.mjs';
-import { BANNER_SIZE, MOST_BANNERS, bannersOf } from '../../functions/domain/banners';
+import { BANNER_SIZE, MOST_BANNERS, bannersOf } from '../../functions/domain/updates/banners';
 import { photoIdOf } from '../../functions/domain/photos';
 import { notifications } from '../../functions/domain/sources/notifications';
 import { db } from '../../functions/lib/admin';

@@ -1,7 +1,7 @@
 import { actAs, createCompany, withNewSession } from '../../dev/company/index.mjs';
 import { callAction } from '../../dev/company/http.mjs';
 import { DAY, MINUTE } from '../../functions/domain/days';
-import { MOST_SESSIONS } from '../../functions/domain/session';
+import { MOST_SESSIONS } from '../../functions/domain/security/session';
 import { db } from '../../functions/lib/admin';
 
 const SIGNED_OUT = { code: 'signedOut' };

@@ -1,7 +1,7 @@
 // Valid calls of the actions on the organization, its departments and its employees.
 import { randomUUID } from 'node:crypto';
 import { HOUR, addDays } from '../../functions/domain/days.js';
-import { settingsOf } from '../../functions/domain/organization.js';
+import { settingsOf } from '../../functions/domain/people/organization.js';
 import { db } from '../../functions/lib/admin.js';
 import { hashSecret } from '../../functions/lib/secrets.js';
 import { readOne } from '../../functions/lib/store.js';

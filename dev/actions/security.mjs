@@ -1,6 +1,6 @@
 // Valid calls of the actions on factors, passwords and sessions, made from inside a session.
 import { randomUUID } from 'node:crypto';
-import { codeAt } from '../../functions/domain/totp.js';
+import { codeAt } from '../../functions/domain/security/totp.js';
 import { beginSignIn, enrolAuthenticator, registerPhone } from '../company/factors.mjs';
 import { withNewSession } from '../company/index.mjs';
 import { addReport, byHr, byNewcomer, privately, unique } from './setUp.mjs';

@@ -1,5 +1,5 @@
 // Valid calls of the actions that need no session: signing in and out, renewing, and mailed links.
-import { codeAt } from '../../functions/domain/totp.js';
+import { codeAt } from '../../functions/domain/security/totp.js';
 import { mailPasswordLink } from '../../functions/lib/invitations.js';
 import { beginSignIn, enrolAuthenticator, registerPhone } from '../company/factors.mjs';
 import { mailsTo } from '../company/http.mjs';

@@ -1,6 +1,6 @@
 // Valid calls of the actions on announcements and banners.
 import { randomUUID } from 'node:crypto';
-import { bannersOf } from '../../functions/domain/banners.js';
+import { bannersOf } from '../../functions/domain/updates/banners.js';
 import { db } from '../../functions/lib/admin.js';
 import { readOne } from '../../functions/lib/store.js';
 import { actFreely, byHr, create, newPhoto, unique } from './setUp.mjs';

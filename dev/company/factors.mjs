@@ -1,7 +1,7 @@
 // Gives people second factors, and begins their sign-ins, through the server's own actions.
 import '../stack/attach.mjs';
 import { randomUUID } from 'node:crypto';
-import { STEP, codeAt } from '../../functions/domain/totp.js';
+import { STEP, codeAt } from '../../functions/domain/security/totp.js';
 import { factorsRef } from '../../functions/lib/factors.js';
 import { seal } from '../../functions/lib/secrets.js';
 import { actAs, passwordTokenOf } from './index.mjs';

@@ -2,7 +2,7 @@
 import '../stack/attach.mjs';
 import { createOutbox } from '../../functions/domain/chat/outbox.js';
 import { refuse } from '../../functions/domain/refusal.js';
-import { ACCESS_LIFETIME } from '../../functions/domain/session.js';
+import { ACCESS_LIFETIME } from '../../functions/domain/security/session.js';
 import { callAction, callAuth } from '../company/http.mjs';
 
 const MOST_RETRIES = 30;

@@ -1,5 +1,5 @@
 // The Auth account behind an employee: whether it is still theirs, and getting it ready for a password link.
-import { hasAccepted } from '../domain/employee.js';
+import { hasAccepted } from '../domain/people/employee.js';
 import { auth } from './admin.js';
 import { newSecret } from './secrets.js';
 import { accountRef, readOne } from './store.js';

@@ -1,8 +1,8 @@
 // Writing employees, with the directory and the headcount that are kept from them.
 import { isDeepStrictEqual } from 'node:util';
 import { FieldValue } from 'firebase-admin/firestore';
-import { isActiveAdmin } from '../domain/employee.js';
-import { searchFieldsOf } from '../domain/employeeSearch.js';
+import { isActiveAdmin } from '../domain/people/employee.js';
+import { searchFieldsOf } from '../domain/people/employeeSearch.js';
 
 const PEOPLE_PER_SHARD = 250;
 

@@ -1,7 +1,7 @@
 // A month's payroll: HR's drafts with their running totals, and who has been issued a payslip.
 // Figures leave these documents as they are published, and from then on only their owner can read them.
-import { sumOf } from '../domain/money.js';
-import { totalOf } from '../domain/payslip.js';
+import { sumOf } from '../domain/payslips/money.js';
+import { totalOf } from '../domain/payslips/payslip.js';
 import { foldText } from '../domain/search.js';
 
 const EMPTY = { version: 0, draftCount: 0, publishedCount: 0, totals: {}, lastCurrency: null };

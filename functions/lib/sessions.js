@@ -2,7 +2,7 @@
 import { randomUUID } from 'node:crypto';
 import { refuse } from '../domain/refusal.js';
 import { LEAVER, sessionRoleOf } from '../domain/roles.js';
-import { ACCESS_LIFETIME, MOST_SESSIONS, SESSION_LIFETIME } from '../domain/session.js';
+import { ACCESS_LIFETIME, MOST_SESSIONS, SESSION_LIFETIME } from '../domain/security/session.js';
 import { liveSessions } from '../domain/sources/sessions.js';
 import { auth, db } from './admin.js';
 import { passwordEpochOf } from './caller.js';

@@ -1,5 +1,9 @@
 // Announcements: the feed, what is unread in it, and HR's changes.
-import { announcementInput, audiencesWith, isUnread } from '@staffroom/functions/domain/announcements';
+import {
+    announcementInput,
+    audiencesWith,
+    isUnread,
+} from '@staffroom/functions/domain/updates/announcements';
 import { announcement, announcements, updatesMarker } from '@staffroom/functions/domain/sources/updates';
 import { t } from 'i18next';
 import { useEffect, useState } from 'react';

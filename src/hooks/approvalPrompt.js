@@ -1,6 +1,6 @@
 // A sign-in elsewhere, as its approval phone sees it.
 import { useNavigation } from '@react-navigation/native';
-import { challengeStatus } from '@staffroom/functions/domain/challenge';
+import { challengeStatus } from '@staffroom/functions/domain/security/challenge';
 import { challenge, latestPrompt } from '@staffroom/functions/domain/sources/challenges';
 import { useEffect } from 'react';
 import { answerChallenge } from '../services/security.service';

@@ -1,5 +1,5 @@
 // The welcome banner's photos, and HR's changes to them.
-import { bannerInput, bannersOf, newBannerInput } from '@staffroom/functions/domain/banners';
+import { bannerInput, bannersOf, newBannerInput } from '@staffroom/functions/domain/updates/banners';
 import { t } from 'i18next';
 import { act } from '../services/action.service';
 import { uploadPhoto } from '../services/photo.service';

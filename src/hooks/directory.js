@@ -1,6 +1,6 @@
 // The organization's active people.
 import { useNavigation } from '@react-navigation/native';
-import { searchOver, versionOf } from '@staffroom/functions/domain/directory';
+import { searchOver, versionOf } from '@staffroom/functions/domain/people/directory';
 import { useQuery } from '@tanstack/react-query';
 import { useEffect, useMemo } from 'react';
 import { openDirectory, updateDirectory } from '../services/directory.service';

@@ -1,6 +1,6 @@
 // All of the organization's employees, whatever their status, as HR finds and changes them.
-import { employeeFields, employeeInput, leaverInput } from '@staffroom/functions/domain/employee';
-import { matchesSearch, searchKeyOf } from '@staffroom/functions/domain/employeeSearch';
+import { employeeFields, employeeInput, leaverInput } from '@staffroom/functions/domain/people/employee';
+import { matchesSearch, searchKeyOf } from '@staffroom/functions/domain/people/employeeSearch';
 import { employee as employeeSource } from '@staffroom/functions/domain/sources/organization';
 import { employeesByName } from '@staffroom/functions/domain/sources/people';
 import { keepPreviousData } from '@tanstack/react-query';

@@ -1,6 +1,6 @@
 // Getting into an organization: password links, invitations, and founding one.
-import { addressInput } from '@staffroom/functions/domain/employee';
-import { newOrganizationInput } from '@staffroom/functions/domain/organization';
+import { addressInput } from '@staffroom/functions/domain/people/employee';
+import { newOrganizationInput } from '@staffroom/functions/domain/people/organization';
 import { useQuery } from '@tanstack/react-query';
 import { device } from '../context/handedIn';
 import {

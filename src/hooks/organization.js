@@ -1,6 +1,6 @@
 // The organization's settings and departments, as HR changes them.
-import { departmentInput } from '@staffroom/functions/domain/departments';
-import { settingsInput, settingsOf } from '@staffroom/functions/domain/organization';
+import { departmentInput } from '@staffroom/functions/domain/people/departments';
+import { settingsInput, settingsOf } from '@staffroom/functions/domain/people/organization';
 import { useQuery } from '@tanstack/react-query';
 import { t } from 'i18next';
 import { act } from '../services/action.service';

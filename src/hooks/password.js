@@ -1,6 +1,6 @@
 // Choosing a password: in a session, or from a mailed link.
 import { useNavigation } from '@react-navigation/native';
-import { changePasswordInput, setPasswordInput } from '@staffroom/functions/domain/password';
+import { changePasswordInput, setPasswordInput } from '@staffroom/functions/domain/security/password';
 import { useQuery } from '@tanstack/react-query';
 import { t } from 'i18next';
 import { useEffect } from 'react';

@@ -1,6 +1,6 @@
 // HR's payroll: a month's drafts and issued payslips, and the changes to them.
-import { decimalsOf } from '@staffroom/functions/domain/money';
-import { draftInput, withdrawalInput } from '@staffroom/functions/domain/payslip';
+import { decimalsOf } from '@staffroom/functions/domain/payslips/money';
+import { draftInput, withdrawalInput } from '@staffroom/functions/domain/payslips/payslip';
 import { employee } from '@staffroom/functions/domain/sources/organization';
 import {
     payroll,

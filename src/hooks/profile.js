@@ -1,5 +1,5 @@
 // Changing one's own phone number and photo, and HR's removal of someone else's photo.
-import { ownPhoneInput } from '@staffroom/functions/domain/profile';
+import { ownPhoneInput } from '@staffroom/functions/domain/people/profile';
 import { t } from 'i18next';
 import { act } from '../services/action.service';
 import { uploadPhoto } from '../services/photo.service';

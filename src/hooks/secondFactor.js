@@ -1,6 +1,6 @@
 // The second step of signing in.
 import { useNavigation } from '@react-navigation/native';
-import { challengeStatus } from '@staffroom/functions/domain/challenge';
+import { challengeStatus } from '@staffroom/functions/domain/security/challenge';
 import { challenge as challengeSource } from '@staffroom/functions/domain/sources/challenges';
 import { useEffect, useState } from 'react';
 import { useSecurityStore } from '../context/securityStore';

@@ -1,7 +1,7 @@
 // The password step of signing in.
 import { useNavigation } from '@react-navigation/native';
 import { email } from '@staffroom/functions/domain/input';
-import { knownPassword } from '@staffroom/functions/domain/password';
+import { knownPassword } from '@staffroom/functions/domain/security/password';
 import * as v from 'valibot';
 import { useSessionStore } from '../context/sessionStore';
 import { signIn } from '../services/signIn.service';

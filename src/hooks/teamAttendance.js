@@ -1,5 +1,5 @@
 // Other people's attendance, for managers and HR.
-import { matchesSearch, searchKeyOf } from '@staffroom/functions/domain/employeeSearch';
+import { matchesSearch, searchKeyOf } from '@staffroom/functions/domain/people/employeeSearch';
 import { peopleMissingClockOuts, teamClocks } from '@staffroom/functions/domain/sources/attendance';
 import { currentReports } from '@staffroom/functions/domain/sources/people';
 import { useEffect } from 'react';

@@ -1,7 +1,7 @@
 // This phone as an authenticator. None of it needs a connection.
-import { keyInput } from '@staffroom/functions/domain/factorInput';
+import { keyInput } from '@staffroom/functions/domain/security/input';
 import { refuse } from '@staffroom/functions/domain/refusal';
-import { readEnrolmentLink } from '@staffroom/functions/domain/totp';
+import { readEnrolmentLink } from '@staffroom/functions/domain/security/totp';
 import { focusManager, useQuery } from '@tanstack/react-query';
 import { t } from 'i18next';
 import { useEffect } from 'react';

@@ -1,6 +1,6 @@
 // Keeps the directory on the phone, and brings it up to date by fetching only the shards that changed.
 // It is too large for one entry of the mirror, so each shard is stored apart, and read only when needed.
-import { EMPTY_DIRECTORY, versionOf, withShards } from '@staffroom/functions/domain/directory';
+import { EMPTY_DIRECTORY, versionOf, withShards } from '@staffroom/functions/domain/people/directory';
 import { changedShards } from '@staffroom/functions/domain/sources/directory';
 import { readAllStored, readStored, writeStored } from './accountStorage.service';
 import { readSource } from './store.service';

@@ -1,6 +1,6 @@
 // Finishing the sign-in that waits for its second factor.
-import { isAuthenticatorCode } from '@staffroom/functions/domain/factorInput';
-import { codeAt } from '@staffroom/functions/domain/totp';
+import { isAuthenticatorCode } from '@staffroom/functions/domain/security/input';
+import { codeAt } from '@staffroom/functions/domain/security/totp';
 import { useSecurityStore } from '../context/securityStore';
 import { serverNow } from '../context/sessionStore';
 import { callAction, callFunction } from './call.service';

@@ -1,7 +1,7 @@
 // The session's life on this phone: restoring it, renewing its 15-minute access, and ending it.
 import { MINUTE } from '@staffroom/functions/domain/days';
 import { demandSignIn } from '@staffroom/functions/domain/refusal';
-import { ACCESS_LIFETIME } from '@staffroom/functions/domain/session';
+import { ACCESS_LIFETIME } from '@staffroom/functions/domain/security/session';
 import { signInWithCustomToken, signOut as dropToken } from 'firebase/auth';
 import { device, firebase } from '../context/handedIn';
 import { queryClient } from '../context/queryClient';

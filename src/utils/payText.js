@@ -1,6 +1,6 @@
 // Pay in words: amounts with their currency's decimals, and where a payslip stands.
-import { decimalsOf } from '@staffroom/functions/domain/money';
-import { isLive } from '@staffroom/functions/domain/payslip';
+import { decimalsOf } from '@staffroom/functions/domain/payslips/money';
+import { isLive } from '@staffroom/functions/domain/payslips/payslip';
 import { t } from 'i18next';
 import { formatNumber } from './format';
 

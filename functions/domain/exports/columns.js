@@ -1,7 +1,7 @@
 // The columns that several exports share. A table's columns are `[header, cellOf]` pairs.
 import { itemOf } from '../catalog.js';
 import { HOUR } from '../days.js';
-import { standingOf } from '../employee.js';
+import { standingOf } from '../people/employee.js';
 
 const STANDINGS = { active: 'Active', invited: 'Invited', disabled: 'Disabled', left: 'Left' };
 

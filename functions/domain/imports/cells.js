@@ -1,7 +1,7 @@
 // Reading a cell as people write it. A cell is text, or a number where a workbook stored one.
 // A date or number may have two readings, so those readers give one for each convention, or null.
 import { addDays, isDay, monthOf } from '../days.js';
-import { CURRENCIES } from '../money.js';
+import { CURRENCIES } from '../payslips/money.js';
 
 /** Also drops the apostrophe with which an export keeps `=` or `+` from starting a formula. */
 export const tidy = (text) =>

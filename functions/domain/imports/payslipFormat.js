@@ -1,7 +1,7 @@
 // A file of payslips: one row for each person, and a column for each earning and deduction.
 import * as v from 'valibot';
 import { checkInput, email, optional, text } from '../input.js';
-import { LINE_KINDS, figureProblems, linesOfKind, payslipFields } from '../payslip.js';
+import { LINE_KINDS, figureProblems, linesOfKind, payslipFields } from '../payslips/payslip.js';
 import { showsOtherCurrency } from './cells.js';
 import { keyOf } from './headers.js';
 import { HEADERS, LINES, fieldNamed, proposals } from './payslipColumns.js';

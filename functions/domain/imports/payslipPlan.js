@@ -1,5 +1,5 @@
 // Whose payslips a file's rows are, and what each would change.
-import { hasSameFigures, isLive } from '../payslip.js';
+import { hasSameFigures, isLive } from '../payslips/payslip.js';
 import { finderBy, repeatsAmong } from './identity.js';
 
 /** Gives the `rows` with their `employee`. A row with an e-mail and a number must name one person by both. */

@@ -3,8 +3,8 @@ import * as v from 'valibot';
 import { checkInput, id, list, month, optional, text } from '../input.js';
 import { dayAmount } from '../leave/amounts.js';
 import { MOST_LEAVE_TYPES } from '../leave/types.js';
-import { currency } from '../money.js';
-import { reason } from '../payslip.js';
+import { currency } from '../payslips/money.js';
+import { reason } from '../payslips/payslip.js';
 
 export const MOST_BYTES = 5 * 1024 * 1024;
 export const MOST_ROWS = 20_000;

@@ -1,5 +1,5 @@
 // Reads of approvals, which only the server may run, and of the queues that count them.
-import { ownerIdsOf } from '../approvers.js';
+import { ownerIdsOf } from '../approvals/approvers.js';
 
 const PAGE = 30;
 const PENDING = ['status', '==', 'pending'];

@@ -1,5 +1,5 @@
 // Handing requests to someone else: a manager's stand-in, and HR's reassigning.
-import { reassignmentInput, standInInput } from '../../domain/approvalInputs.js';
+import { reassignmentInput, standInInput } from '../../domain/approvals/input.js';
 import { HOUR } from '../../domain/days.js';
 import { noInput } from '../../domain/input.js';
 import { found, refuse } from '../../domain/refusal.js';

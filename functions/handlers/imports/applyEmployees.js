@@ -1,6 +1,6 @@
 // The steps that store an import's departments, leave types, people and entitlements.
 import { itemOf } from '../../domain/catalog.js';
-import { demandPlaceInTree } from '../../domain/departments.js';
+import { demandPlaceInTree } from '../../domain/people/departments.js';
 import { sumDays } from '../../domain/leave/days.js';
 import { adjustmentsOf, withOpeningBalance } from '../../domain/leave/ledger.js';
 import { MOST_LEAVE_TYPES } from '../../domain/leave/types.js';

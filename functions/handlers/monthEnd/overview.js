@@ -1,5 +1,5 @@
 // What needs HR's attention. It reads the same few documents at any company size.
-import { hasSecondFactor } from '../../domain/factors.js';
+import { hasSecondFactor } from '../../domain/security/factors.js';
 import { noInput } from '../../domain/input.js';
 import { concernsOf } from '../../domain/monthEnd/attention.js';
 import { HR } from '../../domain/roles.js';

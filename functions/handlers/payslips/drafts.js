@@ -1,5 +1,11 @@
 // One person's draft payslip, which only HR sees.
-import { discardInput, draftInput, figureProblems, hasSameFigures, isLive } from '../../domain/payslip.js';
+import {
+    discardInput,
+    draftInput,
+    figureProblems,
+    hasSameFigures,
+    isLive,
+} from '../../domain/payslips/payslip.js';
 import { found, refuse } from '../../domain/refusal.js';
 import { HR } from '../../domain/roles.js';
 import { newDraft, payrollRefs, writeDrafts } from '../../lib/payroll.js';

@@ -1,6 +1,6 @@
 // Publishing or discarding a month's drafts. Each call takes one batch in one transaction and answers
 // how many are left, so a run that stops anywhere is finished by calling again.
-import { isLive, reviewedInput } from '../../domain/payslip.js';
+import { isLive, reviewedInput } from '../../domain/payslips/payslip.js';
 import { found, refuse } from '../../domain/refusal.js';
 import { HR } from '../../domain/roles.js';
 import { payrollEntries } from '../../domain/sources/payslips.js';

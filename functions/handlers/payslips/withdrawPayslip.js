@@ -1,5 +1,5 @@
 // Withdrawing a payslip. Its figures are erased, because they may have been someone else's.
-import { isLive, withdrawalInput } from '../../domain/payslip.js';
+import { isLive, withdrawalInput } from '../../domain/payslips/payslip.js';
 import { found, refuse } from '../../domain/refusal.js';
 import { HR } from '../../domain/roles.js';
 import { payrollRefs } from '../../lib/payroll.js';

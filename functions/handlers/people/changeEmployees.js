@@ -1,6 +1,6 @@
 // Changing employees, with all that follows: sessions, waiting approvals, the audit log and notifications.
 import { isDeepStrictEqual } from 'node:util';
-import { employeeFields, hasAccepted, isActiveAdmin } from '../../domain/employee.js';
+import { employeeFields, hasAccepted, isActiveAdmin } from '../../domain/people/employee.js';
 import { refuse } from '../../domain/refusal.js';
 import { sessionRoleOf } from '../../domain/roles.js';
 import { activeAdmins } from '../../domain/sources/people.js';

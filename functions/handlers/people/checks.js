@@ -1,7 +1,7 @@
 // Checks of an employee's details that need the rest of the organization.
 import { itemOf } from '../../domain/catalog.js';
-import { hasAccepted } from '../../domain/employee.js';
-import { numberKeyOf } from '../../domain/employeeSearch.js';
+import { hasAccepted } from '../../domain/people/employee.js';
+import { numberKeyOf } from '../../domain/people/employeeSearch.js';
 import { found, refuse } from '../../domain/refusal.js';
 import { employeesWithEmail, employeesWithNumber } from '../../domain/sources/people.js';
 import { readList, readOne } from '../../lib/store.js';

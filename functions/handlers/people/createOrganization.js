@@ -1,6 +1,6 @@
 // Founding an organization, whose founder becomes its first HR admin.
 import { randomUUID } from 'node:crypto';
-import { FORMAT_VERSION, newOrganizationInput } from '../../domain/organization.js';
+import { FORMAT_VERSION, newOrganizationInput } from '../../domain/people/organization.js';
 import { refuse } from '../../domain/refusal.js';
 import { HR_ADMIN } from '../../domain/roles.js';
 import { audit } from '../../lib/audit.js';

@@ -1,7 +1,7 @@
 // Adding, changing and deleting departments.
 import { isDeepStrictEqual } from 'node:util';
 import { itemOf, itemsOf } from '../../domain/catalog.js';
-import { demandPlaceInTree, departmentInput } from '../../domain/departments.js';
+import { demandPlaceInTree, departmentInput } from '../../domain/people/departments.js';
 import { idInput } from '../../domain/input.js';
 import { refuse } from '../../domain/refusal.js';
 import { HR } from '../../domain/roles.js';

@@ -1,5 +1,5 @@
 // Adding an employee, and editing one.
-import { employeeChangeInput, employeeInput } from '../../domain/employee.js';
+import { employeeChangeInput, employeeInput } from '../../domain/people/employee.js';
 import { found } from '../../domain/refusal.js';
 import { newEmployee } from '../../lib/employees.js';
 import { changeEmployees } from './changeEmployees.js';

@@ -1,6 +1,6 @@
 // What an account without a session may do about its invitations: see them, and accept one.
-import { acceptanceInput } from '../../domain/employee.js';
-import { hasSecondFactor } from '../../domain/factors.js';
+import { acceptanceInput } from '../../domain/people/employee.js';
+import { hasSecondFactor } from '../../domain/security/factors.js';
 import { noInput } from '../../domain/input.js';
 import { refuse } from '../../domain/refusal.js';
 import { LEAVER } from '../../domain/roles.js';

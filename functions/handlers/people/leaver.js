@@ -1,6 +1,6 @@
 // Someone leaves: their access ends, and a successor takes over their reports, departments and approvals.
 import { itemsOf } from '../../domain/catalog.js';
-import { asLeaver, leaverInput, standingOf } from '../../domain/employee.js';
+import { asLeaver, leaverInput, standingOf } from '../../domain/people/employee.js';
 import { found, refuse } from '../../domain/refusal.js';
 import { currentReports } from '../../domain/sources/people.js';
 import { notify } from '../../lib/notify.js';

@@ -1,7 +1,7 @@
 // The organization's name, time zone and work week.
 import { isDeepStrictEqual } from 'node:util';
 import { noInput } from '../../domain/input.js';
-import { settingsInput, settingsOf } from '../../domain/organization.js';
+import { settingsInput, settingsOf } from '../../domain/people/organization.js';
 import { refuse } from '../../domain/refusal.js';
 import { HR } from '../../domain/roles.js';
 import { audit } from '../../lib/audit.js';

@@ -1,7 +1,7 @@
 // A founder's first step. They get the same link as an invitee, so their address is verified and their
 // password meets the policy. The answer is the same whether or not the address has an account.
 import { HOUR } from '../../domain/days.js';
-import { addressInput } from '../../domain/employee.js';
+import { addressInput } from '../../domain/people/employee.js';
 import { db } from '../../lib/admin.js';
 import { sendPasswordLink } from '../../lib/invitations.js';
 import { ANYONE } from '../../lib/perform.js';

@@ -1,7 +1,7 @@
 // Changing one's own phone number and photo, and HR's removal of an unsuitable photo.
 import { HOUR } from '../../domain/days.js';
 import { idInput, noInput } from '../../domain/input.js';
-import { ownPhoneInput, ownPhotoInput } from '../../domain/profile.js';
+import { ownPhoneInput, ownPhotoInput } from '../../domain/people/profile.js';
 import { found } from '../../domain/refusal.js';
 import { HR, STAFF } from '../../domain/roles.js';
 import { db } from '../../lib/admin.js';

@@ -1,5 +1,5 @@
 // Where a challenge is kept. Its owner may watch it, so the hash of its secret lies apart.
-import { challengeStatus } from '../../domain/challenge.js';
+import { challengeStatus } from '../../domain/security/challenge.js';
 import { challenge as challengeSource } from '../../domain/sources/challenges.js';
 import { db } from '../../lib/admin.js';
 import { refuseAfterCommit } from './withFactors.js';

@@ -5,7 +5,7 @@ import {
     provenUntil,
     recoveryCodesLeft,
     registeredPhones,
-} from '../../domain/factors.js';
+} from '../../domain/security/factors.js';
 import { noInput } from '../../domain/input.js';
 import { STAFF_AND_LEAVERS } from '../../domain/roles.js';
 import { db } from '../../lib/admin.js';

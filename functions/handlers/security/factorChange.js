@@ -1,6 +1,6 @@
 // What every change of one's own factors has in common: fresh proof before it, and recovery codes to match.
 import { HOUR } from '../../domain/days.js';
-import { hasSecondFactor, provenUntil, recoveryCodesLeft, withProof } from '../../domain/factors.js';
+import { hasSecondFactor, provenUntil, recoveryCodesLeft, withProof } from '../../domain/security/factors.js';
 import { refuse } from '../../domain/refusal.js';
 import { STAFF_AND_LEAVERS } from '../../domain/roles.js';
 import { saveFactors } from '../../lib/factors.js';

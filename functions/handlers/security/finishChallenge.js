@@ -4,8 +4,8 @@ import {
     claimByRecoveryInput,
     claimInput,
     isPastClaiming,
-} from '../../domain/challenge.js';
-import { approvingPhones, changePhones, demandUnlocked, withProof } from '../../domain/factors.js';
+} from '../../domain/security/challenge.js';
+import { approvingPhones, changePhones, demandUnlocked, withProof } from '../../domain/security/factors.js';
 import { forbid, refuse } from '../../domain/refusal.js';
 import { saveFactors } from '../../lib/factors.js';
 import { PASSWORD } from '../../lib/perform.js';

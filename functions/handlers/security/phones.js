@@ -1,6 +1,11 @@
 // Registering and removing approval phones.
-import { newPhoneInput } from '../../domain/factorInput.js';
-import { MOST_PHONES, changePhones, hasSecondFactor, registeredPhones } from '../../domain/factors.js';
+import { newPhoneInput } from '../../domain/security/input.js';
+import {
+    MOST_PHONES,
+    changePhones,
+    hasSecondFactor,
+    registeredPhones,
+} from '../../domain/security/factors.js';
 import { idInput } from '../../domain/input.js';
 import { found, refuse } from '../../domain/refusal.js';
 import { hashSecret, newSecret } from '../../lib/secrets.js';

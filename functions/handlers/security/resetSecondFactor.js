@@ -1,6 +1,6 @@
 // HR's way back in for someone who has lost every factor.
 import { HOUR } from '../../domain/days.js';
-import { changePhones, hasSecondFactor } from '../../domain/factors.js';
+import { changePhones, hasSecondFactor } from '../../domain/security/factors.js';
 import { idInput } from '../../domain/input.js';
 import { found, refuse } from '../../domain/refusal.js';
 import { HR } from '../../domain/roles.js';

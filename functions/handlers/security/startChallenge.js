@@ -6,9 +6,14 @@ import {
     PROMPT_LIMIT,
     placeOfTimezone,
     startInput,
-} from '../../domain/challenge.js';
+} from '../../domain/security/challenge.js';
 import { DAY } from '../../domain/days.js';
-import { approvingPhones, hasSecondFactor, lockedUntil, registeredPhones } from '../../domain/factors.js';
+import {
+    approvingPhones,
+    hasSecondFactor,
+    lockedUntil,
+    registeredPhones,
+} from '../../domain/security/factors.js';
 import { LEAVER } from '../../domain/roles.js';
 import { latestPrompt } from '../../domain/sources/challenges.js';
 import { invitationsTo } from '../../domain/sources/people.js';

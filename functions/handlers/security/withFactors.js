@@ -1,6 +1,6 @@
 // A transaction on an account's factors that can refuse and still commit. Throwing inside a plain
 // transaction would roll back the count of a wrong code.
-import { factorsOf } from '../../domain/factors.js';
+import { factorsOf } from '../../domain/security/factors.js';
 import { Refusal } from '../../domain/refusal.js';
 import { db } from '../../lib/admin.js';
 import { factorsRef } from '../../lib/factors.js';

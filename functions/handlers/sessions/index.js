@@ -1,7 +1,7 @@
 // Keeping a session alive, and leaving it. Both work without an access token, for cold starts.
 import { noInput } from '../../domain/input.js';
 import { demandSignIn } from '../../domain/refusal.js';
-import { refreshTokenInput } from '../../domain/session.js';
+import { refreshTokenInput } from '../../domain/security/session.js';
 import { db } from '../../lib/admin.js';
 import { findAuthUser, passwordEpochOf } from '../../lib/caller.js';
 import { ANYONE } from '../../lib/perform.js';

@@ -1,6 +1,6 @@
 // Publishing, editing and withdrawing announcements. Each answers at once, and leaves the telling to a fan-out.
 import { isDeepStrictEqual } from 'node:util';
-import { announcementInput, audienceOf } from '../../domain/announcements.js';
+import { announcementInput, audienceOf } from '../../domain/updates/announcements.js';
 import { itemOf } from '../../domain/catalog.js';
 import { HOUR } from '../../domain/days.js';
 import { idInput } from '../../domain/input.js';

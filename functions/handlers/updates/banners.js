@@ -6,7 +6,7 @@ import {
     bannerPlaceInput,
     bannersOf,
     newBannerInput,
-} from '../../domain/banners.js';
+} from '../../domain/updates/banners.js';
 import { itemOf } from '../../domain/catalog.js';
 import { HOUR } from '../../domain/days.js';
 import { idInput } from '../../domain/input.js';

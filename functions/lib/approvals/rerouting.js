@@ -1,5 +1,5 @@
 // Moves waiting requests to the right inbox when the people around them change.
-import { HR_DESK, queueFor } from '../../domain/approvers.js';
+import { HR_DESK, queueFor } from '../../domain/approvals/approvers.js';
 import { queuesCoveredBy, waitingApprovalsInvolving } from '../../domain/sources/approvals.js';
 import { chunksOf } from '../chunks.js';
 import { notify } from '../notify.js';

@@ -1,5 +1,5 @@
 // Reads what the who-may-decide rule needs. A routing is `{ requester, manager, assignee, queue, approvers }`.
-import { approversOf, ownerOf, queueFor } from '../../domain/approvers.js';
+import { approversOf, ownerOf, queueFor } from '../../domain/approvals/approvers.js';
 import { db } from '../admin.js';
 import { readNamed } from '../store.js';
 import { todayOf } from '../zone.js';

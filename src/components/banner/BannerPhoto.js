@@ -1,5 +1,5 @@
 // A banner's photo in the shape that Home gives it: a stored one, or a picked `image` not yet uploaded.
-import { BANNER_SIZE } from '@staffroom/functions/domain/banners';
+import { BANNER_SIZE } from '@staffroom/functions/domain/updates/banners';
 import { Image, StyleSheet, View } from 'react-native';
 import { photoUriOf, usePhoto } from '../../hooks/photo';
 import { usePalette } from '../../theme';

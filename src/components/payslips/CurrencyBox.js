@@ -1,5 +1,5 @@
 // Picks a currency by its code.
-import { CURRENCIES } from '@staffroom/functions/domain/money';
+import { CURRENCIES } from '@staffroom/functions/domain/payslips/money';
 import { useTranslation } from 'react-i18next';
 import { ChoiceBox } from '../kit';
 

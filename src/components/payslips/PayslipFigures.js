@@ -1,5 +1,5 @@
 // A payslip's earnings and gross, its deductions, and its net pay.
-import { linesOfKind, totalOf } from '@staffroom/functions/domain/payslip';
+import { linesOfKind, totalOf } from '@staffroom/functions/domain/payslips/payslip';
 import { useTranslation } from 'react-i18next';
 import { formatMoney } from '../../utils/payText';
 import { Panel } from '../kit';

@@ -1,6 +1,6 @@
 // Picks one or several departments, but not `outside` or any under it. `noneLabel` offers none.
 import { itemOf } from '@staffroom/functions/domain/catalog';
-import { departmentTree, withDescendants } from '@staffroom/functions/domain/departments';
+import { departmentTree, withDescendants } from '@staffroom/functions/domain/people/departments';
 import { useMemo } from 'react';
 import { useCatalog } from '../../hooks/session';
 import { ChoiceBox } from '../kit';

@@ -1,5 +1,5 @@
 // Whether an employee is active, invited, disabled or has left.
-import { standingOf } from '@staffroom/functions/domain/employee';
+import { standingOf } from '@staffroom/functions/domain/people/employee';
 import { useTranslation } from 'react-i18next';
 import { StatusLabel } from '../kit';
 

@@ -1,5 +1,5 @@
 // The wait for an approval phone, and how it ended.
-import { CHALLENGE_LIFETIME } from '@staffroom/functions/domain/challenge';
+import { CHALLENGE_LIFETIME } from '@staffroom/functions/domain/security/challenge';
 import { useTranslation } from 'react-i18next';
 import { useNewRequest } from '../../hooks/secondFactor';
 import { Button, Callout, FailureNote, Spinner } from '../kit';

@@ -1,5 +1,5 @@
 // A form's field for a password that is being chosen.
-import { SHORTEST_PASSWORD } from '@staffroom/functions/domain/password';
+import { SHORTEST_PASSWORD } from '@staffroom/functions/domain/security/password';
 import { useTranslation } from 'react-i18next';
 import { FormText } from '../kit';
 

@@ -1,5 +1,5 @@
 // Finishing a sign-in with an `authenticator` code or a `recovery` code.
-import { codeInput, recoveryInput } from '@staffroom/functions/domain/factorInput';
+import { codeInput, recoveryInput } from '@staffroom/functions/domain/security/input';
 import { useTranslation } from 'react-i18next';
 import { useKeptKeySignIn, useSignInCodeForm } from '../../hooks/secondFactor';
 import { SubmitButton } from '../kit';

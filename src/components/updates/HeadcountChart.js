@@ -1,5 +1,5 @@
 // A bar for each department's own people. It starts with the largest few.
-import { headcountByDepartment } from '@staffroom/functions/domain/orgTree';
+import { headcountByDepartment } from '@staffroom/functions/domain/people/orgTree';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';

@@ -1,5 +1,5 @@
 // The second step of signing in: an approval, an authenticator code or a recovery code.
-import { LOCK_TIME } from '@staffroom/functions/domain/factors';
+import { LOCK_TIME } from '@staffroom/functions/domain/security/factors';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';

@@ -1,5 +1,5 @@
 // What HR can do about an employee's access, given where they stand.
-import { hasAccepted } from '@staffroom/functions/domain/employee';
+import { hasAccepted } from '@staffroom/functions/domain/people/employee';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ConfirmSheet, ListRow, Panel } from '../../../components/kit';

@@ -1,6 +1,6 @@
 // Adds and invites an employee, or edits the one with the route's `id`.
 import { useNavigation } from '@react-navigation/native';
-import { hasAccepted } from '@staffroom/functions/domain/employee';
+import { hasAccepted } from '@staffroom/functions/domain/people/employee';
 import { STAFF } from '@staffroom/functions/domain/roles';
 import { useTranslation } from 'react-i18next';
 import { ChoiceBox, DateBox, FormEmail, FormField, FormPage, FormText } from '../../../components/kit';

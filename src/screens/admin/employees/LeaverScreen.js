@@ -1,6 +1,6 @@
 // Records that someone has left, and who takes over from them.
 import { useNavigation } from '@react-navigation/native';
-import { PAYSLIP_ACCESS_DAYS, hasAccepted } from '@staffroom/functions/domain/employee';
+import { PAYSLIP_ACCESS_DAYS, hasAccepted } from '@staffroom/functions/domain/people/employee';
 import { useTranslation } from 'react-i18next';
 import { Callout, DateBox, FormField, FormPage, SwitchBox } from '../../../components/kit';
 import EmployeeBox from '../../../components/people/EmployeeBox';

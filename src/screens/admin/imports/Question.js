@@ -3,7 +3,7 @@ import { addMonths, monthOf } from '@staffroom/functions/domain/days';
 import { CONVENTIONS, allowanceFor } from '@staffroom/functions/domain/imports/request';
 import { checkInput, optional } from '@staffroom/functions/domain/input';
 import { dayAmount } from '@staffroom/functions/domain/leave/amounts';
-import { reason } from '@staffroom/functions/domain/payslip';
+import { reason } from '@staffroom/functions/domain/payslips/payslip';
 import { useTranslation } from 'react-i18next';
 import { ChoiceBox, TextBox } from '../../../components/kit';
 import CurrencyBox from '../../../components/payslips/CurrencyBox';

@@ -1,5 +1,5 @@
 // The departments, each indented under the one that it is part of.
-import { departmentTree } from '@staffroom/functions/domain/departments';
+import { departmentTree } from '@staffroom/functions/domain/people/departments';
 import { useTranslation } from 'react-i18next';
 import { Button, ListPage, ListRow } from '../../../components/kit';
 import { useDirectory } from '../../../hooks/directory';

@@ -1,7 +1,7 @@
 // A payslip form's lines and totals. Gross and net are typed, not filled in, so that they catch a mistyped line.
 import { checkInput } from '@staffroom/functions/domain/input';
-import { amount, minus } from '@staffroom/functions/domain/money';
-import { MOST_LINES, totalOf } from '@staffroom/functions/domain/payslip';
+import { amount, minus } from '@staffroom/functions/domain/payslips/money';
+import { MOST_LINES, totalOf } from '@staffroom/functions/domain/payslips/payslip';
 import { useFieldArray, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, View } from 'react-native';

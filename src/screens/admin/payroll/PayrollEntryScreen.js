@@ -1,5 +1,5 @@
 // One person's month as HR sees it: where their published payslip stands, and the figures of any draft.
-import { isLive } from '@staffroom/functions/domain/payslip';
+import { isLive } from '@staffroom/functions/domain/payslips/payslip';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {

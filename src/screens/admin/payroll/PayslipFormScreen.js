@@ -1,5 +1,5 @@
 // Typing one person's payslip, or a correction to it. It is saved as a draft.
-import { isLive } from '@staffroom/functions/domain/payslip';
+import { isLive } from '@staffroom/functions/domain/payslips/payslip';
 import { useTranslation } from 'react-i18next';
 import { FormField, FormPage, FormText, Page, QueryState } from '../../../components/kit';
 import CurrencyBox from '../../../components/payslips/CurrencyBox';

@@ -1,5 +1,5 @@
 // Writing an announcement, or editing the one named by `id`.
-import { reachOf } from '@staffroom/functions/domain/announcements';
+import { reachOf } from '@staffroom/functions/domain/updates/announcements';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';

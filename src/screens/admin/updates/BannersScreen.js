@@ -1,5 +1,5 @@
 // The welcome banner's photos: adding, captioning, ordering, switching off and deleting them.
-import { MOST_BANNERS } from '@staffroom/functions/domain/banners';
+import { MOST_BANNERS } from '@staffroom/functions/domain/updates/banners';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import BannerCard from '../../../components/banner/BannerCard';

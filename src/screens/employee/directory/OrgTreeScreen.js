@@ -1,6 +1,6 @@
 // The departments as they nest. Tapping one shows its people. With an `id`, it shows that one's place.
 import { itemOf } from '@staffroom/functions/domain/catalog';
-import { branchesAround, branchesOf, treeRows } from '@staffroom/functions/domain/orgTree';
+import { branchesAround, branchesOf, treeRows } from '@staffroom/functions/domain/people/orgTree';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import TreeRow from '../../../components/directory/TreeRow';

@@ -1,6 +1,6 @@
 // One payslip, with what changed and the year so far. It is fetched only after the re-check.
 import { yearOf } from '@staffroom/functions/domain/days';
-import { isLive } from '@staffroom/functions/domain/payslip';
+import { isLive } from '@staffroom/functions/domain/payslips/payslip';
 import { useTranslation } from 'react-i18next';
 import { Callout, ListRow, Page, Panel, Placeholder, Portrait, QueryState } from '../../../components/kit';
 import PayChanges from '../../../components/payslips/PayChanges';

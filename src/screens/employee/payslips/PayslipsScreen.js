@@ -1,6 +1,6 @@
 // The signed-in person's payslips by month. It shows no amount, so it needs no re-check.
 import { yearOf } from '@staffroom/functions/domain/days';
-import { isLive } from '@staffroom/functions/domain/payslip';
+import { isLive } from '@staffroom/functions/domain/payslips/payslip';
 import { LEAVER } from '@staffroom/functions/domain/roles';
 import { useTranslation } from 'react-i18next';
 import { Button, ButtonRow, Callout, ListPage, ListRow, StatusLabel } from '../../../components/kit';

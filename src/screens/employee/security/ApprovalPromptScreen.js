@@ -1,5 +1,5 @@
 // A sign-in attempt elsewhere, for the approval phone to approve or deny.
-import { CHALLENGE_LIFETIME } from '@staffroom/functions/domain/challenge';
+import { CHALLENGE_LIFETIME } from '@staffroom/functions/domain/security/challenge';
 import { useTranslation } from 'react-i18next';
 import {
     Button,

@@ -1,5 +1,5 @@
 // This phone as an authenticator: it keeps the account's key, and shows the current code behind the device lock.
-import { STEP, codeAt } from '@staffroom/functions/domain/totp';
+import { STEP, codeAt } from '@staffroom/functions/domain/security/totp';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ConfirmSheet, ListRow, Page, Panel, Placeholder, QueryState, Text } from '../../../components/kit';

@@ -1,5 +1,5 @@
 // Recovery codes: shown once when they are issued, and afterwards only counted.
-import { RECOVERY_CODE_COUNT } from '@staffroom/functions/domain/factors';
+import { RECOVERY_CODE_COUNT } from '@staffroom/functions/domain/security/factors';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';

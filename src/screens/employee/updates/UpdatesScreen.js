@@ -1,6 +1,6 @@
 // The feed: insights, then announcements. Opening it marks them all as read.
 import { useIsFocused } from '@react-navigation/native';
-import { isUnread } from '@staffroom/functions/domain/announcements';
+import { isUnread } from '@staffroom/functions/domain/updates/announcements';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconButton, ListPage } from '../../../components/kit';

@@ -1,5 +1,5 @@
 // The one inbox for every kind of request. The `kind` param filters it.
-import { MOST_AT_ONCE } from '@staffroom/functions/domain/approvalInputs';
+import { MOST_AT_ONCE } from '@staffroom/functions/domain/approvals/input';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import ApprovalRow from '../../../components/approvals/ApprovalRow';

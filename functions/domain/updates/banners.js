@@ -1,7 +1,7 @@
 // The photos of Home's welcome banner.
 import * as v from 'valibot';
-import { id, optional, text } from './input.js';
-import { image } from './photos.js';
+import { id, optional, text } from '../input.js';
+import { image } from '../photos.js';
 
 export const MOST_BANNERS = 8;
 

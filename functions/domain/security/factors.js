@@ -1,6 +1,6 @@
 // An account's second factors, the one count of its wrong codes, and when a session may change them.
-import { MINUTE } from './days.js';
-import { refuse } from './refusal.js';
+import { MINUTE } from '../days.js';
+import { refuse } from '../refusal.js';
 
 export const MOST_WRONG_CODES = 5;
 export const LOCK_TIME = 15 * MINUTE;

@@ -1,5 +1,5 @@
 // The organization's structure, as the tree and the headcount chart show it.
-import { itemOf, itemsOf } from './catalog.js';
+import { itemOf, itemsOf } from '../catalog.js';
 import { departmentTree, withDescendants } from './departments.js';
 import { ancestorsOf } from './hierarchy.js';
 

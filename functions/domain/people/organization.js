@@ -1,6 +1,6 @@
 // What describes an organization.
 import * as v from 'valibot';
-import { id, list, text } from './input.js';
+import { id, list, text } from '../input.js';
 
 /** The version of the stored data's format, kept on each organization. */
 export const FORMAT_VERSION = 1;

@@ -1,5 +1,5 @@
 // A team whose March 2027 has just ended, with shorthand for its timesheets and leave.
-import { weekOf } from '../../dev/company/timesheets.mjs';
+import { weekOf } from '../../../dev/company/timesheets.mjs';
 import { createTeamWithSite } from './attendanceTeam';
 import { leaveOn } from './leaveCompany';
 

@@ -1,5 +1,5 @@
 // The directory as a phone holds it: put together from the server's shards, and searched in place.
-import { foldText, matcherFor, wordsOf } from './search.js';
+import { foldText, matcherFor, wordsOf } from '../search.js';
 
 /** `people` is in order of name, and `versions` has each shard's version by its id. */
 export const EMPTY_DIRECTORY = { people: [], byId: {}, versions: {} };

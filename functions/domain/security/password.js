@@ -1,7 +1,7 @@
 // The password policy: length counts, and no mix of characters is demanded. The server also refuses
 // common passwords, whose list is too large to ship in the app.
 import * as v from 'valibot';
-import { text } from './input.js';
+import { text } from '../input.js';
 
 export const SHORTEST_PASSWORD = 10;
 

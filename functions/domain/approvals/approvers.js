@@ -2,7 +2,7 @@
 // during its dates; else HR. Never the requester, and anyone who is not active counts as none.
 //
 // A request waits in one queue, and whoever serves that queue on the day may decide it.
-import { HR_ADMIN } from './roles.js';
+import { HR_ADMIN } from '../roles.js';
 
 /** Stands for every HR admin. No employee's id starts with an underscore. */
 export const HR_DESK = '_hr';

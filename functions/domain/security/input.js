@@ -1,6 +1,6 @@
 // What people and their phones send to prove a second factor.
 import * as v from 'valibot';
-import { id, optional, text } from './input.js';
+import { id, optional, text } from '../input.js';
 import { knownPassword } from './password.js';
 
 // Codes and keys are shown in groups, and typed in any case.

@@ -1,6 +1,6 @@
 // What the approvals' actions take.
 import * as v from 'valibot';
-import { day, id, list, optional, text } from './input.js';
+import { day, id, list, optional, text } from '../input.js';
 
 export const MOST_AT_ONCE = 50;
 

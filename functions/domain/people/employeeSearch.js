@@ -1,6 +1,6 @@
 // HR's search among all employees. Firestore matches only whole values, so each employee carries the
 // beginnings of their words as keys: a query asks for one key, and the phone checks the other words.
-import { foldText } from './search.js';
+import { foldText } from '../search.js';
 
 const LONGEST_KEY = 12;
 

@@ -1,6 +1,6 @@
 // What a payslip holds, and when its figures add up.
 import * as v from 'valibot';
-import { id, list, month, optional, text } from './input.js';
+import { id, list, month, optional, text } from '../input.js';
 import { amount, currency, decimalsOf, fitsCurrency, isWithinOneHundredth, minus, sumOf } from './money.js';
 
 export const MOST_LINES = 100;

@@ -1,12 +1,12 @@
 // A team with one site, and shorthand for clocking and for reading what was stored.
 import { randomUUID } from 'node:crypto';
-import { createTeam } from '../../dev/company/index.mjs';
-import { shiftsOn, workedOn } from '../../functions/domain/attendance/month';
-import { HOUR, monthOf } from '../../functions/domain/days';
-import { peopleMissingClockOuts } from '../../functions/domain/sources/attendance';
-import { db } from '../../functions/lib/admin';
-import { readList, readOne } from '../../functions/lib/store';
-import { instantIn } from '../../functions/lib/zone';
+import { createTeam } from '../../../dev/company/index.mjs';
+import { shiftsOn, workedOn } from '../../../functions/domain/attendance/month';
+import { HOUR, monthOf } from '../../../functions/domain/days';
+import { peopleMissingClockOuts } from '../../../functions/domain/sources/attendance';
+import { db } from '../../../functions/lib/admin';
+import { readList, readOne } from '../../../functions/lib/store';
+import { instantIn } from '../../../functions/lib/zone';
 
 export const SITE = { id: 'office', name: 'Office', lat: 51.5, lng: -0.1, radiusM: 100 };
 

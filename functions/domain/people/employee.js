@@ -1,9 +1,9 @@
 // What HR says about an employee, and where an employee stands with the organization.
 import * as v from 'valibot';
-import { DAY } from './days.js';
-import { day, email, flag, id, optional, text } from './input.js';
+import { DAY } from '../days.js';
+import { day, email, flag, id, optional, text } from '../input.js';
 import { workWeek } from './organization.js';
-import { HR_ADMIN, STAFF } from './roles.js';
+import { HR_ADMIN, STAFF } from '../roles.js';
 
 export const PAYSLIP_ACCESS_DAYS = 90;
 

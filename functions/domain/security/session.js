@@ -1,7 +1,7 @@
 // How long tokens last, and what a refresh token is made of.
 import * as v from 'valibot';
-import { DAY, MINUTE } from './days.js';
-import { id, text } from './input.js';
+import { DAY, MINUTE } from '../days.js';
+import { id, text } from '../input.js';
 
 export const ACCESS_LIFETIME = 15 * MINUTE;
 export const SESSION_LIFETIME = 30 * DAY;

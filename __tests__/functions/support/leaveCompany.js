@@ -1,10 +1,10 @@
 // A team with 10 days of annual leave, on 1 February 2027, for the leave tests.
 import { randomUUID } from 'node:crypto';
-import { createTeam } from '../../dev/company/index.mjs';
-import { balanceOf } from '../../functions/domain/leave/balance';
-import { db } from '../../functions/lib/admin';
-import { ledgerRef } from '../../functions/lib/leaveLedger';
-import { readList, readNamed, readOne } from '../../functions/lib/store';
+import { createTeam } from '../../../dev/company/index.mjs';
+import { balanceOf } from '../../../functions/domain/leave/balance';
+import { db } from '../../../functions/lib/admin';
+import { ledgerRef } from '../../../functions/lib/leaveLedger';
+import { readList, readNamed, readOne } from '../../../functions/lib/store';
 
 const NOW = Date.parse('2027-02-01T10:00:00Z');
 
