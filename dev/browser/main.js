@@ -1,17 +1,3 @@
-// The browser entry: the real app on the emulators, with stand-ins handed in for the phone's adapters.
-import { createRoot } from 'react-dom/client';
-import App from '../../src/App';
-import { openEmulatedFirebase } from '../emulatedFirebase';
-import './page.css';
-import DevPanel from './panel/DevPanel';
-import * as standIns from './standIns';
-
-const firebase = openEmulatedFirebase(process.env.EMULATORS);
-
-createRoot(document.getElementById('phone')).render(<App firebase={firebase} device={standIns} />);
-
-const panel = createRoot(document.getElementById('panel'));
-const wideWindow = matchMedia('(min-width: 900px)');
-const drawPanel = () => panel.render(wideWindow.matches ? <DevPanel /> : null);
-wideWindow.addEventListener('change', drawPanel);
-drawPanel();
+// The browser entry. Libraries make errors as they load, and with DevTools attached, as it is under Playwright,
+// each stack trace has V8 parse its functions again. Importing this way keeps the whole bundle off that stack.
+import('./page');
