@@ -5,8 +5,8 @@
 //   isPrivate  the input names a record that others of the same role must be refused
 //   prepare    takes what `createTeam` gives, and gives `{ caller, input }`; it can be run again and again
 import '../stack/attach.mjs';
-import { setTimeout as sleep } from 'node:timers/promises';
 import { actions } from '../../functions/handlers/actions.js';
+import { whenFanOutsEnd } from '../company/fanOuts.mjs';
 import { callAction, callFunction } from '../company/http.mjs';
 import { actAs } from '../company/index.mjs';
 import * as approvals from './approvals.mjs';
@@ -23,8 +23,6 @@ import { liftLimit } from './setUp.mjs';
 import * as signIn from './signIn.mjs';
 import * as timesheets from './timesheets.mjs';
 import * as updates from './updates.mjs';
-
-const POLL_INTERVAL = 20;
 
 export const topics = {
     approvals,
@@ -43,12 +41,6 @@ export const topics = {
 };
 
 export const actionTable = Object.assign({}, ...Object.values(topics));
-
-const whenFanOutsEnd = async (org) => {
-    while (!(await org.ref.collection('fanOuts').get()).empty) {
-        await sleep(POLL_INTERVAL);
-    }
-};
 
 /** Gives `{ name, caller, input }` once the company is at rest. Make the call before preparing another there. */
 export const prepareCall = async (name, company) => {

@@ -3,10 +3,9 @@ import { randomUUID } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 import sharp from 'sharp';
 import { addDays } from '../../functions/domain/days.js';
-import { runNextBatch } from '../../functions/handlers/updates/fanOut.js';
 import { db } from '../../functions/lib/admin.js';
-import { readOne } from '../../functions/lib/store.js';
 import { instantIn } from '../../functions/lib/zone.js';
+import { whenFanOutsEnd } from '../company/fanOuts.mjs';
 import { gorge, harbour, tourer } from './art/pictures.mjs';
 
 const announcements = JSON.parse(readFileSync('dev/seed/announcements.json'));
@@ -38,9 +37,7 @@ export const seedUpdates = async ({ org, employee, manager, hr, today, timezone 
     for (const { daysAgo, ...announcement } of announcements) {
         const id = randomUUID();
         await hr.act('publishAnnouncement', { id, ...announcement }, morningOf(daysAgo));
-        while (await readOne(db, org.doc('fanOuts', id))) {
-            await runNextBatch(org, id);
-        }
+        await whenFanOutsEnd(org);
     }
     await Promise.all([employee, manager].map((reader) => readUpTo(org, reader, morningOf(2).now)));
 };
