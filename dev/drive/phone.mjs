@@ -15,6 +15,14 @@ const findChromium = () => {
     return path;
 };
 
+const UNWANTED_FEATURES = [
+    // Each new window would spend a second of CPU on its hidden address bar.
+    ...['WebUIOmniboxPopup', 'WebUIOmniboxAimPopup', 'InitialWebUI', 'PreloadTopChromeWebUI'],
+    // The flag replaces Playwright's own, which keeps Chromium off the network and its input steady.
+    ...['AimEnabled', 'MediaRouter', 'NetworkTimeServiceQuerying', 'OptimizationHints', 'PreconnectToSearch'],
+    ...['HttpsUpgrades', 'LensOverlay', 'PaintHolding', 'Translate'],
+];
+
 export const launchOptions = {
     executablePath: findChromium(),
     args: [
@@ -24,6 +32,7 @@ export const launchOptions = {
         '--disable-quic',
         '--disable-gpu',
         '--no-first-run',
+        `--disable-features=${UNWANTED_FEATURES}`,
     ],
 };
 
