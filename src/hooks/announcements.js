@@ -6,7 +6,7 @@ import {
 } from '@staffroom/functions/domain/updates/announcements';
 import { announcement, announcements, updatesMarker } from '@staffroom/functions/domain/sources/updates';
 import { t } from 'i18next';
-import { useEffect, useState } from 'react';
+import { useEffect } from 'react';
 import { useIsOnline } from '../context/connection';
 import { queryClient } from '../context/queryClient';
 import { act } from '../services/action.service';
@@ -67,12 +67,11 @@ export const useMarkReadUpTo = (publishedAt) => {
 };
 
 /** For a new announcement, or to edit an `existing` one. */
-export const useAnnouncementForm = (existing, onDone) => {
-    const [id] = useState(() => existing?.id ?? newId());
-    return useActionForm({
+export const useAnnouncementForm = (existing, onDone) =>
+    useActionForm({
         schema: announcementInput,
         defaults: {
-            id,
+            id: existing?.id ?? newId(),
             title: existing?.title ?? '',
             body: existing?.body ?? '',
             audienceDepartmentIds: existing?.audienceDepartmentIds ?? [],
@@ -81,7 +80,6 @@ export const useAnnouncementForm = (existing, onDone) => {
         success: t(existing ? 'updates.form.saved' : 'updates.form.published'),
         onDone,
     });
-};
 
 export const useWithdrawAnnouncement = () =>
     useAction((id) => act('withdrawAnnouncement', { id }), { success: t('updates.withdraw.done') });

@@ -80,7 +80,6 @@ export const useRejectionForm = (id, onDone) =>
         send: sendDecision,
         success: t('approvals.rejection.done'),
         outdates: ANSWERS,
-        asksBeforeLeaving: false,
         onDone,
     });
 
@@ -91,7 +90,6 @@ export const useReassignmentForm = ({ id, assigneeId }, onDone) =>
         send: (input) => act('reassignApproval', input),
         success: t('approvals.reassignment.done'),
         outdates: ANSWERS,
-        asksBeforeLeaving: false,
         onDone,
     });
 
@@ -118,7 +116,6 @@ export const useStandInForm = (named, onDone) => {
         defaults: { standInId: named?.id ?? null, from: named?.from ?? today, to: named?.to ?? null },
         send: (input) => act('nameStandIn', input),
         success: t('approvals.standIn.saved'),
-        asksBeforeLeaving: false,
         onDone,
     });
 };

@@ -16,7 +16,6 @@ export const useBannerForm = ({ id, imageUrl, image, caption, active = true }, o
         defaults: { id, image, caption: caption ?? '', active },
         send: (input) => (imageUrl ? act('changeBanner', input) : uploadPhoto('addBanner', input)),
         success: t('updates.banners.saved'),
-        asksBeforeLeaving: false,
         onDone,
     });
 

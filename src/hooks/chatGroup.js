@@ -1,28 +1,24 @@
 // Starting and changing a group.
 import { groupMembersInput, groupTitleInput, newGroupInput } from '@staffroom/functions/domain/chat/input';
 import { t } from 'i18next';
-import { useState } from 'react';
 import { act } from '../services/action.service';
 import { newId } from '../utils/newId';
 import { useAction } from './data';
 import { useActionForm } from './form';
 
-export const useNewGroupForm = (onDone) => {
-    const [id] = useState(newId);
-    return useActionForm({
+export const useNewGroupForm = (onDone) =>
+    useActionForm({
         schema: newGroupInput,
-        defaults: { id, title: '', memberIds: [] },
+        defaults: { id: newId(), title: '', memberIds: [] },
         send: (input) => act('createChatGroup', input),
         onDone,
     });
-};
 
 export const useRenameGroupForm = ({ id, title }, onDone) =>
     useActionForm({
         schema: groupTitleInput,
         defaults: { id, title },
         send: (input) => act('renameChatGroup', input),
-        asksBeforeLeaving: false,
         onDone,
     });
 
@@ -31,7 +27,6 @@ export const useAddMembersForm = ({ id }, onDone) =>
         schema: groupMembersInput,
         defaults: { id, memberIds: [] },
         send: (input) => act('addChatMembers', input),
-        asksBeforeLeaving: false,
         onDone,
     });
 

@@ -73,7 +73,7 @@ export const useHasJustMoved = (clock) => {
 const noteInput = v.object({ note: noteText });
 
 export const useOffsiteNoteForm = (send) =>
-    useActionForm({ schema: noteInput, defaults: { note: '' }, send, asksBeforeLeaving: false });
+    useActionForm({ schema: noteInput, defaults: { note: '' }, send });
 
 export const useLeavingTimeForm = (clock) =>
     useActionForm({
@@ -84,5 +84,4 @@ export const useLeavingTimeForm = (clock) =>
         },
         send: requestCorrection,
         success: t('attendance.leaving.sent'),
-        asksBeforeLeaving: false,
     });

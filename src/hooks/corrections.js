@@ -46,7 +46,6 @@ export const useRemovalForm = ({ day, shift, employeeId, onDone }) =>
             reason: t('attendance.removal.reason'),
         },
         ...sendingFor(employeeId),
-        asksBeforeLeaving: false,
         onDone,
     });
 

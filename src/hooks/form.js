@@ -1,32 +1,15 @@
 // A form that checks its values with the server's own schema, and shows each refusal beside its field.
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { checkInput } from '@staffroom/functions/domain/input';
 import { useRef, useState } from 'react';
 import { set, useForm } from 'react-hook-form';
 import { refusalText } from '../i18n/refusalText';
 import { useAction } from './data';
 
-const useLeaveQuestion = (isAtRisk, wasSaved) => {
-    const navigation = useNavigation();
-    const [waiting, setWaiting] = useState(null);
-    usePreventRemove(isAtRisk, ({ data }) =>
-        wasSaved() ? navigation.dispatch(data.action) : setWaiting(data.action),
-    );
-    return {
-        isAsked: Boolean(waiting),
-        stay: () => setWaiting(null),
-        leave: () => {
-            setWaiting(null);
-            navigation.dispatch(waiting);
-        },
-    };
-};
-
 /**
  * Gives react-hook-form's methods with `submit`, `isSaving` and `failure`, for `FormPage` and the `Form…`
  * fields. `send` gets the schema's output; `success` and `outdates` are as in `useAction`.
  */
-export const useActionForm = ({ schema, defaults, send, onDone, asksBeforeLeaving = true, ...effects }) => {
+export const useActionForm = ({ schema, defaults, send, onDone, ...effects }) => {
     const action = useAction(send, effects);
     const [shownFields] = useState(() => new Set());
     const [failure, setFailure] = useState(null);
@@ -79,10 +62,7 @@ export const useActionForm = ({ schema, defaults, send, onDone, asksBeforeLeavin
         }
     };
 
-    const leaveQuestion = useLeaveQuestion(
-        asksBeforeLeaving && form.formState.isDirty,
-        () => savedValues.current === JSON.stringify(form.getValues()),
-    );
+    const wasSaved = () => savedValues.current === JSON.stringify(form.getValues());
 
-    return { ...form, submit, isSaving: action.isPending, failure, shownFields, leaveQuestion };
+    return { ...form, submit, isSaving: action.isPending, failure, shownFields, wasSaved };
 };

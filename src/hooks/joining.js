@@ -24,7 +24,6 @@ export const usePasswordLinkForm = ({ purpose, email = '', onDone }) =>
         schema: addressInput,
         defaults: { email },
         send: purpose === 'founder' ? signUp : requestPasswordLink,
-        asksBeforeLeaving: false,
         onDone,
     });
 

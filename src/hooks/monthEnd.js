@@ -57,6 +57,5 @@ export const useReopeningForm = (month, onDone) =>
         defaults: { month, reason: '' },
         send: (input) => act('reopenMonth', input),
         success: t('monthEnd.reopen.done', { month }),
-        asksBeforeLeaving: false,
         onDone,
     });

@@ -41,7 +41,6 @@ export const useSetPasswordForm = ({ email, oobCode }) =>
         schema: setPasswordInput,
         defaults: { oobCode, password: '' },
         send: (input) => setPasswordAndSignIn({ ...input, email }),
-        asksBeforeLeaving: false,
         onDone: useFollowSignIn(),
     });
 

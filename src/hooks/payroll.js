@@ -8,8 +8,7 @@ import {
     payrollEntry,
     recentPayrolls,
 } from '@staffroom/functions/domain/sources/payslips';
-import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
+import { t } from 'i18next';
 import { act } from '../services/action.service';
 import { actUntilDone } from '../services/batches.service';
 import { newId } from '../utils/newId';
@@ -46,8 +45,6 @@ const asTyped = ({ currency, gross, net, lines }) => {
 };
 
 export const usePayslipForm = ({ period, employeeId, draft, currency, onDone }) => {
-    const { t } = useTranslation();
-    const [id] = useState(() => draft?.draftId ?? newId());
     const blank = {
         currency,
         gross: '',
@@ -58,7 +55,7 @@ export const usePayslipForm = ({ period, employeeId, draft, currency, onDone }) 
         schema: draftInput,
         defaults: {
             ...(draft ? asTyped(draft) : blank),
-            id,
+            id: draft?.draftId ?? newId(),
             period,
             employeeId,
             reason: draft?.reason ?? '',
@@ -71,13 +68,13 @@ export const usePayslipForm = ({ period, employeeId, draft, currency, onDone }) 
 
 export const useDiscardDraft = () =>
     useAction(({ period, employeeId }) => act('discardPayslipDraft', { period, employeeId }), {
-        success: useTranslation().t('payslips.discard.done'),
+        success: t('payslips.discard.done'),
     });
 
 /** `action` is `publishPayroll` or `discardPayroll`, and takes the month's summary as HR reviewed it. */
 export const useSettlePayroll = (action) =>
     useAction(({ period, version }) => actUntilDone(action, { period, version }), {
-        success: useTranslation().t(`payslips.${action}.done`),
+        success: t(`payslips.${action}.done`),
     });
 
 export const useWithdrawalForm = ({ period, employeeId, correction }, onDone) =>
@@ -85,7 +82,6 @@ export const useWithdrawalForm = ({ period, employeeId, correction }, onDone) =>
         schema: withdrawalInput,
         defaults: { period, employeeId, correction, reason: '' },
         send: (input) => act('withdrawPayslip', input),
-        success: useTranslation().t('payslips.withdraw.done'),
-        asksBeforeLeaving: false,
+        success: t('payslips.withdraw.done'),
         onDone,
     });

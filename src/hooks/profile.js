@@ -12,7 +12,6 @@ export const useOwnPhoneForm = (phone, onDone) =>
         defaults: { phone: phone ?? '' },
         send: (input) => act('setOwnPhone', input),
         success: t('profile.phone.saved'),
-        asksBeforeLeaving: false,
         onDone,
     });
 

@@ -16,9 +16,4 @@ export const useIsRechecked = () => {
 export const useRecheckByLock = () => useAction(recheckByLock);
 
 export const useRecheckForm = () =>
-    useActionForm({
-        schema: codeInput,
-        defaults: { code: '' },
-        send: recheckByCode,
-        asksBeforeLeaving: false,
-    });
+    useActionForm({ schema: codeInput, defaults: { code: '' }, send: recheckByCode });

@@ -66,9 +66,4 @@ export const useOwnApproval = () => useAction(notingLock(approveOwnSignIn));
 export const useKeptKeySignIn = () => useAction(notingLock(signInByKeptKey));
 
 export const useSignInCodeForm = (schema) =>
-    useActionForm({
-        schema,
-        defaults: { code: '' },
-        send: notingLock(signInByCode),
-        asksBeforeLeaving: false,
-    });
+    useActionForm({ schema, defaults: { code: '' }, send: notingLock(signInByCode) });

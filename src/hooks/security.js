@@ -60,7 +60,6 @@ export const useProvenForm = (security, { send, ...options }) => {
         schema: isProofDue ? proofInput : noInput,
         defaults: { password: '', code: '' },
         send: proveAndSend,
-        asksBeforeLeaving: false,
         ...options,
     });
     return { ...form, isProofDue, canUsePhone };
@@ -100,7 +99,6 @@ export const useEnrolmentForm = (onDone) =>
         send: confirmEnrolment,
         success: t('security.setup.done'),
         outdates: [OVERVIEW],
-        asksBeforeLeaving: false,
         onDone,
     });
 

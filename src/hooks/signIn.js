@@ -26,7 +26,6 @@ export const useSignInForm = () =>
         schema: credentials,
         defaults: { email: '', password: '' },
         send: signIn,
-        asksBeforeLeaving: false,
         onDone: useFollowSignIn(),
     });
 

@@ -122,7 +122,7 @@ export const useRowForm = (sheet, row, onDone) => {
         return row ? editor.rename(row.id, name) : editor.add([name]);
     };
     const defaults = { project: row?.project ?? '', task: row?.task ?? '' };
-    return useActionForm({ schema: rowName, defaults, send, asksBeforeLeaving: false, onDone });
+    return useActionForm({ schema: rowName, defaults, send, onDone });
 };
 
 export const useSubmitWeek = (sheet) =>

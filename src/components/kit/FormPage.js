@@ -5,7 +5,8 @@ import DiscardSheet from './DiscardSheet';
 import Page from './Page';
 import SubmitButton from './SubmitButton';
 
-const FormPage = ({ form, submitLabel, summary, blocked, ...page }) => (
+/** Leaving it with unsaved changes asks first, unless it is `unguarded`. */
+const FormPage = ({ form, submitLabel, summary, blocked, unguarded, ...page }) => (
     <>
         <Page
             contentStyle={styles.fields}
@@ -17,7 +18,7 @@ const FormPage = ({ form, submitLabel, summary, blocked, ...page }) => (
             }
             {...page}
         />
-        <DiscardSheet question={form.leaveQuestion} />
+        {unguarded ? null : <DiscardSheet form={form} />}
     </>
 );
 

@@ -1,11 +1,11 @@
 // Draws its children only while amounts may show, and otherwise the re-check or a cover.
 import { useTranslation } from 'react-i18next';
 import { useMayShowPay } from '../../hooks/payslips';
-import { DiscardSheet, Page, Placeholder } from '../kit';
+import { Page, Placeholder } from '../kit';
 import RecheckGate from '../security/RecheckGate';
 
-/** It stands in for a whole screen, so it takes that screen's bar and any form's `leaveQuestion`. */
-const PayShield = ({ leaveQuestion, children, ...bar }) => {
+/** It stands in for a whole screen, so it takes that screen's bar. */
+const PayShield = ({ children, ...bar }) => {
     const { t } = useTranslation();
     return useMayShowPay() ? (
         children
@@ -14,7 +14,6 @@ const PayShield = ({ leaveQuestion, children, ...bar }) => {
             <RecheckGate>
                 <Placeholder icon="eye-off-outline" title={t('payslips.hidden')} />
             </RecheckGate>
-            {leaveQuestion ? <DiscardSheet question={leaveQuestion} /> : null}
         </Page>
     );
 };

@@ -63,7 +63,7 @@ const KeyIntake = ({ email }) => {
                 />
                 <SubmitButton form={form} variant="secondary" label={t('security.onPhone.add')} />
             </Panel>
-            <DiscardSheet question={form.leaveQuestion} />
+            <DiscardSheet form={form} />
         </>
     );
 };

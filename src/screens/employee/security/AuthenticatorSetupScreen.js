@@ -11,7 +11,12 @@ const Start = ({ security, onDone }) => {
     const { t } = useTranslation();
     const form = useEnrolmentStart(security, onDone);
     return (
-        <FormPage form={form} title={t('security.setup.title')} submitLabel={t('security.setup.continue')}>
+        <FormPage
+            unguarded
+            form={form}
+            title={t('security.setup.title')}
+            submitLabel={t('security.setup.continue')}
+        >
             <ProofFields form={form} security={security} />
         </FormPage>
     );
@@ -21,7 +26,12 @@ const Confirm = ({ enrolment, onDone }) => {
     const { t } = useTranslation();
     const form = useEnrolmentForm(onDone);
     return (
-        <FormPage form={form} title={t('security.setup.title')} submitLabel={t('security.setup.confirm')}>
+        <FormPage
+            unguarded
+            form={form}
+            title={t('security.setup.title')}
+            submitLabel={t('security.setup.confirm')}
+        >
             <EnrolmentKey enrolment={enrolment} />
             <Panel padded title={t('security.setup.enter')}>
                 <CodeField form={form} />
