@@ -7,8 +7,7 @@ import { t } from 'i18next';
 import { useEffect, useRef } from 'react';
 import { queryClient } from '../context/queryClient';
 import { act } from '../services/action.service';
-import { useAnswerPages } from './answerPages';
-import { mirrored, useAction, useAnswer, useLive } from './data';
+import { mirrored, useAction, useAnswer, useAnswerPages, useLive } from './data';
 import { useActionForm } from './form';
 import { useAccount, useToday } from './session';
 

@@ -1,5 +1,5 @@
 // The audit log. No copy of it is kept on the phone.
-import { useAnswerPages } from './answerPages';
+import { useAnswerPages } from './data';
 
 export const useAuditLog = (filter) => useAnswerPages('searchAuditLog', filter);
 

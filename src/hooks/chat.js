@@ -13,7 +13,7 @@ import { useChatStore } from '../context/chatStore';
 import { resumeChat, setMuted } from '../services/chat.service';
 import { runOutbox } from '../services/outbox.service';
 import { combined } from './combined';
-import { useAction, useLive, useLivePages } from './data';
+import { useAction, useLive, useLivePages, useMorePages } from './data';
 import { useDirectory } from './directory';
 import { useAccount } from './session';
 
@@ -78,9 +78,7 @@ const withoutRepeats = (conversations) =>
 export const useConversations = (search) => {
     const pages = useLivePages(sources.conversations);
     // A search covers the pages that have not been scrolled to as well.
-    if (search && pages.hasNextPage) {
-        pages.fetchNextPage();
-    }
+    useMorePages(pages, Boolean(search));
     const matches = matcherFor(search);
     const { marker, describe } = useDescriptions();
     const unsent = useChatStore((state) => state.queue).filter(({ status }) => status !== 'sent');

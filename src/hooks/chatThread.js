@@ -5,10 +5,10 @@ import { messageBody } from '@staffroom/functions/domain/chat/input';
 import { isStored, joinNewest, threadRows } from '@staffroom/functions/domain/chat/thread';
 import { checkInput } from '@staffroom/functions/domain/input';
 import * as sources from '@staffroom/functions/domain/sources/chat';
-import { focusManager } from '@tanstack/react-query';
-import { useEffect, useMemo, useState, useSyncExternalStore } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 import { useChatStore } from '../context/chatStore';
+import { useIsAppInFront } from '../context/foreground';
 import { device } from '../context/handedIn';
 import { serverNow } from '../context/sessionStore';
 import { keepDraft, markThreadRead } from '../services/chat.service';
@@ -57,12 +57,10 @@ const useLoadingUnread = ({ rows, older, unreadCount }) => {
     return isLoading;
 };
 
-const onFocusChange = (onChange) => focusManager.subscribe(onChange);
-
 const useReading = (conversation, isUpToDate) => {
     const { id, unreadCount, updatedAt } = conversation;
     const count = receivedCountOf(conversation, useAccount().employeeId);
-    const isAppInFront = useSyncExternalStore(onFocusChange, () => focusManager.isFocused());
+    const isAppInFront = useIsAppInFront();
     const isReading = useIsFocused() && isAppInFront && isUpToDate && unreadCount > 0;
     useEffect(() => {
         if (isReading) {

@@ -1,6 +1,6 @@
-// The four ways in which screens read, and the one in which they write.
+// The ways in which screens read, and the one in which they write.
 import { keepPreviousData, useInfiniteQuery, useMutation, useQuery } from '@tanstack/react-query';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { queryClient } from '../context/queryClient';
 import { useSessionStore } from '../context/sessionStore';
 import { act } from '../services/action.service';
@@ -67,6 +67,27 @@ export const useAnswer = (action, input = {}, { mirror, ...options } = {}) =>
         queryFn: () => act(action, input),
         ...mirrored(mirror),
         ...options,
+    });
+
+const allItems = ({ pages }) => pages.flatMap(({ items }) => items);
+
+/** A long list that a read-only server action answers a page at a time, as `{ items, next }`. */
+export const useAnswerPages = (action, input = {}, options) =>
+    useInfiniteQuery({
+        queryKey: ['answer', action, input],
+        queryFn: ({ pageParam }) => act(action, { ...input, after: pageParam }),
+        initialPageParam: null,
+        getNextPageParam: ({ next }) => next,
+        select: allItems,
+        ...options,
+    });
+
+/** Fetches page after page of any paged query for as long as `areWanted`, and stops at one that fails. */
+export const useMorePages = (query, areWanted) =>
+    useEffect(() => {
+        if (areWanted && query.hasNextPage && !query.isFetchNextPageError) {
+            query.fetchNextPage({ cancelRefetch: false });
+        }
     });
 
 /**

@@ -5,10 +5,9 @@ import { employee as employeeSource } from '@staffroom/functions/domain/sources/
 import { employeesByName } from '@staffroom/functions/domain/sources/people';
 import { keepPreviousData } from '@tanstack/react-query';
 import { t } from 'i18next';
-import { useEffect } from 'react';
 import { act } from '../services/action.service';
 import { newId } from '../utils/newId';
-import { useAction, useLive, usePages } from './data';
+import { useAction, useLive, useMorePages, usePages } from './data';
 import { useActionForm } from './form';
 import { useToday } from './session';
 
@@ -27,13 +26,7 @@ export const useEmployeeSearch = ({ search, statuses }) => {
     );
     // The server matched only one word, so a page can hold too few matches to scroll for the next.
     const needsMore = query.hasNextPage && matches.length < SCREENFUL;
-    const canFetch = query.fetchStatus === 'idle' && !query.isError;
-    const { fetchNextPage, dataUpdatedAt } = query;
-    useEffect(() => {
-        if (needsMore && canFetch) {
-            fetchNextPage();
-        }
-    }, [needsMore, canFetch, fetchNextPage, dataUpdatedAt]);
+    useMorePages(query, needsMore);
     const isStillLooking = matches?.length === 0 && (needsMore || query.isPlaceholderData);
     return { ...query, data: isStillLooking ? undefined : matches };
 };

@@ -2,11 +2,9 @@
 import { useIsFocused } from '@react-navigation/native';
 import { obstacleToClosing, reopeningInput } from '@staffroom/functions/domain/monthEnd/closing';
 import { t } from 'i18next';
-import { useEffect } from 'react';
 import { act } from '../services/action.service';
-import { useAnswerPages } from './answerPages';
 import { combined } from './combined';
-import { useAction, useAnswer } from './data';
+import { useAction, useAnswer, useAnswerPages, useMorePages } from './data';
 import { useActionForm } from './form';
 import { useOrganization, useToday } from './session';
 
@@ -21,11 +19,7 @@ export const useConcerns = () => useAnswer('listConcerns', {}, { mirror: true, .
 const useDisagreements = (month) => {
     const query = useAnswerPages('compareTimesheets', { month }, useWhileInFront());
     const isSearching = query.hasNextPage && query.data.length < SCREENFUL;
-    useEffect(() => {
-        if (isSearching && query.fetchStatus === 'idle' && !query.error) {
-            query.fetchNextPage();
-        }
-    });
+    useMorePages(query, isSearching);
     return isSearching ? { ...query, data: undefined } : query;
 };
 

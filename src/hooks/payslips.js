@@ -1,7 +1,6 @@
 // The signed-in person's payslips. They are held in memory only, and only while a screen shows them.
 import { ownPayslips } from '@staffroom/functions/domain/sources/payslips';
-import { focusManager } from '@tanstack/react-query';
-import { useSyncExternalStore } from 'react';
+import { useIsAppInFront } from '../context/foreground';
 import { useAnswer, useLivePages } from './data';
 import { useIsRechecked } from './recheck';
 
@@ -11,10 +10,8 @@ export const usePayslips = () => useLivePages(ownPayslips, {}, FORGET_AT_ONCE);
 
 export const usePayslip = (id) => useAnswer('getPayslip', { id }, FORGET_AT_ONCE);
 
-const onFocusChange = (listener) => focusManager.subscribe(listener);
-
 /** Amounts show only after the re-check, and never in the phone's app switcher. */
 export const useMayShowPay = () => {
-    const isInFront = useSyncExternalStore(onFocusChange, () => focusManager.isFocused());
-    return useIsRechecked() && isInFront;
+    const isAppInFront = useIsAppInFront();
+    return useIsRechecked() && isAppInFront;
 };

@@ -1,13 +1,11 @@
 // Adds a holiday to a calendar, or changes or removes one.
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useHolidayForm, useHolidaySaving, useRemoveHoliday } from '../../hooks/holidays';
-import { Button, ConfirmSheet, DateBox, FormField, FormSheet, FormText } from '../kit';
+import { ConfirmButton, DateBox, FormField, FormSheet, FormText } from '../kit';
 import RefundSheet from './RefundSheet';
 
 const HolidaySheet = ({ calendar, holiday, startAt, onClose }) => {
     const { t } = useTranslation();
-    const [isRemoving, setIsRemoving] = useState(false);
     const { save, question } = useHolidaySaving(calendar.id, onClose);
     const form = useHolidayForm(calendar, holiday, save);
     const remove = useRemoveHoliday(calendar.id);
@@ -20,21 +18,18 @@ const HolidaySheet = ({ calendar, holiday, startAt, onClose }) => {
             <FormText form={form} name="name" label={t('leave.name')} />
             <FormField as={DateBox} form={form} name="date" label={t('leave.date')} startAt={startAt} />
             {holiday ? (
-                <Button
+                <ConfirmButton
+                    destructive
                     variant="dangerOutline"
                     label={t('leave.holidays.remove')}
-                    onPress={() => setIsRemoving(true)}
+                    question={{
+                        title: t('leave.holidays.removeQuestion', { name: holiday.name }),
+                        message: t('leave.holidays.removeEffect'),
+                        confirmLabel: t('common.remove'),
+                    }}
+                    onConfirm={() => remove.mutateAsync(holiday.date).then(onClose)}
                 />
             ) : null}
-            <ConfirmSheet
-                destructive
-                visible={isRemoving}
-                title={t('leave.holidays.removeQuestion', { name: holiday?.name })}
-                message={t('leave.holidays.removeEffect')}
-                confirmLabel={t('common.remove')}
-                onConfirm={() => remove.mutateAsync(holiday.date).then(onClose)}
-                onClose={() => setIsRemoving(false)}
-            />
             {question ? <RefundSheet question={question} /> : null}
         </FormSheet>
     );

@@ -7,6 +7,7 @@ export { default as CheckRow } from './CheckRow';
 export { default as ChipBar } from './ChipBar';
 export { default as ChoiceBox } from './ChoiceBox';
 export { default as ChoiceSheet } from './ChoiceSheet';
+export { default as ConfirmButton } from './ConfirmButton';
 export { default as ConfirmSheet } from './ConfirmSheet';
 export { default as CountBadge, shortCount } from './CountBadge';
 export { default as CrashBoundary } from './CrashBoundary';

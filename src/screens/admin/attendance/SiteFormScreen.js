@@ -2,10 +2,9 @@
 import { coordinatesText } from '@staffroom/functions/domain/attendance/coordinates';
 import { RADIUS } from '@staffroom/functions/domain/attendance/sites';
 import { itemOf } from '@staffroom/functions/domain/catalog';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import PositionFailure from '../../../components/attendance/PositionFailure';
-import { Button, ConfirmSheet, FormPage, FormText, IconButton, MissingPage } from '../../../components/kit';
+import { Button, ConfirmButton, FormPage, FormText, IconButton, MissingPage } from '../../../components/kit';
 import { useAsOpened } from '../../../hooks/asOpened';
 import { useTakeFix } from '../../../hooks/position';
 import { useCatalog } from '../../../hooks/session';
@@ -44,29 +43,24 @@ const CentreField = ({ form }) => {
 const DeleteButton = ({ site, form, onDeleted }) => {
     const { t } = useTranslation();
     const deletion = useDeleteSite();
-    const [isAsking, setIsAsking] = useState(false);
     const remove = () => {
         // Leaving must not ask about unsaved changes to a site that is gone.
         form.reset();
         return deletion.mutateAsync(site.id).then(onDeleted);
     };
     return (
-        <>
-            <IconButton
-                icon="trash-can-outline"
-                label={t('attendance.sites.delete')}
-                onPress={() => setIsAsking(true)}
-            />
-            <ConfirmSheet
-                destructive
-                visible={isAsking}
-                title={t('attendance.sites.deleteTitle', { name: site.name })}
-                message={t('attendance.sites.deleteMessage')}
-                confirmLabel={t('common.delete')}
-                onConfirm={remove}
-                onClose={() => setIsAsking(false)}
-            />
-        </>
+        <ConfirmButton
+            destructive
+            as={IconButton}
+            icon="trash-can-outline"
+            label={t('attendance.sites.delete')}
+            question={{
+                title: t('attendance.sites.deleteTitle', { name: site.name }),
+                message: t('attendance.sites.deleteMessage'),
+                confirmLabel: t('common.delete'),
+            }}
+            onConfirm={remove}
+        />
     );
 };
 

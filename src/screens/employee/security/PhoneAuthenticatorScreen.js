@@ -1,8 +1,7 @@
 // This phone as an authenticator: it keeps the account's key, and shows the current code behind the device lock.
 import { STEP, codeAt } from '@staffroom/functions/domain/security/totp';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ConfirmSheet, ListRow, Page, Panel, Placeholder, QueryState, Text } from '../../../components/kit';
+import { ConfirmButton, ListRow, Page, Panel, Placeholder, QueryState, Text } from '../../../components/kit';
 import KeyIntake from '../../../components/security/KeyIntake';
 import TimedFigure from '../../../components/security/TimedFigure';
 import UnlockButton from '../../../components/security/UnlockButton';
@@ -34,28 +33,25 @@ const CurrentCode = () => {
 const KeptKey = () => {
     const { t } = useTranslation();
     const forget = useForgetKey();
-    const [isAsking, setIsAsking] = useState(false);
     return (
         <>
             <CurrentCode />
             <Panel note={t('security.onPhone.replace')}>
-                <ListRow
+                <ConfirmButton
+                    destructive
+                    as={ListRow}
                     icon="trash-can-outline"
                     tone="danger"
                     title={t('security.onPhone.remove')}
                     chevron={false}
-                    onPress={() => setIsAsking(true)}
+                    question={{
+                        title: t('security.onPhone.askRemove'),
+                        message: t('security.onPhone.removeHint'),
+                        confirmLabel: t('common.remove'),
+                    }}
+                    onConfirm={forget.mutateAsync}
                 />
             </Panel>
-            <ConfirmSheet
-                destructive
-                visible={isAsking}
-                title={t('security.onPhone.askRemove')}
-                message={t('security.onPhone.removeHint')}
-                confirmLabel={t('common.remove')}
-                onConfirm={forget.mutateAsync}
-                onClose={() => setIsAsking(false)}
-            />
         </>
     );
 };

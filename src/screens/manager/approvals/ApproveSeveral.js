@@ -1,14 +1,12 @@
 // Approves the ticked requests. `onDone` gets a sentence for each one that was refused.
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, ConfirmSheet } from '../../../components/kit';
+import { ConfirmButton } from '../../../components/kit';
 import { useApproveSeveral } from '../../../hooks/approvals';
 import { refusalText } from '../../../i18n/refusalText';
 import { showToast } from '../../../utils/toast';
 
 const ApproveSeveral = ({ approvals, onDone }) => {
     const { t } = useTranslation();
-    const [isAsking, setIsAsking] = useState(false);
     const approveSeveral = useApproveSeveral();
     const count = approvals.length;
 
@@ -25,17 +23,15 @@ const ApproveSeveral = ({ approvals, onDone }) => {
     };
 
     return (
-        <>
-            <Button label={t('approvals.several.approve', { count })} onPress={() => setIsAsking(true)} />
-            <ConfirmSheet
-                visible={isAsking}
-                title={t('approvals.several.question', { count })}
-                message={t('approvals.several.consequence')}
-                confirmLabel={t('approvals.approve')}
-                onConfirm={approve}
-                onClose={() => setIsAsking(false)}
-            />
-        </>
+        <ConfirmButton
+            label={t('approvals.several.approve', { count })}
+            question={{
+                title: t('approvals.several.question', { count }),
+                message: t('approvals.several.consequence'),
+                confirmLabel: t('approvals.approve'),
+            }}
+            onConfirm={approve}
+        />
     );
 };
 
