@@ -1,12 +1,13 @@
 // Sets up companies and people on the emulators, for the seed, the tests and the benchmarks.
 import '../stack/attach.mjs';
 import { randomUUID } from 'node:crypto';
+import { refuse } from '../../functions/domain/refusal.js';
 import { actions } from '../../functions/handlers/actions.js';
 import * as named from '../../functions/handlers/security/named.js';
 import { auth, db } from '../../functions/lib/admin.js';
 import { newEmployee, writeEmployees } from '../../functions/lib/employees.js';
 import { perform } from '../../functions/lib/perform.js';
-import { openSession } from '../../functions/lib/sessions.js';
+import { addSession, readMembership } from '../../functions/lib/sessions.js';
 import { accountRef, orgRefs, readNamed } from '../../functions/lib/store.js';
 import { callAction, callAuth } from './http.mjs';
 
@@ -26,6 +27,12 @@ export const passwordTokenOf = (authUserId) => ({
     auth_time: Math.ceil(Date.now() / 1000),
     firebase: { sign_in_provider: 'password' },
 });
+
+const openSession = ({ user, deviceName, now }) =>
+    db.runTransaction(async (tx) => {
+        const membership = (await readMembership(tx, user.uid, now)) ?? refuse('security.noAccess');
+        return addSession({ tx, user, now }, membership, deviceName);
+    });
 
 /** The same person in a new session. `act` runs an action in this process, and `call` over HTTP. */
 export const withNewSession = async (person, { deviceName = 'Set-up script' } = {}) => {

@@ -2,7 +2,7 @@
 import * as v from 'valibot';
 
 import { isDay } from './days.js';
-import { day, id, optional, text } from './input.js';
+import { day, id, optional, safeInteger, text } from './input.js';
 
 /** `kind` is a whole topic, or one `topic.verb`. The person is whoever made the change or whose record it is. */
 export const auditFilter = v.object({
@@ -12,7 +12,7 @@ export const auditFilter = v.object({
     to: optional(day),
 });
 
-const after = optional(v.strictTuple([v.pipe(v.number(), v.safeInteger()), id]));
+const after = optional(v.strictTuple([safeInteger, id]));
 
 export const auditSearchInput = v.object({ ...auditFilter.entries, after });
 

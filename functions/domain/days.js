@@ -32,6 +32,8 @@ export const yearOf = (dayOrMonth) => Number(dayOrMonth.slice(0, 4));
 
 export const monthOf = (day) => day.slice(0, 7);
 
+export const dayOfMonth = (day) => Number(day.slice(8));
+
 export const addMonths = (month, count) =>
     monthOf(dayAt(Date.UTC(yearOf(month), Number(month.slice(5)) - 1 + count)));
 

@@ -28,6 +28,8 @@ export const optional = (schema) =>
 
 export const flag = v.nullish(v.boolean(), false);
 
+export const safeInteger = v.pipe(v.number(), v.safeInteger());
+
 export const email = v.pipe(text(254), v.toLowerCase(), v.rfcEmail('email'), v.regex(/@.+\..+$/, 'email'));
 
 export const day = v.pipe(v.string(), v.nonEmpty(), v.check(isDay, 'day'));

@@ -7,6 +7,6 @@ export const factorsRef = (authUserId) => db.doc(`factors/${authUserId}`);
 
 export const saveFactors = ({ tx }, { id, ...factors }) => tx.set(factorsRef(id), factors);
 
-/** Factors belong to the account, so those of someone who has moved on are none of this organization's. */
+/** Factors belong to the account, so this gives null once it has joined another organization. */
 export const readFactorsOf = async (context, employee) =>
     (await isBoundHere(context, employee)) ? readOne(context.tx, factorsRef(employee.authUserId)) : null;

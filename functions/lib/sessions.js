@@ -1,10 +1,9 @@
 // Opening and ending sessions. Rules and callables both demand a live one.
 import { randomUUID } from 'node:crypto';
-import { refuse } from '../domain/refusal.js';
 import { LEAVER, sessionRoleOf } from '../domain/roles.js';
 import { ACCESS_LIFETIME, MOST_SESSIONS, SESSION_LIFETIME } from '../domain/security/session.js';
 import { liveSessions } from '../domain/sources/sessions.js';
-import { auth, db } from './admin.js';
+import { auth } from './admin.js';
 import { passwordEpochOf } from './caller.js';
 import { firstToken } from './refreshTokens.js';
 import { accountRef, orgRefs, readList, readNamed, readOne } from './store.js';
@@ -48,6 +47,8 @@ export const endSession = ({ tx, org, now }, sessionId) => {
     tx.delete(org.doc('refreshTokens', sessionId));
 };
 
+export const endSessions = (context, sessions) => sessions.forEach(({ id }) => endSession(context, id));
+
 /** Ends the sessions that have run out or are void, and the longest unused if there is still no room. */
 const makeRoom = async (context, employeeId, passwordEpoch) => {
     const sessions = await readLiveSessions(context, employeeId);
@@ -55,7 +56,8 @@ const makeRoom = async (context, employeeId, passwordEpoch) => {
         .filter((session) => session.expiresAt > context.now && session.passwordEpoch >= passwordEpoch)
         .sort((a, b) => b.lastUsedAt - a.lastUsedAt)
         .slice(0, MOST_SESSIONS - 1);
-    sessions.filter((session) => !kept.includes(session)).forEach(({ id }) => endSession(context, id));
+    const dropped = sessions.filter((session) => !kept.includes(session));
+    endSessions(context, dropped);
 };
 
 /**
@@ -87,13 +89,3 @@ export const addSession = async ({ tx, user, now }, membership, deviceName) => {
     tx.create(org.doc('refreshTokens', id), tokens);
     return grantFor({ session: { id, ...session }, secret, organization, now });
 };
-
-/** `addSession` in a transaction of its own. */
-export const openSession = ({ user, deviceName, now }) =>
-    db.runTransaction(async (tx) =>
-        addSession(
-            { tx, user, now },
-            (await readMembership(tx, user.uid, now)) ?? refuse('security.noAccess'),
-            deviceName,
-        ),
-    );

@@ -32,7 +32,7 @@ export const readNamed = async (reader, refs) => {
 };
 
 /** Builds the query that a source declares. `after` holds the `orderBy` values of the last record seen. */
-export const queryOf = ({ collection, group, where = [], orderBy = [], after, limit, select }) => {
+const queryOf = ({ collection, group, where = [], orderBy = [], after, limit, select }) => {
     let query = group ? db.collectionGroup(group) : db.collection(collection);
     query = where.reduce((built, filter) => built.where(...filter), query);
     query = orderBy.reduce((built, order) => built.orderBy(...order), query);

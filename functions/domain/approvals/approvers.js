@@ -21,10 +21,10 @@ export const queueFor = ({ requester, assignee, manager }) => {
 export const ownerOf = ({ assignee, manager, queue }) =>
     [assignee, manager].find((person) => person?.id === queue.ownerId);
 
-/** The names under which a person owns queues. */
+/** The `ownerId` of each queue that a person owns: their own id and, for an admin, HR's. */
 export const ownerIdsOf = ({ id, role }) => (role === HR_ADMIN ? [id, HR_DESK] : [id]);
 
-export const standInOn = ({ standIn }, day) => (standIn?.from <= day && day <= standIn.to ? standIn : null);
+const standInOn = ({ standIn }, day) => (standIn?.from <= day && day <= standIn.to ? standIn : null);
 
 export const serves = (person, queue, today) =>
     ownerIdsOf(person).includes(queue.ownerId) || standInOn(queue, today)?.id === person.id;

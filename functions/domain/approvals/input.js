@@ -1,6 +1,6 @@
 // What the approvals' actions take.
 import * as v from 'valibot';
-import { day, id, list, optional, text } from '../input.js';
+import { day, id, list, optional, safeInteger, text } from '../input.js';
 
 export const MOST_AT_ONCE = 50;
 
@@ -27,7 +27,7 @@ export const standInInput = v.pipe(
 export const inboxInput = v.object({
     view: v.picklist(['pending', 'history', 'everyone']),
     kind: optional(id),
-    after: optional(v.strictTuple([v.pipe(v.number(), v.safeInteger()), id])),
+    after: optional(v.strictTuple([safeInteger, id])),
 });
 
 export const approversInput = v.object({ id: optional(id) });

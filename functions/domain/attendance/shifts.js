@@ -27,6 +27,12 @@ export const wallClockOf = ({ at, utcOffset }) => ({
     time: new Date(at + utcOffset * MINUTE).toISOString().slice(11, 16),
 });
 
+/** The same as one text, `YYYY-MM-DD HH:MM`, for exports and the audit log. */
+export const wallClockText = (stamp) => {
+    const { day, time } = wallClockOf(stamp);
+    return `${day} ${time}`;
+};
+
 /** An unconfirmed `out` is only the employee's word, until it is approved. */
 export const isSettled = (shift) => Boolean(shift.out) && !shift.out.unconfirmed;
 

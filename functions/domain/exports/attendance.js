@@ -1,6 +1,6 @@
 // A month's attendance: a row for each shift, at the times that the organization's clocks showed.
 import { shiftsOn } from '../attendance/month.js';
-import { flagsOf, timeWorked, wallClockOf } from '../attendance/shifts.js';
+import { flagsOf, timeWorked, wallClockText } from '../attendance/shifts.js';
 import { daysOfMonth } from '../days.js';
 import { identityColumns, inHours } from './columns.js';
 
@@ -10,8 +10,6 @@ const REMARKS = {
     offsite: 'Offsite',
     corrected: 'Corrected',
 };
-
-const momentOf = (stamp) => stamp && Object.values(wallClockOf(stamp)).join(' ');
 
 export const attendance = {
     needs: ['attendanceMonth'],
@@ -27,8 +25,8 @@ export const attendance = {
     columnsOf: (scope) => [
         ...identityColumns(scope),
         ['Day', ({ day }) => day],
-        ['Clock in', ({ shift }) => momentOf(shift.in)],
-        ['Clock out', ({ shift }) => momentOf(shift.out)],
+        ['Clock in', ({ shift }) => wallClockText(shift.in)],
+        ['Clock out', ({ shift }) => shift.out && wallClockText(shift.out)],
         ['Hours', ({ shift }) => inHours(timeWorked([shift]))],
         ['Site', ({ shift }) => shift.in.siteName],
         ['Remarks', ({ flags }) => flags.map((flag) => REMARKS[flag]).join(', ')],

@@ -2,7 +2,7 @@
 import * as v from 'valibot';
 
 import { auditFilter } from '../audit.js';
-import { id, month, optional } from '../input.js';
+import { id, month, optional, safeInteger } from '../input.js';
 import { year } from '../leave/amounts.js';
 
 const PARAMETERS = {
@@ -18,7 +18,7 @@ export const exportInput = v.variant(
     Object.entries(PARAMETERS).map(([kind, fields]) => v.object({ id, kind: v.literal(kind), ...fields })),
 );
 
-const sortValue = v.union([v.pipe(v.number(), v.safeInteger()), v.pipe(v.string(), v.maxLength(1000))]);
+const sortValue = v.union([safeInteger, v.pipe(v.string(), v.maxLength(1000))]);
 
 export const exportPartInput = v.object({
     id,

@@ -5,7 +5,7 @@ import { isWorkingDay, kindOfDay } from '../workdays.js';
 import { sumDays } from './days.js';
 
 // So that a request touches at most two years.
-const LONGEST = 366;
+const MOST_DAYS = 366;
 
 /** The `morning` or `afternoon` that the leave takes of that date, or null for all of it. */
 export const halfOn = ({ startDate, endDate, startHalf, endHalf }, date) => {
@@ -19,7 +19,7 @@ const demandSoundRange = (schedule, { startDate, endDate, startHalf, endHalf }) 
     if (endDate < startDate) {
         refuse('leave.endBeforeStart', 'endDate');
     }
-    if (daysApart(startDate, endDate) >= LONGEST) {
+    if (daysApart(startDate, endDate) >= MOST_DAYS) {
         refuse('leave.tooLong', 'endDate');
     }
     if (startHalf && !isWorkingDay(schedule, startDate)) {

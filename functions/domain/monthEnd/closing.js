@@ -3,9 +3,9 @@ import * as v from 'valibot';
 
 import { missingClockOutsOf } from '../attendance/clock.js';
 import { workedOn } from '../attendance/month.js';
-import { MINUTE, daysOfMonth, monthOf } from '../days.js';
+import { MINUTE, monthOf } from '../days.js';
 import { id, month, optional, text } from '../input.js';
-import { daysOfWeek, weekStartOf } from '../timesheets/week.js';
+import { daysOfWeek } from '../timesheets/week.js';
 
 /** People round their hours, so a day may differ by this much. */
 export const DAILY_TOLERANCE = 30 * MINUTE;
@@ -15,9 +15,6 @@ export const monthInput = v.object({ month });
 export const reopeningInput = v.object({ month, reason: text(500) });
 
 export const comparisonInput = v.object({ month, after: optional(v.strictTuple([id, id])) });
-
-/** The first days of the weeks that touch the month. */
-export const weeksOf = (wanted) => [...new Set(daysOfMonth(wanted).map(weekStartOf))];
 
 /** Each day of the month that lacks a confirmed clock-out, oldest first. `isOpen` when its shift still runs. */
 export const missingClockOutsIn = (wanted, people) =>

@@ -1,6 +1,6 @@
 // What a payslip holds, and when its figures add up.
 import * as v from 'valibot';
-import { id, list, month, optional, text } from '../input.js';
+import { id, list, month, optional, safeInteger, text } from '../input.js';
 import { amount, currency, decimalsOf, fitsCurrency, isWithinOneHundredth, minus, sumOf } from './money.js';
 
 export const MOST_LINES = 100;
@@ -9,7 +9,7 @@ export const LINE_KINDS = ['earning', 'deduction'];
 
 const line = v.object({ label: text(60), kind: v.picklist(LINE_KINDS), amount });
 
-const count = v.pipe(v.number(), v.safeInteger(), v.minValue(0));
+const count = v.pipe(safeInteger, v.minValue(0));
 
 export const reason = text(300);
 

@@ -36,7 +36,7 @@ export const withDescendants = (catalog, departmentIds) => {
 };
 
 /** Names are unique in an organization, whatever their case or accents. */
-export const departmentNamed = (catalog, name) =>
+const departmentNamed = (catalog, name) =>
     Object.values(catalog?.items ?? {}).find((each) => foldText(each.name) === foldText(name)) ?? null;
 
 /** Refuses a new or changed department that does not fit among the others. */

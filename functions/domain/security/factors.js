@@ -2,7 +2,7 @@
 import { MINUTE } from '../days.js';
 import { refuse } from '../refusal.js';
 
-export const MOST_WRONG_CODES = 5;
+const MOST_WRONG_CODES = 5;
 export const LOCK_TIME = 15 * MINUTE;
 export const RECOVERY_CODE_COUNT = 10;
 export const MOST_PHONES = 5;
@@ -38,6 +38,9 @@ export const changePhones = (factors, isMeant, change) => ({
     ...factors,
     phones: factors.phones.map((phone) => (isMeant(phone) ? { ...phone, ...change } : phone)),
 });
+
+export const removePhones = (factors, isMeant, now) =>
+    changePhones(factors, isMeant, { removedAt: now, secretHash: null });
 
 export const lockedUntil = (factors, now) => (factors.lockedUntil > now ? factors.lockedUntil : null);
 

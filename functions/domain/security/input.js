@@ -15,7 +15,7 @@ export const authenticatorCode = typedCode(/^\d{6}$/, 'security.sixDigits');
 
 export const recoveryCode = typedCode(/^[A-Z\d]{10}$/, 'security.recoveryShape');
 
-export const eitherCode = typedCode(/^(\d{6}|[A-Z\d]{10})$/, 'security.codeShape');
+const eitherCode = typedCode(/^(\d{6}|[A-Z\d]{10})$/, 'security.codeShape');
 
 export const isAuthenticatorCode = (code) => v.is(authenticatorCode, code);
 

@@ -5,7 +5,7 @@ export const STEP = 30_000;
 
 const ISSUER = 'Staffroom';
 
-export const stepAt = (now) => Math.floor(now / STEP);
+const stepAt = (now) => Math.floor(now / STEP);
 
 export const codeAt = (key, now) => new TOTP({ secret: key }).generate({ timestamp: now });
 

@@ -7,7 +7,7 @@ export const attendanceMonth = (params) => ({
     mirror: true,
 });
 
-/** Those that a correction has replaced are among them. */
+/** Includes the events that a correction has replaced. */
 export const eventsOfDay = (params) => ({
     collection: recordsOf(params, 'attendanceEvents'),
     where: [['day', '==', params.day]],

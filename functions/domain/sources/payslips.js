@@ -6,7 +6,7 @@ export const ownPayslips = ({ orgId, employeeId }) => ({
     limit: 24,
 });
 
-/** Twelve reach back to both January and the month before. */
+/** Twelve payslips cover both the year to date and the month before. */
 export const payslipsUpTo = ({ orgId, employeeId, period }) => ({
     ...ownPayslips({ orgId, employeeId }),
     where: [['period', '<=', period]],

@@ -1,7 +1,7 @@
 // A week's grid: rows of `{ id, project, task, hours }`, where `hours` is what was typed for each day.
 import * as v from 'valibot';
 import { DAY, HOUR } from '../days.js';
-import { day, id, list, optional, text } from '../input.js';
+import { day, id, list, optional, safeInteger, text } from '../input.js';
 import { parseHours, sumOf, totalOf, writeHours } from './hours.js';
 import { daysOfWeek, weekStartOf } from './week.js';
 
@@ -14,7 +14,7 @@ export const rowName = v.object({ project: text(80), task: optional(text(80)) })
 const typedHours = v.pipe(v.string(), v.maxLength(LONGEST_HOURS_TEXT));
 
 /** One phone's run of edits, and the revision of the week that it started from. */
-const draft = v.object({ id, basedOn: v.pipe(v.number(), v.safeInteger(), v.minValue(0)) });
+const draft = v.object({ id, basedOn: v.pipe(safeInteger, v.minValue(0)) });
 
 /** Without a `draft`, the grid replaces whatever is stored. */
 export const timesheetInput = v.object({

@@ -1,6 +1,6 @@
 // A timesheet week runs from Monday to Sunday, and is keyed by its Monday's date.
 import { closedMonthIn } from '../closedMonths.js';
-import { addDays, eachDay, monthOf, weekdayOf } from '../days.js';
+import { addDays, daysOfMonth, eachDay, monthOf, weekdayOf } from '../days.js';
 import { sumOf } from './hours.js';
 
 // Far enough for someone to hand in their weeks before going away.
@@ -13,6 +13,9 @@ export const weekEndOf = (weekStart) => addDays(weekStart, 6);
 export const addWeeks = (weekStart, count) => addDays(weekStart, 7 * count);
 
 export const daysOfWeek = (weekStart) => eachDay(weekStart, weekEndOf(weekStart));
+
+/** The first days of the weeks that touch the month. */
+export const weekStartsOf = (month) => [...new Set(daysOfMonth(month).map(weekStartOf))];
 
 export const furthestWeekOn = (today) => addWeeks(weekStartOf(today), WEEKS_AHEAD);
 

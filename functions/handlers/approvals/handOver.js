@@ -63,7 +63,7 @@ export const reassignApproval = {
 
 const ownQueue = ({ org, caller }) => ({ queue: queueRef(org, caller.employeeId) });
 
-const auditable = (standIn) => standIn && { standIn: standIn.fullName, from: standIn.from, to: standIn.to };
+const audited = (standIn) => standIn && { standIn: standIn.fullName, from: standIn.from, to: standIn.to };
 
 const demandFitStandIn = async (context) => {
     const { tx, org, me, docs, input } = context;
@@ -107,8 +107,8 @@ export const nameStandIn = {
         audit(context, {
             kind: 'approvals.standInNamed',
             subject: me,
-            before: auditable(before),
-            after: auditable(standIn),
+            before: audited(before),
+            after: audited(standIn),
         });
     },
 };
@@ -124,7 +124,7 @@ export const removeStandIn = {
             audit(context, {
                 kind: 'approvals.standInRemoved',
                 subject: me,
-                before: auditable(docs.queue.standIn),
+                before: audited(docs.queue.standIn),
             });
         }
     },

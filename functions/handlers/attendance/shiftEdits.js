@@ -9,7 +9,7 @@ import {
     shiftAfter,
 } from '../../domain/attendance/corrections.js';
 import { shiftsOn } from '../../domain/attendance/month.js';
-import { EVENT_TYPES, wallClockOf } from '../../domain/attendance/shifts.js';
+import { EVENT_TYPES, wallClockText } from '../../domain/attendance/shifts.js';
 import { demandOpenMonths } from '../../domain/closedMonths.js';
 import { addDays, monthOf } from '../../domain/days.js';
 import { found } from '../../domain/refusal.js';
@@ -97,7 +97,7 @@ export const recordChanges = (context, { employee, docs, correction: { day, shif
     return recordEvents(context, { employee, day, shifts: shiftsOn(docs.month, day), events });
 };
 
-const readable = (moment) => (moment ? Object.values(wallClockOf(moment)).join(' ') : null);
+const readable = (moment) => (moment ? wallClockText(moment) : null);
 
 const audited = (shift) => shift && { clockIn: readable(shift.in), clockOut: readable(shift.out) };
 

@@ -1,7 +1,8 @@
 // Working through thousands of records in little memory.
 import { everyEmployee } from '../../domain/sources/imports.js';
+import { db } from '../../lib/admin.js';
 import { chunksOf } from '../../lib/chunks.js';
-import { queryOf } from '../../lib/store.js';
+import { readList } from '../../lib/store.js';
 
 const ROWS_PER_BATCH = 100;
 const ROWS_PER_READ = 500;
@@ -19,7 +20,5 @@ export const readInChunks = async (items, read) => {
     return results;
 };
 
-export const readEveryEmployee = async (org, fields) => {
-    const query = queryOf(everyEmployee({ orgId: org.id })).select(...fields);
-    return (await query.get()).docs.map((snapshot) => ({ id: snapshot.id, ...snapshot.data() }));
-};
+export const readEveryEmployee = (org, fields) =>
+    readList(db, { ...everyEmployee({ orgId: org.id }), select: fields });

@@ -1,6 +1,6 @@
 // The step that invites imported people. Each is marked as invited in the transaction and mailed straight
 // after it, so no retry can mail anyone twice. All that is slow or repeatable happens before the mark.
-// Until the mails are known to have gone, the import lists them as unconfirmed, so HR learns of a stop between.
+// They are listed as unconfirmed until their mails have gone, so HR is told if the server stops in between.
 import { FieldValue } from 'firebase-admin/firestore';
 import { error as logError } from 'firebase-functions/logger';
 import { prepareAccount } from '../../lib/accounts.js';

@@ -21,7 +21,7 @@ const jobRefOf = (org, kind) => org.doc('imports', kind);
 // Batches are numbered down to 1, so the next is the one whose number is `remaining`.
 const batchRef = (org, kind, number) => org.doc('imports', kind, 'batches', String(number));
 
-/** It takes the place of an unfinished import of its kind, whose finished part it finds unchanged. */
+/** Replaces any unfinished import of its kind. Rows that the earlier one stored count as unchanged. */
 export const startImport = {
     ...takingAFile,
     input: startInput,
@@ -53,7 +53,7 @@ export const startImport = {
                 remaining: batches.length,
                 sentCount: 0,
                 unsentCount: 0,
-                // HR has not yet been shown those of an import that never finished.
+                // An unfinished import never showed HR its unconfirmed invitations, so they carry over.
                 unconfirmed: earlier?.remaining > 0 ? earlier.unconfirmed : [],
                 plannedRevision: docs.headcount.revision,
             };

@@ -15,7 +15,7 @@ const MOST_ADMINS_CHECKED = 100;
 const readAdmins = async (context) => {
     const admins = await readList(db, activeAdmins({ orgId: context.org.id, limit: MOST_ADMINS_CHECKED }));
     const factorRefs = admins.map(({ authUserId }) => factorsRef(authUserId));
-    // Every request can fall to an admin, so only a sole admin's own can be left with nobody.
+    // Any request can fall to an admin, so only a sole admin can lack an approver.
     const [factors, soleRouting] = await Promise.all([
         readEach(db, factorRefs),
         admins.length === 1 && readRouting(context, admins[0]),

@@ -1,5 +1,5 @@
 // Reading the records of many people at once.
-import { weeksOf } from '../../domain/monthEnd/closing.js';
+import { weekStartsOf } from '../../domain/timesheets/week.js';
 import { db } from '../../lib/admin.js';
 import { ledgerRef } from '../../lib/leaveLedger.js';
 
@@ -27,7 +27,7 @@ export const withRecords = async (org, employees, { needs, month, year }) => {
         ledger: () => readFor('id', (id) => ledgerRef(org, id)),
         manager: () => readFor('managerId', org.employee, ['email']),
         weeks: async () => {
-            const weeks = await Promise.all(weeksOf(month).map(readWeek));
+            const weeks = await Promise.all(weekStartsOf(month).map(readWeek));
             return employees.map((_, index) => weeks.map((week) => week[index]));
         },
     };

@@ -5,11 +5,11 @@ import {
     disagreeingDays,
     missingClockOutsIn,
     monthInput,
-    weeksOf,
 } from '../../domain/monthEnd/closing.js';
 import { HR } from '../../domain/roles.js';
 import { peopleMissingClockOuts } from '../../domain/sources/attendance.js';
 import { approvalsWaitingIn, handedInTimesheets } from '../../domain/sources/monthEnd.js';
+import { weekStartsOf } from '../../domain/timesheets/week.js';
 import { db } from '../../lib/admin.js';
 import { readPage } from '../../lib/pages.js';
 import { readList } from '../../lib/store.js';
@@ -44,7 +44,7 @@ export const compareTimesheets = {
     input: comparisonInput,
     transaction: false,
     run: async ({ org, input: { month, after } }) => {
-        const source = handedInTimesheets({ orgId: org.id, weekStarts: weeksOf(month) });
+        const source = handedInTimesheets({ orgId: org.id, weekStarts: weekStartsOf(month) });
         const { items: weeks, next } = await readPage(source, after);
         const ownersOf = (some) => some.map(({ employeeId }) => employeeId);
 

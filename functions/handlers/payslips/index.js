@@ -1,3 +1,4 @@
+// Payslips: drafting, publishing, opening and withdrawing them.
 export { discardPayslipDraft, savePayslipDraft } from './drafts.js';
 export { getPayslip } from './getPayslip.js';
 export { discardPayroll, publishPayroll } from './payroll.js';

@@ -52,7 +52,7 @@ const publish = (context, draft, earlier) => {
         gross,
         net,
         lines,
-        // What follows a withdrawal may rest on the withdrawal's reason.
+        // A draft that replaces a withdrawn payslip needs no reason, and then keeps the withdrawal's.
         reason: earlier ? (reason ?? earlier.reason) : null,
     };
     tx.set(refs.payslip(employeeId), payslip);

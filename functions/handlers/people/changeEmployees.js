@@ -19,7 +19,7 @@ const ROLE_NEWS = {
     hr_admin: 'Your role is now HR admin',
 };
 
-const auditedPartOf = (employee) =>
+const audited = (employee) =>
     employee && Object.fromEntries(AUDITED.map((field) => [field, employee[field]]));
 
 const demandAnAdminStays = async ({ tx, org }, changes) => {
@@ -52,8 +52,8 @@ const record = (context, { before, after, kind = before ? 'people.changed' : 'pe
     audit(context, {
         kind,
         subject: after,
-        before: auditedPartOf(before),
-        after: auditedPartOf(after),
+        before: audited(before),
+        after: audited(after),
         reason,
     });
     if (before?.status === 'active' && before.role !== after.role && after.id !== context.me.id) {

@@ -1,3 +1,4 @@
+// The organization and its people: founding, inviting, joining, changing and leaving.
 export { createOrganization } from './createOrganization.js';
 export { deleteDepartment, saveDepartment } from './departments.js';
 export { addEmployee, updateEmployee } from './employees.js';

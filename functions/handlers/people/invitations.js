@@ -1,4 +1,5 @@
 // Inviting an employee, for the first time or again. The mail goes to the stored address and no other.
+import { error as logError } from 'firebase-functions/logger';
 import { MINUTE } from '../../domain/days.js';
 import { idInput } from '../../domain/input.js';
 import { found, refuse } from '../../domain/refusal.js';
@@ -6,20 +7,20 @@ import { sessionRoleOf } from '../../domain/roles.js';
 import { findAccountAt, isBoundHere, restoreAccount } from '../../lib/accounts.js';
 import { audit } from '../../lib/audit.js';
 import { awaitsMail, sendInvitation } from '../../lib/invitations.js';
-import { endSession, readLiveSessions } from '../../lib/sessions.js';
+import { endSessions, readLiveSessions } from '../../lib/sessions.js';
 import { changeEmployees } from './changeEmployees.js';
 import { demandNotDisabled } from './checks.js';
 import { employeeAction } from './employeeAction.js';
 
 export const refuseFailedMail = (error) => {
-    console.error(error);
+    logError(error);
     refuse('people.mailFailed');
 };
 
 /** A mail that fails does not undo the change: the employee's page shows it as not sent. */
 export const inviteIfDue = (context, employee) => {
     if (awaitsMail(employee)) {
-        context.afterCommit(() => sendInvitation(context, employee).catch(console.error));
+        context.afterCommit(() => sendInvitation(context, employee).catch(logError));
     }
 };
 
@@ -31,7 +32,7 @@ const remind = (context, employee) => {
 };
 
 const restore = async (context, employee, holder) => {
-    (await readLiveSessions(context, employee.id)).forEach(({ id }) => endSession(context, id));
+    endSessions(context, await readLiveSessions(context, employee.id));
     audit(context, { kind: 'people.accountRestored', subject: employee });
     context.afterCommit(() => restoreAccount(employee, holder).then(() => mailAgain(context, employee)));
 };

@@ -8,7 +8,7 @@ import { invitationsTo } from '../../domain/sources/people.js';
 import { db } from '../../lib/admin.js';
 import { readFactorsOf } from '../../lib/factors.js';
 import { PASSWORD } from '../../lib/perform.js';
-import { endSession, readLiveSessions, readMembership } from '../../lib/sessions.js';
+import { endSessions, readLiveSessions, readMembership } from '../../lib/sessions.js';
 import { accountRef, orgRefs, readEach, readList, readNamed, readOne } from '../../lib/store.js';
 import { changeEmployees } from './changeEmployees.js';
 
@@ -59,7 +59,7 @@ export const joinOrganization = async ({ user, now }, orgId, enter) => {
         const sessions = membership ? await readLiveSessions(former, membership.employee.id) : [];
         const employeeId = await enter({ tx, org: orgRefs(orgId), now });
         tx.set(accountRef(user.uid), { orgId, employeeId }, { merge: true });
-        sessions.forEach(({ id }) => endSession(former, id));
+        endSessions(former, sessions);
     });
 };
 

@@ -1,4 +1,4 @@
-// Whatever bears on how an account is signed in to is audited, and its owner is told.
+// Audits a change to an account's security, and notifies its owner.
 import { audit } from '../../lib/audit.js';
 import { notify } from '../../lib/notify.js';
 

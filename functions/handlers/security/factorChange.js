@@ -21,7 +21,7 @@ export const demandFreshProof = ({ factors, session, now }) => {
     }
 };
 
-/** Recovery codes go with the last factor. */
+/** Removing the last factor removes the recovery codes too. */
 export const saveChange = (context, changed) => {
     const recovery = hasSecondFactor(changed) ? changed.recovery : null;
     saveFactors(context, { ...changed, recovery });

@@ -1,3 +1,4 @@
+// Passwords and second factors. Those deployed under their own names are in named.js.
 export { removeAuthenticator } from './authenticator.js';
 export { describeSecurity } from './describeSecurity.js';
 export { approveOwnSignIn, claimChallenge } from './finishChallenge.js';

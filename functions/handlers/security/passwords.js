@@ -6,7 +6,7 @@ import { auth, db } from '../../lib/admin.js';
 import { callAuthApi } from '../../lib/authApi.js';
 import { passwordEpochOf } from '../../lib/caller.js';
 import { ANYONE } from '../../lib/perform.js';
-import { endSession, readLiveSessions, readMembership } from '../../lib/sessions.js';
+import { endSessions, readLiveSessions, readMembership } from '../../lib/sessions.js';
 import { announce } from './announce.js';
 import { PASSWORD_GUESSES, demandOwnPassword, demandUncommon } from './passwordChecks.js';
 
@@ -24,7 +24,7 @@ export const changePassword = {
         await db.runTransaction(async (tx) => {
             const context = { ...request, tx };
             const others = (await readLiveSessions(context, me.id)).filter(({ id }) => id !== session.id);
-            others.forEach(({ id }) => endSession(context, id));
+            endSessions(context, others);
             tx.update(org.doc('sessions', session.id), { passwordEpoch: passwordEpochOf(user) });
             announce(context, 'passwordChanged');
         });
@@ -65,7 +65,7 @@ export const setPassword = {
             const membership = await readMembership(tx, uid, now);
             if (membership) {
                 const context = { tx, org: membership.org, me: membership.employee, now };
-                (await readLiveSessions(context, context.me.id)).forEach(({ id }) => endSession(context, id));
+                endSessions(context, await readLiveSessions(context, context.me.id));
                 announce(context, 'passwordReset');
             }
         });

@@ -2,9 +2,9 @@
 import { newPhoneInput } from '../../domain/security/input.js';
 import {
     MOST_PHONES,
-    changePhones,
     hasSecondFactor,
     registeredPhones,
+    removePhones,
 } from '../../domain/security/factors.js';
 import { idInput } from '../../domain/input.js';
 import { found, refuse } from '../../domain/refusal.js';
@@ -58,7 +58,7 @@ export const removeApprovalPhone = factorAction(idInput, async (context) => {
     if (phone.removedAt) {
         return;
     }
-    const changed = changePhones(factors, isMeant, { removedAt: now, secretHash: null });
+    const changed = removePhones(factors, isMeant, now);
     if (!hasSecondFactor(changed)) {
         refuse('security.lastPhone');
     }

@@ -1,21 +1,22 @@
 // HR's way back in for someone who has lost every factor.
+import { error as logError } from 'firebase-functions/logger';
 import { HOUR } from '../../domain/days.js';
-import { changePhones, hasSecondFactor } from '../../domain/security/factors.js';
+import { hasSecondFactor, removePhones } from '../../domain/security/factors.js';
 import { idInput } from '../../domain/input.js';
 import { found, refuse } from '../../domain/refusal.js';
 import { HR } from '../../domain/roles.js';
 import { voidPassword } from '../../lib/accounts.js';
 import { readFactorsOf, saveFactors } from '../../lib/factors.js';
 import { mailPasswordLink } from '../../lib/invitations.js';
-import { endSession, readLiveSessions } from '../../lib/sessions.js';
+import { endSessions, readLiveSessions } from '../../lib/sessions.js';
 import { announce } from './announce.js';
 
-// Accepting takes only the password, so its thief could bring the account into an organization of their own
-// and reset the factor there. A factor that was never passed here therefore takes the password with it.
+// Accepting an invitation takes only the password, so its thief could bring the account into an organization
+// of their own and reset the factor there. Resetting a factor that was never passed here voids the password too.
 const voidUnprovenPassword = async ({ afterCommit }, { authUserId, email, acceptedAt }, factors) => {
     if (factors.proof.at < acceptedAt) {
         await voidPassword(authUserId);
-        afterCommit(() => mailPasswordLink(email).catch(console.error));
+        afterCommit(() => mailPasswordLink(email).catch(logError));
     }
 };
 
@@ -38,12 +39,9 @@ export const resetSecondFactor = {
             refuse('security.nothingToReset');
         }
         await voidUnprovenPassword(context, docs.employee, factors);
-        const withoutPhones = changePhones(factors, (phone) => !phone.removedAt, {
-            removedAt: now,
-            secretHash: null,
-        });
+        const withoutPhones = removePhones(factors, (phone) => !phone.removedAt, now);
         saveFactors(context, { ...withoutPhones, authenticator: null, enrolment: null, recovery: null });
-        sessions.forEach((session) => endSession(context, session.id));
+        endSessions(context, sessions);
         announce(context, 'factorReset', { subject: docs.employee });
     },
 };

@@ -38,7 +38,7 @@ const isLeaverInvited = async ({ tx, user, input }, { role }) =>
     user.emailVerified &&
     (await readList(tx, invitationsTo({ email: user.email }))).length > 0;
 
-/** Gives `asked`, or why no approval phone is. The person can then still sign in with a code. */
+/** Gives `asked`, or why no approval phone is asked. The person can still sign in with a code. */
 const approvalFor = ({ factors, input, now }, ownPhone) => {
     const others = approvingPhones(factors).filter((phone) => phone !== ownPhone);
     if (others.length === 0) {

@@ -1,2 +1,2 @@
-// The timesheets' actions.
+// Filling in timesheets. The approvals inbox decides them.
 export { saveTimesheet, submitTimesheet } from './fillIn.js';

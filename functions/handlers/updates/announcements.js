@@ -27,7 +27,7 @@ const contentOf = ({ title, body, audienceDepartmentIds }, { departments, announ
     return { title, body, audienceDepartmentIds, audience: audienceOf(departments, audienceDepartmentIds) };
 };
 
-const auditedOf = ({ title, body, audienceDepartmentIds }, departments) => ({
+const audited = ({ title, body, audienceDepartmentIds }, departments) => ({
     title,
     body,
     departments: audienceDepartmentIds?.flatMap((id) => itemOf(departments, id)?.name ?? []).join(', '),
@@ -54,7 +54,7 @@ export const publishAnnouncement = {
         audit(context, {
             kind: 'updates.published',
             label: input.title,
-            after: auditedOf(input, docs.departments),
+            after: audited(input, docs.departments),
         });
     },
 };
@@ -81,8 +81,8 @@ export const changeAnnouncement = {
             audit(context, {
                 kind: 'updates.changed',
                 label: input.title,
-                before: auditedOf(before, docs.departments),
-                after: auditedOf(input, docs.departments),
+                before: audited(before, docs.departments),
+                after: audited(input, docs.departments),
             });
         }
     },
@@ -101,7 +101,7 @@ export const withdrawAnnouncement = {
         audit(context, {
             kind: 'updates.withdrawn',
             label: docs.announcement.title,
-            before: auditedOf(docs.announcement, docs.departments),
+            before: audited(docs.announcement, docs.departments),
         });
     },
 };

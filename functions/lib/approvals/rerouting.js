@@ -1,13 +1,12 @@
 // Moves waiting requests to the right inbox when the people around them change.
 import { HR_DESK, queueFor } from '../../domain/approvals/approvers.js';
 import { queuesCoveredBy, waitingApprovalsInvolving } from '../../domain/sources/approvals.js';
-import { chunksOf } from '../chunks.js';
+import { MOST_VALUES_IN_A_FILTER, chunksOf } from '../chunks.js';
 import { notify } from '../notify.js';
 import { readEach, readList } from '../store.js';
 import { openQueue, storeApproval, storeStandIn } from './queues.js';
 import { routedFields } from './routing.js';
 
-const MOST_VALUES_IN_A_FILTER = 30;
 // An approval is routed by the first two, and keeps a copy of the others.
 const WATCHED_FIELDS = ['managerId', 'status', 'fullName', 'photoUrl'];
 

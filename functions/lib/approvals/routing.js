@@ -27,7 +27,7 @@ const readRoutingFor = async (context, { requester, employeeId, managerId, assig
     return { ...parties, queue, approvers };
 };
 
-/** One round trip. The approval's own `managerId` only saves a second one: the requester's record decides. */
+/** One round trip, or two if the approval's copy of `managerId` no longer matches the requester's record. */
 export const readRoutingOf = async (context, approval) => {
     const routing = await readRoutingFor(context, approval);
     const { requester } = routing;
