@@ -18,7 +18,7 @@ import { useAccount, useIsHr, useMe } from './session';
 
 const LATEST = 3;
 
-/** Those addressed to the reader, newest first. HR sees them all. */
+/** The announcements addressed to the reader, newest first. HR sees them all. */
 export const useAnnouncements = (limit) => {
     const me = useMe({ select: audiencesWith });
     const audiences = useIsHr() ? null : me.data;
@@ -28,7 +28,7 @@ export const useAnnouncements = (limit) => {
 
 export const useLatestAnnouncements = () => useAnnouncements(LATEST);
 
-/** One that a list has shown opens at once, offline too. */
+/** An announcement that a list has already loaded opens at once, offline too. */
 export const useAnnouncement = (id) => {
     const { collection } = announcements(useAccount());
     const findInLists = () =>
@@ -47,7 +47,7 @@ export const useReader = () => ({
     readAt: useLive(updatesMarker, {}, { select: readAtOf }).data,
 });
 
-/** Those of the latest that are unread. */
+/** Looks only among the latest few, which Home has already loaded. */
 export const useUnreadAnnouncements = () => {
     const reader = useReader();
     return (useLatestAnnouncements().data ?? []).filter((each) => isUnread(each, reader));

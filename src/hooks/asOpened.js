@@ -1,4 +1,4 @@
-// A form keeps its record as it was opened, so that deleting the record does not pull the form from under its sheet.
+// Keeps a record as it was first loaded, so that its form stays on screen while the record is being deleted.
 import { useState } from 'react';
 
 /** The first `record` that was not missing. */

@@ -6,25 +6,22 @@ import {
     correctionsOfDay,
     eventsOfDay,
 } from '@staffroom/functions/domain/sources/attendance';
-import { employee } from '@staffroom/functions/domain/sources/organization';
 import { useState } from 'react';
 import { combined } from './combined';
 import { useLive } from './data';
-import { useToday, useUtcOffset } from './session';
+import { useEmployee, useToday, useUtcOffset } from './session';
 import { useNow } from './time';
 import { useWorkCalendar } from './workCalendar';
-
-const personOf = (employeeId) => (employeeId ? { employeeId } : {});
 
 /** The moment that running times and flags are worked out for. It moves on each minute. */
 export const usePresent = () => ({ today: useToday(), now: useNow(), utcOffset: useUtcOffset() });
 
-/** Its data is what `summarizeMonth` gives, with the `employee`: the signed-in one, without an `employeeId`. */
+/** Its data is what `summarizeMonth` gives, with the `employee`. */
 export const useAttendanceMonth = ({ employeeId, month }) => {
     const present = usePresent();
     const queries = {
-        attendanceMonth: useLive(attendanceMonth, { ...personOf(employeeId), month }),
-        employee: useLive(employee, personOf(employeeId)),
+        attendanceMonth: useLive(attendanceMonth, { employeeId, month }),
+        employee: useEmployee(employeeId),
         calendar: useWorkCalendar({ employeeId, from: firstDayOf(month), to: lastDayOf(month) }),
     };
     return combined(queries, (records) => ({
@@ -53,6 +50,3 @@ export const useAttendanceDay = ({ employeeId, day }) => {
         ...records,
     }));
 };
-
-/** The employee whose attendance a screen shows, or null if there is no such person. */
-export const useAttendee = (employeeId) => useLive(employee, personOf(employeeId));

@@ -34,7 +34,7 @@ export const useChatMarker = () => useLive(sources.chatMarker);
 
 export const useMuting = (conversationId) => useAction((isMuted) => setMuted(conversationId, isMuted));
 
-/** The marker's query, and what it says of a conversation, with the reading that is yet to be reported. */
+/** Read counts and muting by conversation. The counts include reading that the server has not heard of yet. */
 const useMarks = () => {
     const marker = useChatMarker();
     const unreported = useChatStore((state) => state.unreported);
@@ -72,8 +72,8 @@ const withoutRepeats = (conversations) =>
     conversations.filter(({ id }, index) => conversations.findIndex((other) => other.id === id) === index);
 
 /**
- * Those whose name matches `search`, newest first. Each has its last `queued` message, if any; a thread
- * begun offline has nothing else.
+ * The conversations whose name matches `search`, newest first, each with its last `queued` message, if any.
+ * A thread begun offline is listed too, though the server does not have it yet.
  */
 export const useConversations = (search) => {
     const pages = useLivePages(sources.conversations);
@@ -101,7 +101,7 @@ export const useConversations = (search) => {
     return { ...pages, ...combined({ stored: pages, marker }, listOf) };
 };
 
-/** Its data is null unless this person is a member. `personId` names the other of a pair that has yet to write. */
+/** Its data is null unless this person is a member. With `personId`, a direct thread opens before it is stored. */
 export const useConversation = ({ id, personId }) => {
     const { employeeId } = useAccount();
     const { marker, describe } = useDescriptions();

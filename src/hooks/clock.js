@@ -18,7 +18,7 @@ import { useCatalogItems } from './session';
 const QUESTIONS = { 'attendance.noteRequired': 'note', 'attendance.leavingTimeNeeded': 'leavingTime' };
 
 /**
- * One event, the one that follows `clock`: every try sends the same id, so mount it afresh when the clock changes.
+ * The event that follows `clock`. Every try sends the same id, so mount it afresh when the clock changes.
  * `question` is `note` or `leavingTime` while a tap is waiting for that answer.
  */
 export const useNextClockEvent = (clock) => {

@@ -1,21 +1,17 @@
 // All of the organization's employees, whatever their status, as HR finds and changes them.
 import { employeeFields, employeeInput, leaverInput } from '@staffroom/functions/domain/people/employee';
 import { matchesSearch, searchKeyOf } from '@staffroom/functions/domain/people/employeeSearch';
-import { employee as employeeSource } from '@staffroom/functions/domain/sources/organization';
 import { employeesByName } from '@staffroom/functions/domain/sources/people';
 import { keepPreviousData } from '@tanstack/react-query';
 import { t } from 'i18next';
 import { act } from '../services/action.service';
 import { newId } from '../utils/newId';
-import { useAction, useLive, useMorePages, usePages } from './data';
+import { useAction, useMorePages, usePages } from './data';
 import { useActionForm } from './form';
 import { useToday } from './session';
 
 const SCREENFUL = 12;
 const OUTDATES = [['pages'], ['answer']];
-
-export const useEmployee = (employeeId) =>
-    useLive(employeeSource, { employeeId }, { enabled: Boolean(employeeId) });
 
 /** A paged query of the employees who match `search` and have one of the `statuses`, if any are given. */
 export const useEmployeeSearch = ({ search, statuses }) => {

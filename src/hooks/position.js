@@ -6,7 +6,7 @@ import { usePositionStore } from '../context/positionStore';
 import { startLocating, stopLocating, takeFix } from '../services/position.service';
 import { useAction } from './data';
 
-/** With `ask`, opening the screen asks for permission. Coming back to the app, as from that question, never does. */
+/** With `ask`, opening the screen asks for permission. Returning to the app never asks, or a refusal would loop. */
 export const useLocating = ({ ask }) =>
     useFocusEffect(
         useCallback(() => {

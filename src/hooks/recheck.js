@@ -9,7 +9,7 @@ import { useClock } from './time';
 
 export const useIsRechecked = () => {
     const checkedAt = useSecurityStore((state) => state.checkedAt);
-    // In both directions, so that a clock that is set far back does not keep a check fresh.
+    // The gap counts either way, so that setting the phone's clock back does not keep a check fresh.
     return useClock((now) => Math.abs(now - checkedAt) <= PROOF_LIFETIME);
 };
 

@@ -42,7 +42,7 @@ export const useSecurity = (options) =>
 export const canApprove = (security) => security?.ownPhone?.isSuspended === false;
 
 /** A form for `ProofFields`. It proves who the person is, if that is due, and then runs `send`. */
-export const useProvenForm = (security, { send, ...options }) => {
+const useProvenForm = (security, { send, ...options }) => {
     const isProofDue = useClock((now) => now >= security.provenUntil);
     const canUsePhone = canApprove(security) && security.thisPhone.hasLock;
     const proveAndSend = async (proof) => {

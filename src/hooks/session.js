@@ -16,6 +16,10 @@ export const useIsHr = () => useAccount().role === HR_ADMIN;
 
 export const useMe = (options) => useLive(employee, {}, options);
 
+/** Its data is null if there is no such employee. Without an id, it reads nothing. */
+export const useEmployee = (employeeId) =>
+    useLive(employee, { employeeId }, { enabled: Boolean(employeeId) });
+
 export const useOrganization = (options) => useLive(organization, {}, options);
 
 export const useCatalog = (name, options) => useLive(catalog, { name }, options);

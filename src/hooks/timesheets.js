@@ -22,7 +22,7 @@ import { discardDraft, keepDraft, keepSavingDrafts, submitWeek } from '../servic
 import { newId } from '../utils/newId';
 import { useAction, useLive } from './data';
 import { useActionForm } from './form';
-import { useOrganization } from './session';
+import { useAccount, useOrganization } from './session';
 import { useWorkCalendar } from './workCalendar';
 
 export const useTimesheetSaving = () => useEffect(() => keepSavingDrafts(), []);
@@ -36,9 +36,10 @@ export const useLatestWeeks = () => useLive(latestTimesheets).data ?? [];
 
 /** Each day as `{ day, isClosed, clocked, kind, holiday, leave }`. Typing never waits for these to load. */
 export const useWeekDays = (weekStart) => {
+    const { employeeId } = useAccount();
     const weekEnd = weekEndOf(weekStart);
     const organization = useOrganization().data;
-    const calendar = useWorkCalendar({ from: weekStart, to: weekEnd }).data;
+    const calendar = useWorkCalendar({ employeeId, from: weekStart, to: weekEnd }).data;
     const months = {
         [monthOf(weekStart)]: useLive(attendanceMonth, { month: monthOf(weekStart) }).data,
         [monthOf(weekEnd)]: useLive(attendanceMonth, { month: monthOf(weekEnd) }).data,

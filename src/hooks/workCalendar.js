@@ -2,21 +2,19 @@
 import { eachDay, yearOf } from '@staffroom/functions/domain/days';
 import { describeDay } from '@staffroom/functions/domain/leave/days';
 import { leaveYear } from '@staffroom/functions/domain/sources/leave';
-import { employee } from '@staffroom/functions/domain/sources/organization';
 import { scheduleOf } from '@staffroom/functions/domain/workdays';
 import { combined } from './combined';
 import { useLive } from './data';
-import { useCatalog, useOrganization } from './session';
+import { useCatalog, useEmployee, useOrganization } from './session';
 
 /** Its data maps each day from `from` to `to`, at most a year apart, to what `describeDay` gives. */
 export const useWorkCalendar = ({ employeeId, from, to }) => {
-    const person = employeeId ? { employeeId } : {};
     const queries = {
         organization: useOrganization(),
         holidays: useCatalog('holidays'),
-        employee: useLive(employee, person),
-        firstYear: useLive(leaveYear, { ...person, year: yearOf(from) }),
-        lastYear: useLive(leaveYear, { ...person, year: yearOf(to) }),
+        employee: useEmployee(employeeId),
+        firstYear: useLive(leaveYear, { employeeId, year: yearOf(from) }),
+        lastYear: useLive(leaveYear, { employeeId, year: yearOf(to) }),
     };
     return combined(queries, ({ firstYear, lastYear, ...records }) => {
         const schedule = scheduleOf(records);

@@ -8,7 +8,7 @@ import { beginSession } from './session.service';
 import { continueSignIn } from './signIn.service';
 import { authenticatorKey, passDeviceLock, readBehindLock } from './thisPhone.service';
 
-// A leaver who has come this far has already passed over any invitation.
+// A leaver who has reached the second factor has already chosen their payslips over any invitation.
 export const restartChallenge = (options) => continueSignIn({ ...options, asLeaver: true });
 
 const finish = async (send) => {

@@ -17,7 +17,7 @@ const WRONG_PASSWORD = [
     'auth/wrong-password',
 ];
 
-export const provePassword = ({ email, password }) =>
+const provePassword = ({ email, password }) =>
     request(() =>
         signInWithEmailAndPassword(firebase.auth, email, password).catch((error) =>
             WRONG_PASSWORD.includes(error.code)

@@ -1,7 +1,7 @@
-// How timesheets put weeks and rows into words.
+// A timesheet's weeks and rows in words.
 import { weekEndOf } from '@staffroom/functions/domain/timesheets/week';
-import { formatDayRange, joinFacts } from '../../utils/format';
+import { formatDayRange, joinFacts } from './format';
 
-export const weekInWords = (weekStart) => formatDayRange(weekStart, weekEndOf(weekStart));
+export const weekText = (weekStart) => formatDayRange(weekStart, weekEndOf(weekStart));
 
-export const rowInWords = ({ project, task }) => joinFacts(project, task);
+export const rowText = ({ project, task }) => joinFacts(project, task);

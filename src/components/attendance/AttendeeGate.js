@@ -1,14 +1,14 @@
 // Draws a screen about one person's attendance once it is known that they exist and may be seen.
 import { isDay } from '@staffroom/functions/domain/days';
 import { useTranslation } from 'react-i18next';
-import { useAttendee } from '../../hooks/attendance';
-import { MissingPage } from '../kit';
-import { hasData } from '../kit/QueryState';
+import { useAccount, useEmployee } from '../../hooks/session';
+import { MissingPage, hasData } from '../kit';
 
-/** `children` is a function of the employee. A `day` that came in a link is checked too. */
+/** `children` is a function of the employee, by default the signed-in one. A `day` from a link is checked too. */
 const AttendeeGate = ({ employeeId, day, children }) => {
     const { t } = useTranslation();
-    const employee = useAttendee(employeeId);
+    const myId = useAccount().employeeId;
+    const employee = useEmployee(employeeId || myId);
     if (hasData(employee) && employee.data && (day === undefined || isDay(day))) {
         return children(employee.data);
     }

@@ -3,10 +3,9 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWithdrawCorrection } from '../../hooks/corrections';
 import { changesText } from '../../utils/attendanceText';
+import ApprovalStatus from '../approvals/ApprovalStatus';
 import ApproverNote from '../approvals/ApproverNote';
-import { Button, ConfirmSheet, ListRow, Panel, StatusLabel, Text } from '../kit';
-
-const TONES = { pending: 'warning', approved: 'success', rejected: 'danger' };
+import { Button, ConfirmSheet, ListRow, Panel, Text } from '../kit';
 
 const CorrectionRow = ({ correction, onWithdraw }) => {
     const { t } = useTranslation();
@@ -20,7 +19,7 @@ const CorrectionRow = ({ correction, onWithdraw }) => {
             below={
                 <>
                     <Text variant="detail">{reason}</Text>
-                    <StatusLabel tone={TONES[status]} label={label} />
+                    <ApprovalStatus status={status} label={label} />
                     {comment ? (
                         <Text variant="detail">{t('attendance.quoted', { text: comment })}</Text>
                     ) : null}

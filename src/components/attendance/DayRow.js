@@ -1,4 +1,5 @@
 // One day of the month: its number over its weekday, what happened, and the hours.
+import { dayOfMonth } from '@staffroom/functions/domain/days';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { occasionText, spanText } from '../../utils/attendanceText';
@@ -29,7 +30,7 @@ const DayRow = ({ entry, employeeId, onPress }) => {
             leading={
                 <View style={styles.date}>
                     <Text variant="title" tabular>
-                        {Number(day.slice(-2))}
+                        {dayOfMonth(day)}
                     </Text>
                     <Text variant="caption">{formatDay(day, 'weekday')}</Text>
                 </View>

@@ -2,16 +2,12 @@
 import { wallClockOf } from '@staffroom/functions/domain/attendance/shifts';
 import { useState } from 'react';
 import { formatDay } from '../../utils/format';
+import { underHeadings } from '../../utils/underHeadings';
 import { ListPage } from '../kit';
 import EntryRow from './EntryRow';
 import EntrySheet from './EntrySheet';
 
-const underDays = (entries) =>
-    entries.flatMap((entry, index) => {
-        const { day } = wallClockOf(entry);
-        const isSameDay = index > 0 && wallClockOf(entries[index - 1]).day === day;
-        return isSameDay ? entry : [{ id: day, heading: formatDay(day) }, entry];
-    });
+const dayOf = (entry) => wallClockOf(entry).day;
 
 const EntriesPage = ({ query, namesSubject, ...page }) => {
     const [opened, setOpened] = useState(null);
@@ -19,7 +15,7 @@ const EntriesPage = ({ query, namesSubject, ...page }) => {
         <>
             <ListPage
                 query={query}
-                items={underDays(query.data ?? [])}
+                items={underHeadings(query.data ?? [], dayOf, formatDay)}
                 renderRow={(entry) => (
                     <EntryRow entry={entry} namesSubject={namesSubject} onPress={() => setOpened(entry)} />
                 )}

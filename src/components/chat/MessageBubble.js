@@ -3,8 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { corners, spacing, usePalette } from '../../theme';
 import { formatTime } from '../../utils/format';
-import { Icon, Text } from '../kit';
-import LinkedText from '../updates/LinkedText';
+import { Icon, LinkedText, Text } from '../kit';
 
 const MARKS = { sending: 'clock-outline', failed: 'alert-circle-outline', sent: 'check', read: 'check-all' };
 

@@ -8,7 +8,7 @@ import BottomSheet from './BottomSheet';
 import Button from './Button';
 import CheckRow from './CheckRow';
 import LongList from './LongList';
-import Placeholder from './Placeholder';
+import Placeholder, { noMatches } from './Placeholder';
 import SearchBox from './SearchBox';
 
 const SHORT_LIST = 8;
@@ -29,13 +29,7 @@ const SearchableOptions = ({ options, renderOption }) => {
                     data={options.filter((_, index) => matches(folded[index]))}
                     renderItem={({ item }) => renderOption(item)}
                     keyExtractor={(option) => String(option.value)}
-                    ListEmptyComponent={
-                        <Placeholder
-                            icon="magnify"
-                            title={t('common.noMatches')}
-                            message={t('common.noMatchesHint')}
-                        />
-                    }
+                    ListEmptyComponent={<Placeholder {...noMatches(t)} />}
                 />
             </View>
         </>

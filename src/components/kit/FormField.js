@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { useReveal } from './Scroller';
 import { useFormField } from './useFormField';
 
-const FormField = ({ as: Control, form, name, style, onChange, ...props }) => {
+const FormField = ({ as: Control, form, name, onChange, ...props }) => {
     const field = useFormField(form, name);
     const frame = useRef(null);
     const reveal = useReveal();
@@ -15,7 +15,7 @@ const FormField = ({ as: Control, form, name, style, onChange, ...props }) => {
         onChange?.(value);
     };
     return (
-        <View ref={frame} style={style}>
+        <View ref={frame}>
             <Control value={field.value} error={field.error} onChange={change} {...props} />
         </View>
     );

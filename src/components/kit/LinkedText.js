@@ -2,7 +2,7 @@
 import { splitLinks } from '@staffroom/functions/domain/links';
 import { StyleSheet } from 'react-native';
 import { openLink } from '../../utils/links';
-import { Text } from '../kit';
+import Text from './Text';
 
 const LinkedText = ({ body, tone, style }) => (
     <Text selectable tone={tone} style={style}>

@@ -2,7 +2,7 @@
 import { StyleSheet, View } from 'react-native';
 import { usePalette } from '../../theme';
 
-const Meter = ({ label, fraction, tone = 'accent' }) => {
+const Meter = ({ label, fraction }) => {
     const palette = usePalette();
     const percent = Math.round(Math.min(1, Math.max(0, fraction || 0)) * 100);
     return (
@@ -15,7 +15,7 @@ const Meter = ({ label, fraction, tone = 'accent' }) => {
             aria-valuenow={percent}
             style={[styles.bar, { backgroundColor: palette.sunken }]}
         >
-            <View style={[styles.bar, { width: `${percent}%`, backgroundColor: palette[tone] }]} />
+            <View style={[styles.bar, { width: `${percent}%`, backgroundColor: palette.accent }]} />
         </View>
     );
 };

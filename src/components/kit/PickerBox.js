@@ -9,20 +9,11 @@ import Tappable from './Tappable';
 import Text from './Text';
 import { useBoxStyle } from './useBoxStyle';
 
-const PickerBox = ({
-    label,
-    text,
-    placeholder,
-    icon = 'chevron-down',
-    disabled,
-    onOpen,
-    onClear,
-    ...field
-}) => {
+const PickerBox = ({ label, text, placeholder, icon = 'chevron-down', onOpen, onClear, ...field }) => {
     const { t } = useTranslation();
-    const box = useBoxStyle({ error: field.error, disabled });
+    const box = useBoxStyle({ error: field.error });
     const shown = text || (placeholder ?? t('common.choose'));
-    const canClear = Boolean(onClear && text && !disabled);
+    const canClear = Boolean(onClear && text);
     const open = () => {
         Keyboard.dismiss();
         onOpen();
@@ -30,12 +21,7 @@ const PickerBox = ({
     return (
         <Labelled label={label} {...field}>
             <View style={box}>
-                <Tappable
-                    aria-label={`${label}: ${shown}`}
-                    disabled={disabled}
-                    onPress={open}
-                    style={styles.target}
-                >
+                <Tappable aria-label={`${label}: ${shown}`} onPress={open} style={styles.target}>
                     <Text tone={text ? 'text' : 'faint'} numberOfLines={2} style={styles.value}>
                         {shown}
                     </Text>

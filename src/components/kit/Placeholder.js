@@ -5,6 +5,13 @@ import Button from './Button';
 import Icon from './Icon';
 import Text from './Text';
 
+/** Its props for a search that found nothing. */
+export const noMatches = (t) => ({
+    icon: 'magnify',
+    title: t('common.noMatches'),
+    message: t('common.noMatchesHint'),
+});
+
 const Placeholder = ({ icon = 'tray', tone = 'accent', title, message, action, compact }) => {
     const backgroundColor = usePalette()[`${tone}Soft`];
     return (

@@ -5,8 +5,8 @@ import CheckRow from './CheckRow';
 import Labelled from './Labelled';
 import { useBoxStyle } from './useBoxStyle';
 
-const SwitchBox = ({ value, hint, error, style, ...row }) => (
-    <Labelled hint={hint} error={error} style={style}>
+const SwitchBox = ({ value, hint, error, ...row }) => (
+    <Labelled hint={hint} error={error}>
         <View style={useBoxStyle({ error })}>
             <CheckRow role="switch" checked={value} style={styles.row} {...row} />
         </View>

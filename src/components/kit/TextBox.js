@@ -32,7 +32,6 @@ const TextBox = ({
     disabled,
     style,
     inputStyle,
-    onFocus,
     onBlur,
     ...input
 }) => {
@@ -63,10 +62,7 @@ const TextBox = ({
                         { color: disabled ? palette.muted : palette.text },
                         inputStyle,
                     ]}
-                    onFocus={() => {
-                        setIsFocused(true);
-                        onFocus?.();
-                    }}
+                    onFocus={() => setIsFocused(true)}
                     onBlur={() => {
                         setIsFocused(false);
                         onBlur?.();

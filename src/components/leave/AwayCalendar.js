@@ -1,7 +1,7 @@
 // A month in which each day shows how many people are away. Tapping a day picks it, or lets it go.
-import { daysOfMonth, monthOf } from '@staffroom/functions/domain/days';
+import { dayOfMonth, monthOf } from '@staffroom/functions/domain/days';
 import { awayOn } from '@staffroom/functions/domain/leave/absences';
-import { daysOfWeek, weekStartOf } from '@staffroom/functions/domain/timesheets/week';
+import { daysOfWeek, weekStartsOf } from '@staffroom/functions/domain/timesheets/week';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useToday } from '../../hooks/session';
@@ -10,8 +10,6 @@ import { formatDay, joinFacts } from '../../utils/format';
 import { Dot, Tappable, Text } from '../kit';
 
 const MOST_DOTS = 3;
-
-const weeksOf = (month) => [...new Set(daysOfMonth(month).map(weekStartOf))].map(daysOfWeek);
 
 const DayCell = ({ date, workday, count, isToday, isPicked, onPick }) => {
     const { t } = useTranslation();
@@ -34,7 +32,7 @@ const DayCell = ({ date, workday, count, isToday, isPicked, onPick }) => {
                 ]}
             >
                 <Text variant={isOff ? 'detail' : 'strong'} tone={isPicked ? 'onAccent' : undefined} tabular>
-                    {Number(date.slice(8))}
+                    {dayOfMonth(date)}
                 </Text>
                 <View style={styles.dots}>
                     {Array.from({ length: Math.min(count, MOST_DOTS) }, (_, index) => (
@@ -49,7 +47,7 @@ const DayCell = ({ date, workday, count, isToday, isPicked, onPick }) => {
 /** `workdays` is the viewer's own work calendar, whose days off are shaded. */
 const AwayCalendar = ({ month, away, workdays, picked, onPick }) => {
     const today = useToday();
-    const weeks = weeksOf(month);
+    const weeks = weekStartsOf(month).map(daysOfWeek);
     const drawDay = (date) =>
         monthOf(date) === month ? (
             <DayCell

@@ -1,7 +1,7 @@
 // HR's labelled choice of one employee, by default among those who are active or invited.
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useEmployee } from '../../hooks/employees';
+import { useEmployee } from '../../hooks/session';
 import { PickerBox } from '../kit';
 import EmployeeSheet from './EmployeeSheet';
 

@@ -9,7 +9,7 @@ const ApprovalPhonesPanel = ({ security }) => {
     const { t } = useTranslation();
     const [sheet, setSheet] = useState(null);
     const { phones, ownPhone, thisPhone, authenticatorAddedAt } = security;
-    // Such a phone could not approve its own next sign-in, and would spend a recovery code each time.
+    // With no lock and no authenticator, this phone would spend a recovery code on each of its own sign-ins.
     const needsLock = !thisPhone.hasLock && !authenticatorAddedAt;
     return (
         <>

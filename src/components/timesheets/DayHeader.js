@@ -1,4 +1,5 @@
 // The grid's days, with a mark on today, holidays and leave.
+import { dayOfMonth } from '@staffroom/functions/domain/days';
 import { StyleSheet, View } from 'react-native';
 import { useToday } from '../../hooks/session';
 import { spacing } from '../../theme';
@@ -20,7 +21,7 @@ const DayHeader = ({ days }) => {
                 </Text>
                 <View style={styles.date}>
                     <Text variant="strong" tone={day === today ? 'accent' : usualTone} tabular>
-                        {Number(day.slice(8))}
+                        {dayOfMonth(day)}
                     </Text>
                     {timeOff ? <Icon name={timeOff.icon} size={14} tone="accent" /> : null}
                 </View>

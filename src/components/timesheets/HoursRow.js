@@ -4,10 +4,10 @@ import { memo, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 import { formatDay, formatDuration } from '../../utils/format';
+import { rowText } from '../../utils/timesheetText';
 import { Button } from '../kit';
 import GridBand from './GridBand';
 import HoursCell from './HoursCell';
-import { rowInWords } from './wording';
 
 const WHOLE_HOURS = /^\d\d?$/;
 
@@ -38,7 +38,7 @@ const HoursRow = ({ row, days, onType, onEdit }) => {
         (text, column) =>
             parseHours(text) === null && (column !== focused || parseHours(`${text}0`) === null),
     );
-    const name = rowInWords(row);
+    const name = rowText(row);
 
     // A cell opens with its text selected, so the colon waits until typing has put the cursor at the end.
     const offersColon =

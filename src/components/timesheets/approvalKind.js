@@ -7,12 +7,12 @@ import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../theme';
 import { unbroken } from '../../utils/attendanceText';
 import { formatDuration, joinFacts } from '../../utils/format';
+import { weekText } from '../../utils/timesheetText';
 import { FigureStrip, Hairline, Panel } from '../kit';
 import DayHeader from './DayHeader';
 import DaysOff from './DaysOff';
 import { ClockedTotals, EnteredTotals } from './DayTotals';
 import HoursRow from './HoursRow';
-import { weekInWords } from './wording';
 
 // In whole minutes, so that it agrees with the two figures beside it.
 const differenceOf = (entered, clocked) => {
@@ -30,7 +30,7 @@ const Details = ({ approval: { firstDay, summary }, details: { days } }) => {
     ];
     return (
         <>
-            <Panel title={weekInWords(firstDay)}>
+            <Panel title={weekText(firstDay)}>
                 <FigureStrip variant="title" figures={figures} />
             </Panel>
             <View style={styles.edgeToEdge}>
@@ -52,6 +52,6 @@ const styles = StyleSheet.create({
 });
 
 const summarize = ({ firstDay, summary }) =>
-    joinFacts(weekInWords(firstDay), unbroken(formatDuration(summary.total)));
+    joinFacts(weekText(firstDay), unbroken(formatDuration(summary.total)));
 
 export default { summarize, Details };

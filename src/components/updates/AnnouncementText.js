@@ -4,8 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useCatalog } from '../../hooks/session';
 import { formatMoment, joinFacts } from '../../utils/format';
-import { Hairline, Panel, Text } from '../kit';
-import LinkedText from './LinkedText';
+import { Hairline, LinkedText, Panel, Text } from '../kit';
 
 const AnnouncementText = ({ announcement }) => {
     const { t } = useTranslation();

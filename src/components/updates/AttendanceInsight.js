@@ -3,7 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { monthOf } from '@staffroom/functions/domain/days';
 import { useTranslation } from 'react-i18next';
 import { useAttendanceMonth } from '../../hooks/attendance';
-import { useToday } from '../../hooks/session';
+import { useAccount, useToday } from '../../hooks/session';
 import { formatMonth, joinFacts } from '../../utils/format';
 import { ListRow, Panel, QueryState, Text } from '../kit';
 import Ring from './Ring';
@@ -11,6 +11,7 @@ import Ring from './Ring';
 const AttendanceInsight = () => {
     const { t } = useTranslation();
     const navigation = useNavigation();
+    const { employeeId } = useAccount();
     const month = monthOf(useToday());
     const daysOf = ({ daysAttended, daysAbsent }) =>
         joinFacts(
@@ -19,7 +20,7 @@ const AttendanceInsight = () => {
         );
     return (
         <Panel>
-            <QueryState compact query={useAttendanceMonth({ month })}>
+            <QueryState compact query={useAttendanceMonth({ employeeId, month })}>
                 {(summary) => (
                     <ListRow
                         leading={<Ring fraction={summary.rate} />}

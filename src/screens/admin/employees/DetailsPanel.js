@@ -4,8 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Panel, Text } from '../../../components/kit';
 import { WEEKDAYS } from '../../../components/people/WorkWeekBox';
-import { useEmployee } from '../../../hooks/employees';
-import { useCatalog } from '../../../hooks/session';
+import { useCatalog, useEmployee } from '../../../hooks/session';
 import { spacing } from '../../../theme';
 import { formatDay, formatWeekday, joinFacts } from '../../../utils/format';
 

@@ -1,7 +1,7 @@
 // Everyone whom HR has added, by name, with a search and a filter by status.
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, ChipBar, ListPage, SearchBox } from '../../../components/kit';
+import { Button, ChipBar, ListPage, SearchBox, noMatches } from '../../../components/kit';
 import EmployeeRow from '../../../components/people/EmployeeRow';
 import { useEmployeeSearch } from '../../../hooks/employees';
 import { useCatalog } from '../../../hooks/session';
@@ -38,7 +38,7 @@ const EmployeesScreen = ({ navigation, route }) => {
             empty={
                 status && !search
                     ? { icon: 'account-multiple-outline', title: t(`people.list.empty.${status}`) }
-                    : { icon: 'magnify', title: t('common.noMatches'), message: t('common.noMatchesHint') }
+                    : noMatches(t)
             }
             renderRow={(employee) => (
                 <EmployeeRow

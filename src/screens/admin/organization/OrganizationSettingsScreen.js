@@ -1,6 +1,6 @@
 // The organization's name, time zone and work week.
 import { useTranslation } from 'react-i18next';
-import { Callout, FormPage, FormText, Page, QueryState } from '../../../components/kit';
+import { Callout, FormPage, FormText, MissingPage } from '../../../components/kit';
 import WorkingTimeFields from '../../../components/people/WorkingTimeFields';
 import { useSettingsForm } from '../../../hooks/organization';
 import { useOrganization } from '../../../hooks/session';
@@ -24,9 +24,7 @@ const OrganizationSettingsScreen = ({ navigation }) => {
     return organization.data ? (
         <SettingsForm title={title} organization={organization.data} onDone={navigation.goBack} />
     ) : (
-        <Page title={title}>
-            <QueryState query={organization} />
-        </Page>
+        <MissingPage title={title} query={organization} />
     );
 };
 

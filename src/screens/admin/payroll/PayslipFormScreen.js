@@ -1,7 +1,7 @@
 // Typing one person's payslip, or a correction to it. It is saved as a draft.
 import { isLive } from '@staffroom/functions/domain/payslips/payslip';
 import { useTranslation } from 'react-i18next';
-import { DiscardSheet, FormField, FormPage, FormText, Page, QueryState } from '../../../components/kit';
+import { DiscardSheet, FormField, FormPage, FormText, MissingPage } from '../../../components/kit';
 import CurrencyBox from '../../../components/payslips/CurrencyBox';
 import PayShield from '../../../components/payslips/PayShield';
 import { usePayrollEntry, usePayslipForm, useRecentPayrolls } from '../../../hooks/payroll';
@@ -48,9 +48,7 @@ const PayslipFormScreen = ({ navigation, route: { params } }) => {
             currency={recent.data[0]?.lastCurrency ?? null}
         />
     ) : (
-        <Page title={t('payslips.detail.title')}>
-            <QueryState query={[entry, recent]} />
-        </Page>
+        <MissingPage title={t('payslips.detail.title')} query={[entry, recent]} />
     );
 };
 

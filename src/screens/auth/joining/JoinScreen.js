@@ -1,7 +1,7 @@
 // After a right password with no organization behind it: accept an invitation, or create one's own.
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Page, QueryState, WelcomePage } from '../../../components/kit';
+import { Button, MissingPage, WelcomePage } from '../../../components/kit';
 import { useInvitations } from '../../../hooks/joining';
 import FormerPayslips from './FormerPayslips';
 import InvitationCard from './InvitationCard';
@@ -27,11 +27,7 @@ const JoinScreen = ({ navigation }) => {
     }, [needsPassword, navigation]);
 
     if (!query.data) {
-        return (
-            <Page plain>
-                <QueryState query={query} />
-            </Page>
-        );
+        return <MissingPage plain query={query} />;
     }
     const { email, invitations, isLeaver } = query.data;
     const situation = situationOf(query.data);

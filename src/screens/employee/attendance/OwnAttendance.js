@@ -6,12 +6,12 @@ import PositionPanel from '../../../components/attendance/PositionPanel';
 import TodaySummary from '../../../components/attendance/TodaySummary';
 import { Page, Panel } from '../../../components/kit';
 import { useMonthBrowser } from '../../../hooks/attendance';
-import { useMe } from '../../../hooks/session';
+import { useAccount, useMe } from '../../../hooks/session';
 
 const OwnAttendance = (page) => {
     const { t } = useTranslation();
     const me = useMe().data;
-    const browser = useMonthBrowser();
+    const browser = useMonthBrowser(useAccount().employeeId);
     return (
         <Page {...page} refreshes={browser.query} footer={me ? <ClockButton clock={me.clock} /> : null}>
             {me ? (

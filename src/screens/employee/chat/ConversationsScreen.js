@@ -2,7 +2,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import ConversationRow from '../../../components/chat/ConversationRow';
-import { IconButton, ListPage, SearchBox } from '../../../components/kit';
+import { IconButton, ListPage, SearchBox, noMatches } from '../../../components/kit';
 import { useConversations } from '../../../hooks/chat';
 import { usePhoneDay } from '../../../hooks/phoneDay';
 
@@ -37,12 +37,7 @@ const ConversationsScreen = ({ navigation }) => {
             )}
             empty={
                 search
-                    ? {
-                          icon: 'magnify',
-                          title: t('common.noMatches'),
-                          message: t('common.noMatchesHint'),
-                          action,
-                      }
+                    ? { ...noMatches(t), action }
                     : {
                           icon: 'message-text-outline',
                           title: t('common.nothingYet'),

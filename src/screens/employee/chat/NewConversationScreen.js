@@ -2,7 +2,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import ConversationPortrait from '../../../components/chat/ConversationPortrait';
-import { ListPage, ListRow, Panel, SearchBox } from '../../../components/kit';
+import { ListPage, ListRow, Panel, SearchBox, noMatches } from '../../../components/kit';
 import PersonPortrait from '../../../components/people/PersonPortrait';
 import { useMessagePerson } from '../../../hooks/chat';
 import { useDirectorySearch } from '../../../hooks/directory';
@@ -40,11 +40,7 @@ const NewConversationScreen = ({ navigation }) => {
                     onPress={() => messagePerson(person.id)}
                 />
             )}
-            empty={
-                search
-                    ? { icon: 'magnify', title: t('common.noMatches'), message: t('common.noMatchesHint') }
-                    : { title: t('common.nothingYet'), message: t('chat.noColleagues') }
-            }
+            empty={search ? noMatches(t) : { title: t('common.nothingYet'), message: t('chat.noColleagues') }}
         />
     );
 };

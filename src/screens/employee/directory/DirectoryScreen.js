@@ -3,7 +3,7 @@ import { itemOf } from '@staffroom/functions/domain/catalog';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import PersonRow from '../../../components/directory/PersonRow';
-import { Button, ListPage, SearchBox } from '../../../components/kit';
+import { Button, ListPage, SearchBox, noMatches } from '../../../components/kit';
 import { useDirectorySearch } from '../../../hooks/directory';
 import { joinFacts } from '../../../utils/format';
 
@@ -46,7 +46,7 @@ const DirectoryScreen = ({ navigation }) => {
                     subtitle={joinFacts(person.title, itemOf(departments, person.departmentId)?.name)}
                 />
             )}
-            empty={{ icon: 'magnify', title: t('common.noMatches'), message: t('common.noMatchesHint') }}
+            empty={noMatches(t)}
         />
     );
 };

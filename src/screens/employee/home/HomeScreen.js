@@ -1,12 +1,12 @@
 // Home: the welcome, today's attendance, what is waiting, and the way to everything else.
 import { useTranslation } from 'react-i18next';
+import InboxRow from '../../../components/approvals/InboxRow';
 import { Logo, Page, QueryState } from '../../../components/kit';
 import { useIsHr, useMe, useOrganization } from '../../../hooks/session';
 import AttendanceCard from './AttendanceCard';
 import FirstStepsCard from './FirstStepsCard';
 import LatestNews from './LatestNews';
 import LeaveCard from './LeaveCard';
-import NeedsYouCard from './NeedsYouCard';
 import NotificationBell from './NotificationBell';
 import Shortcuts from './Shortcuts';
 import WelcomeBanner from './WelcomeBanner';
@@ -26,7 +26,7 @@ const HomeScreen = () => {
             <QueryState query={me}>{(employee) => <WelcomeBanner employee={employee} />}</QueryState>
             {isHr ? <FirstStepsCard /> : null}
             <AttendanceCard />
-            <NeedsYouCard />
+            <InboxRow heading={t('approvals.needsYou')} />
             <Shortcuts />
             <LeaveCard />
             <LatestNews />

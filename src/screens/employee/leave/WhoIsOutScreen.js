@@ -8,7 +8,7 @@ import AwayCalendar from '../../../components/leave/AwayCalendar';
 import AwayRow from '../../../components/leave/AwayRow';
 import { formatCut } from '../../../components/leave/format';
 import { useWhoIsOut } from '../../../hooks/leave';
-import { useCatalogItems, useToday } from '../../../hooks/session';
+import { useAccount, useCatalogItems, useToday } from '../../../hooks/session';
 import { useWorkCalendar } from '../../../hooks/workCalendar';
 import { formatDay, joinFacts } from '../../../utils/format';
 
@@ -46,12 +46,13 @@ const AwayMonth = ({ month, team: { away, cutAt }, workdays }) => {
 
 const WhoIsOutScreen = () => {
     const { t } = useTranslation();
+    const { employeeId } = useAccount();
     const [month, setMonth] = useState(monthOf(useToday()));
     const [departmentId, setDepartmentId] = useState(null);
     const departments = useCatalogItems('departments').data ?? [];
     const queries = [
         useWhoIsOut(month, departmentId),
-        useWorkCalendar({ from: firstDayOf(month), to: lastDayOf(month) }),
+        useWorkCalendar({ employeeId, from: firstDayOf(month), to: lastDayOf(month) }),
     ];
     const groups = [
         { value: null, label: t('leave.out.myTeam') },

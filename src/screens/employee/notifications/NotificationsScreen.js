@@ -12,16 +12,11 @@ import {
 } from '../../../hooks/notifications';
 import { usePhoneDay } from '../../../hooks/phoneDay';
 import { phoneDayAt, recentDayName } from '../../../utils/recentDays';
+import { underHeadings } from '../../../utils/underHeadings';
 
 const VIEWS = ['all', 'unread'];
 
-const underDayHeadings = (notifications, today) => {
-    const days = notifications.map(({ createdAt }) => phoneDayAt(createdAt));
-    return days.flatMap((day, index) => [
-        ...(day === days[index - 1] ? [] : [{ id: day, heading: recentDayName(day, today) }]),
-        notifications[index],
-    ]);
-};
+const dayOf = ({ createdAt }) => phoneDayAt(createdAt);
 
 const NotificationsScreen = () => {
     const { t } = useTranslation();
@@ -67,7 +62,7 @@ const NotificationsScreen = () => {
                 ) : null
             }
             query={notifications}
-            items={underDayHeadings(notifications.data ?? [], today)}
+            items={underHeadings(notifications.data ?? [], dayOf, (day) => recentDayName(day, today))}
             scrollsToTopOn={view}
             renderRow={(each) => <NotificationRow notification={each} onPress={() => open(each)} />}
             empty={{

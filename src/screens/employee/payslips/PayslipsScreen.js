@@ -9,14 +9,7 @@ import { usePayslips } from '../../../hooks/payslips';
 import { useAccount, useIsHr } from '../../../hooks/session';
 import { formatInstant, formatMonth } from '../../../utils/format';
 import { payslipStatus } from '../../../utils/payText';
-
-const underYears = (payslips = []) =>
-    payslips.flatMap((payslip, index) => {
-        const year = String(yearOf(payslip.period));
-        return payslips[index - 1]?.period.startsWith(year)
-            ? payslip
-            : [{ id: year, heading: year }, payslip];
-    });
+import { underHeadings } from '../../../utils/underHeadings';
 
 const PayslipsScreen = ({ navigation }) => {
     const { t } = useTranslation();
@@ -41,7 +34,7 @@ const PayslipsScreen = ({ navigation }) => {
         <ListPage
             title={t('payslips.list.title')}
             query={payslips}
-            items={underYears(payslips.data)}
+            items={underHeadings(payslips.data ?? [], ({ period }) => yearOf(period), String)}
             renderRow={(payslip) => (
                 <ListRow
                     icon="file-document-outline"

@@ -1,7 +1,7 @@
 // Setting up an authenticator: a proof of identity if one is due, then the key and a code from it.
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FormPage, Page, Panel, QueryState } from '../../../components/kit';
+import { FormPage, MissingPage, Panel } from '../../../components/kit';
 import CodeField from '../../../components/security/CodeField';
 import EnrolmentKey from '../../../components/security/EnrolmentKey';
 import ProofFields from '../../../components/security/ProofFields';
@@ -51,9 +51,7 @@ const AuthenticatorSetupScreen = ({ navigation }) => {
     return query.data ? (
         <Start security={query.data} onDone={setEnrolment} />
     ) : (
-        <Page title={t('security.setup.title')}>
-            <QueryState query={query} />
-        </Page>
+        <MissingPage title={t('security.setup.title')} query={query} />
     );
 };
 

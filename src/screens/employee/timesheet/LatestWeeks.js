@@ -2,9 +2,9 @@
 import { useTranslation } from 'react-i18next';
 import { ListRow, Panel } from '../../../components/kit';
 import StageLabel from '../../../components/timesheets/StageLabel';
-import { weekInWords } from '../../../components/timesheets/wording';
 import { useLatestWeeks } from '../../../hooks/timesheets';
 import { formatDuration } from '../../../utils/format';
+import { weekText } from '../../../utils/timesheetText';
 
 const LatestWeeks = ({ except, onOpen }) => {
     const { t } = useTranslation();
@@ -14,7 +14,7 @@ const LatestWeeks = ({ except, onOpen }) => {
             {weeks.map((week) => (
                 <ListRow
                     key={week.id}
-                    title={weekInWords(week.weekStart)}
+                    title={weekText(week.weekStart)}
                     below={<StageLabel week={week} />}
                     value={formatDuration(week.total)}
                     onPress={() => onOpen(week.weekStart)}

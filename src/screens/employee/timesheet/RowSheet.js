@@ -6,9 +6,9 @@ import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Button, ConfirmSheet, FormSheet, FormText, Icon, ListRow, Panel } from '../../../components/kit';
-import { rowInWords } from '../../../components/timesheets/wording';
 import { useLatestWeeks, useRowForm, useRows, useSheetEditor } from '../../../hooks/timesheets';
 import { formatDuration } from '../../../utils/format';
+import { rowText } from '../../../utils/timesheetText';
 
 const MOST_OFFERED = 4;
 
@@ -16,13 +16,13 @@ const RecentProjects = ({ sheet, form, onPick }) => {
     const { t } = useTranslation();
     const matches = matcherFor(useWatch({ control: form.control, name: 'project' }));
     const recent = useLatestWeeks().flatMap((week) => week.rows);
-    const offered = missingFrom(useRows(sheet), recent).filter((row) => matches(foldText(rowInWords(row))));
+    const offered = missingFrom(useRows(sheet), recent).filter((row) => matches(foldText(rowText(row))));
     return offered.length > 0 ? (
         <Panel title={t('timesheets.row.recent')}>
             {offered.slice(0, MOST_OFFERED).map((row) => (
                 <ListRow
                     key={workKeyOf(row)}
-                    title={rowInWords(row)}
+                    title={rowText(row)}
                     chevron={false}
                     trailing={<Icon name="plus" tone="accent" />}
                     onPress={() => onPick(row)}

@@ -4,9 +4,9 @@ import { sumOf } from '@staffroom/functions/domain/timesheets/hours';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, ConfirmSheet, Text } from '../../../components/kit';
-import { weekInWords } from '../../../components/timesheets/wording';
 import { useDraftProgress, useRows, useSubmitWeek } from '../../../hooks/timesheets';
 import { formatDuration } from '../../../utils/format';
+import { weekText } from '../../../utils/timesheetText';
 
 const weekTotalOf = (rows) => sumOf(dayTotalsOf(rows));
 
@@ -28,7 +28,7 @@ const Confirmation = ({ sheet, onClose }) => {
     const hours = formatDuration(useRows(sheet, weekTotalOf));
     return (
         <ConfirmSheet
-            title={t('timesheets.submission.question', { hours, week: weekInWords(sheet.weekStart) })}
+            title={t('timesheets.submission.question', { hours, week: weekText(sheet.weekStart) })}
             message={t('timesheets.submission.consequence')}
             confirmLabel={t('timesheets.submission.confirm')}
             onConfirm={useSubmitWeek(sheet).mutateAsync}

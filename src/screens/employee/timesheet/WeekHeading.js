@@ -11,10 +11,10 @@ import { StyleSheet, View } from 'react-native';
 import ApproverNote from '../../../components/approvals/ApproverNote';
 import { Callout, PeriodStepper } from '../../../components/kit';
 import StageLabel from '../../../components/timesheets/StageLabel';
-import { weekInWords } from '../../../components/timesheets/wording';
 import { useToday } from '../../../hooks/session';
 import { spacing, usePalette } from '../../../theme';
 import { joinFacts } from '../../../utils/format';
+import { weekText } from '../../../utils/timesheetText';
 
 const StageNote = ({ week }) => {
     const { t } = useTranslation();
@@ -43,7 +43,7 @@ const WeekHeading = ({ weekStart, sheet, days, onOpen }) => {
         <View style={[styles.heading, { borderColor: usePalette().border }]}>
             <View>
                 <PeriodStepper
-                    title={weekInWords(weekStart) + (year === yearOf(today) ? '' : ` ${year}`)}
+                    title={weekText(weekStart) + (year === yearOf(today) ? '' : ` ${year}`)}
                     previous={{
                         label: t('timesheets.previousWeek'),
                         onPress: () => onOpen(addWeeks(weekStart, -1)),
