@@ -72,6 +72,38 @@ test('joiners and leavers count for their part of the month, and nobody outside 
     expect([gone, coming, withdrawn].flatMap((person) => rowsOf(rows, person))).toEqual([]);
 });
 
+test('a closed month exports the same figures until it is reopened', async () => {
+    const { addPerson, byHr, hr, april } = await createMonthEndTeam();
+    const summary = () => exportItems(hr, { kind: 'payroll', month }, april);
+    const [late, partTimer, leaver] = await Promise.all(
+        ['Ada', 'Bo', 'Cy'].map((fullName) => addPerson({ fullName, startDate: '2020-01-06' })),
+    );
+    await byHr('closeMonth', { month });
+    const closed = await summary();
+
+    await byHr('updateEmployee', { id: late.id, startDate: '2027-03-15' });
+    await byHr('updateEmployee', { id: late.id, startDate: '2027-03-22' });
+    await byHr('updateEmployee', { id: partTimer.id, workWeek: [1] });
+    await byHr('markLeaver', { id: leaver.id, leftOn: '2027-03-10' });
+    const added = await addPerson({ startDate: '2020-01-06' });
+    await byHr('saveHolidayCalendar', { id: 'uk', name: 'England', isDefault: true });
+    await byHr('saveHolidays', { calendarId: 'uk', holidays: [{ date: '2027-03-26', name: 'Good Friday' }] });
+    await byHr('updateOrganization', {
+        name: 'Alder Works',
+        timezone: 'Asia/Tokyo',
+        workWeek: [1, 2, 3, 4, 5, 6],
+    });
+    expect(await summary()).toEqual(closed);
+
+    await byHr('reopenMonth', { month, reason: 'Wrong start date' });
+    const reopened = await summary();
+    const workingDaysOf = ({ email }) =>
+        reopened.find((row) => row.includes(email))[reopened[0].indexOf('Working days')];
+    expect([late, partTimer, leaver, added].map(workingDaysOf)).toEqual([8, 5, 9, 26]);
+    await byHr('closeMonth', { month });
+    expect(await summary()).toEqual(reopened);
+});
+
 test('attendance has a row for each shift, and balances one for each type', async () => {
     const shifts = await exported({ kind: 'attendance', month });
     expect(shifts.map((row) => [row['Clock in'], row['Clock out'], row.Hours, row.Site])).toEqual([

@@ -33,6 +33,7 @@ export const DOCUMENTS = {
     ...under(ORG, {
         ...each(['refreshTokens/owner', 'approvals/one', 'fanOuts/one', 'imports/employees/batches/one'], {}),
         ...each(['catalog/sites', 'photos/one'], { get: STAFF }),
+        'closings/2027-01': {},
         'imports/employees': { get: HR },
         ...each(
             ['payroll/2027-01', 'payroll/2027-01/drafts/owner', 'payroll/2027-01/issued/owner'],

@@ -3,6 +3,7 @@ import { isDeepStrictEqual } from 'node:util';
 import { FieldValue } from 'firebase-admin/firestore';
 import { isActiveAdmin } from '../domain/people/employee.js';
 import { searchFieldsOf } from '../domain/people/employeeSearch.js';
+import { employmentHistoryOf } from '../domain/people/employment.js';
 
 const PEOPLE_PER_SHARD = 250;
 
@@ -61,6 +62,7 @@ export const writeEmployees = ({ tx, org, now }, headcount, changes) => {
             createdAt: now,
             ...after,
             ...searchFieldsOf(after),
+            employmentHistory: employmentHistoryOf({ before, after }, counts.revision),
             orgId: org.id,
             shard,
         });

@@ -7,11 +7,15 @@ import { audit } from '../../lib/audit.js';
 import { todayOf } from '../../lib/zone.js';
 import { readMissingClockOuts } from './review.js';
 
+/** What a closed month's figures depend on, as it stood at the closing. */
+export const closingRef = (org, month) => org.doc('closings', month);
+
 export const closeMonth = {
     access: HR,
     input: monthInput,
+    reads: ({ org }) => ({ headcount: org.catalog('headcount'), holidays: org.catalog('holidays') }),
     run: async (context) => {
-        const { tx, org, organization } = context;
+        const { tx, org, organization, docs, now } = context;
         const { month } = context.input;
         if (organization.closedMonths.includes(month)) {
             return;
@@ -23,6 +27,12 @@ export const closeMonth = {
             refuse(obstacle.code, null, obstacle.params);
         }
         tx.update(org.ref, { closedMonths: [...organization.closedMonths, month].sort() });
+        tx.set(closingRef(org, month), {
+            closedAt: now,
+            revision: docs.headcount.revision,
+            organization: { timezone: organization.timezone, workWeek: organization.workWeek },
+            holidays: docs.holidays,
+        });
         audit(context, { kind: 'monthEnd.closed', label: month });
     },
 };
@@ -37,6 +47,7 @@ export const reopenMonth = {
             context.tx.update(context.org.ref, {
                 closedMonths: closedMonths.filter((each) => each !== month),
             });
+            context.tx.delete(closingRef(context.org, month));
             audit(context, { kind: 'monthEnd.reopened', label: month, reason });
         }
     },

@@ -3,6 +3,7 @@
 import { HOUR, yearOf } from '../../domain/days.js';
 import { exportInput, exportPartInput } from '../../domain/exports/request.js';
 import * as tables from '../../domain/exports/tables.js';
+import { employedAsAt } from '../../domain/people/employment.js';
 import { refuse } from '../../domain/refusal.js';
 import { HR } from '../../domain/roles.js';
 import { employeesByName } from '../../domain/sources/people.js';
@@ -10,6 +11,7 @@ import { audit } from '../../lib/audit.js';
 import { readPage } from '../../lib/pages.js';
 import { todayOf, utcOffsetAt } from '../../lib/zone.js';
 import { readEntries, searchFor } from './auditLog.js';
+import { closingRef } from './closing.js';
 import { withRecords } from './records.js';
 
 const PEOPLE_PER_PART = 250;
@@ -25,14 +27,16 @@ export const startExport = {
     reads: (request) => ({
         started: latestExportRef(request),
         leaveTypes: request.org.catalog('leaveTypes'),
+        closing: request.input.month && closingRef(request.org, request.input.month),
     }),
     run: (context) => {
         const { tx, input, docs, now } = context;
         if (docs.started?.id === input.id) {
             return;
         }
+        const { leaveTypes, closing } = docs;
         // Leave types make columns, which must be the same in every part.
-        tx.set(latestExportRef(context), { ...input, leaveTypes: docs.leaveTypes, startedAt: now });
+        tx.set(latestExportRef(context), { ...input, leaveTypes, closing, startedAt: now });
         audit(context, {
             kind: `monthEnd.${input.kind}Exported`,
             label: input.month ?? input.year?.toString(),
@@ -40,8 +44,12 @@ export const startExport = {
     },
 };
 
-const scopeOf = ({ organization, docs: { started, departments, holidays } }) => {
-    const { month, leaveTypes, startedAt: now } = started;
+const scopeOf = (context) => {
+    const { started, departments } = context.docs;
+    const { month, leaveTypes, closing } = started;
+    const { organization } = closing ?? context;
+    const { holidays } = closing ?? context.docs;
+    const now = closing?.closedAt ?? started.startedAt;
     const today = todayOf({ organization, now });
     const year = started.year ?? yearOf(month ?? today);
     const utcOffset = utcOffsetAt(organization.timezone, now);
@@ -55,7 +63,9 @@ const readRows = async (context) => {
     const columns = columnsOf(scope);
 
     const source = { ...employeesByName({ orgId: org.id }), limit: PEOPLE_PER_PART };
-    const { items: employees, next } = await readPage(source, input.after);
+    const { items, next } = await readPage(source, input.after);
+    const { closing } = context.docs.started;
+    const employees = closing ? employedAsAt(items, closing.revision) : items;
     const rows = (await withRecords(org, employees, { ...scope, needs }))
         .flatMap((person) => linesOf(person, scope))
         .map((line) => columns.map(([, cellOf]) => cellOf(line) ?? null));
