@@ -158,6 +158,16 @@ describe('entitlement', () => {
         expect(balance({ type: { annualDays: 24 }, employee: { startDate } }).entitled).toBe(entitled);
     });
 
+    test.each([
+        [null, '2027-06-30', [24, -12]],
+        ['2027-07-01', '2027-09-30', [24, -12, -6]],
+        [null, '2027-12-31', [24]],
+        [null, '2026-06-30', [24, -24]],
+    ])('24 days a year from %s until %s are made up of %j in 2027', (startDate, leftOn, parts) => {
+        const { lines } = balance({ type: { annualDays: 24 }, employee: { startDate, leftOn } });
+        expect(lines.map(({ days }) => days)).toEqual(parts);
+    });
+
     test('unused days carry over up to the cap, year after year', () => {
         const account = { type: { carryOverCap: 5 }, ledger: using({ 2025: 8, 2026: 9 }) };
         const entitled = [2025, 2026, 2027, 2028].map((year) => balance({ ...account, year }).entitled);

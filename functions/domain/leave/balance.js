@@ -5,10 +5,11 @@ import { sumDays } from './days.js';
 import { adjustmentsOf, totalsOf } from './ledger.js';
 import { termsOf, typesOf } from './types.js';
 
-/** A first year is prorated by calendar days, to the nearest half day. */
-const proratedDays = (annualDays, startDate, year) => {
-    const daysToYearEnd = (day) => Math.max(0, daysApart(day, `${year}-12-31`) + 1);
-    const share = daysToYearEnd(startDate) / daysToYearEnd(`${year}-01-01`);
+/** A first or last year is prorated by calendar days, to the nearest half day. */
+const proratedDays = (annualDays, year, { startDate, leftOn }) => {
+    const [first, last] = [`${year}-01-01`, `${year}-12-31`];
+    const employed = daysApart(startDate > first ? startDate : first, leftOn < last ? leftOn : last) + 1;
+    const share = Math.max(0, employed) / (daysApart(first, last) + 1);
     return Math.min(annualDays, Math.round(annualDays * share * 2) / 2);
 };
 
@@ -25,12 +26,17 @@ const carriedInto = ({ year, ...account }) => {
 };
 
 const grantedLines = (account) => {
-    const { employee, type, year } = account;
+    const { type, year } = account;
+    const { startDate, leftOn } = account.employee;
     const { annualDays } = termsOf(type, year);
     const lines = [{ kind: 'allowance', days: annualDays }];
-    if (employee.startDate > `${year}-01-01`) {
-        const days = sumDays([proratedDays(annualDays, employee.startDate, year), -annualDays]);
-        lines.push({ kind: 'prorated', days, startDate: employee.startDate });
+    const cutTo = (span) =>
+        sumDays([proratedDays(annualDays, year, span), ...lines.map(({ days }) => -days)]);
+    if (startDate > `${year}-01-01`) {
+        lines.push({ kind: 'prorated', days: cutTo({ startDate }), startDate });
+    }
+    if (leftOn < `${year}-12-31`) {
+        lines.push({ kind: 'afterLeaving', days: cutTo({ startDate, leftOn }), leftOn });
     }
     return [...lines, ...carriedInto(account)];
 };

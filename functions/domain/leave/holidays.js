@@ -1,12 +1,8 @@
-// Holiday calendars, and what a new holiday gives back to leave that was booked over it.
+// Holiday calendars.
 import * as v from 'valibot';
-import { closedMonthIn } from '../closedMonths.js';
 import { yearOf } from '../days.js';
 import { day, flag, id, list, optional, text } from '../input.js';
-import { scheduleOf } from '../workdays.js';
 import { year } from './amounts.js';
-import { holdsDays } from './books.js';
-import { sumDays } from './days.js';
 
 // All calendars share one document.
 export const MOST_CALENDARS = 30;
@@ -46,26 +42,3 @@ export const holidaysIn = (days, wantedYear) =>
         .filter((date) => yearOf(date) === wantedYear)
         .sort()
         .map((date) => ({ date, name: days[date] }));
-
-/**
- * What the request gets back for those `dates` that are now holidays of its employee, or null for nothing.
- * Gives `{ dates, days, change }`, where `change` holds the request's new fields. Closed months stay as they are.
- */
-export const refundOf = (request, { dates: added, ...records }) => {
-    const { holidays } = scheduleOf(records);
-    const isRefunded = (date) =>
-        added.includes(date) && date in holidays && !closedMonthIn(records.organization, date);
-    const dates = Object.keys(request.portions).filter(isRefunded).sort();
-    if (!holdsDays(request) || dates.length === 0) {
-        return null;
-    }
-    const portions = Object.fromEntries(
-        Object.entries(request.portions).filter(([date]) => !isRefunded(date)),
-    );
-    const days = sumDays(Object.values(portions));
-    return {
-        dates,
-        days: request.days - days,
-        change: { portions, days, status: days > 0 ? request.status : 'cancelled' },
-    };
-};

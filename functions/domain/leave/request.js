@@ -26,11 +26,11 @@ export const revocationInput = v.object({ id, employeeId: id, comment: reason })
 export const demandOpenDates = (organization, { startDate, endDate }) =>
     demandOpenMonths(organization, { from: startDate, to: endDate, field: 'startDate' });
 
-export const demandEmployed = (employee, { startDate, endDate }) => {
+export const demandEmployed = (employee, { startDate, portions }) => {
     if (startDate < employee.startDate) {
         refuse('leave.beforeStart', 'startDate', { date: employee.startDate });
     }
-    if (endDate > employee.leftOn) {
+    if (Object.keys(portions).some((date) => date > employee.leftOn)) {
         refuse('leave.afterLeaving', 'endDate', { date: employee.leftOn });
     }
 };

@@ -24,6 +24,11 @@ export const leaveRequests = (person) => ({
     mirror: true,
 });
 
+export const leaveEndingAfter = ({ orgId, employeeId, day }) => ({
+    collection: `${recordsOf({ orgId, employeeId })}/leaveRequests`,
+    where: [['endDate', '>', day]],
+});
+
 /** Everyone's pending and approved requests that are charged for any of up to 30 `dates`. */
 export const leaveChargedOn = ({ orgId, dates }) => ({
     group: 'leaveRequests',

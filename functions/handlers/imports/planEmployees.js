@@ -53,6 +53,7 @@ export const planEmployeeImport = async (context, rows, { isWholeFile }) => {
     const { org, me, organization, input, docs, now } = context;
     const employees = await readEveryEmployee(org, [
         ...IMPORTED_FIELDS,
+        'leftOn',
         'status',
         'authUserId',
         'invitedAt',

@@ -1,4 +1,5 @@
-// Someone leaves: their access ends, and a successor takes over their reports, departments and approvals.
+// Someone leaves: their access ends, their later leave is given back, and a successor takes over their
+// reports, departments and approvals.
 import { itemsOf } from '../../domain/catalog.js';
 import { asLeaver, leaverInput, standingOf } from '../../domain/people/employee.js';
 import { found, refuse } from '../../domain/refusal.js';
@@ -6,6 +7,7 @@ import { currentReports } from '../../domain/sources/people.js';
 import { notify } from '../../lib/notify.js';
 import { readList } from '../../lib/store.js';
 import { todayOf } from '../../lib/zone.js';
+import { releaseLeaveAfter } from '../leave/refunds.js';
 import { changeEmployees } from './changeEmployees.js';
 import { readChainFrom } from './checks.js';
 import { storeDepartment } from './departments.js';
@@ -37,6 +39,8 @@ export const markLeaver = employeeAction({
         const { tx, org, docs, input, now } = context;
         const { successorId } = input;
         const leaver = found(docs.employee);
+        // On a retry too, which finishes what an interrupted call began.
+        context.afterCommit(() => releaseLeaveAfter(context, leaver.id, input.leftOn));
         if (standingOf(leaver) === 'left') {
             return;
         }

@@ -15,6 +15,7 @@ const LineRow = ({ line, year }) => {
     const isForecast = year > useThisYear();
     const reasons = {
         prorated: () => t('leave.balance.started', { date: line.startDate }),
+        afterLeaving: () => t('leave.balance.ended', { date: line.leftOn }),
         carriedOver: () =>
             joinFacts(
                 t(isForecast ? 'leave.balance.unusedSoFar' : 'leave.balance.unused', line),

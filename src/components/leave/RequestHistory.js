@@ -11,6 +11,7 @@ const ICONS = {
     rejected: 'close-circle-outline',
     cancelled: 'cancel',
     refunded: 'calendar-star-outline',
+    released: 'calendar-remove-outline',
 };
 
 const RequestHistory = ({ history }) => {
@@ -19,7 +20,7 @@ const RequestHistory = ({ history }) => {
         <Panel title={t('leave.history.title')}>
             {history.map(({ event, at, byName, comment, dates, days }, index) => {
                 const note = dates
-                    ? t('leave.history.newHoliday', { dates: formatDateList(dates) })
+                    ? t(`leave.history.causes.${event}`, { dates: formatDateList(dates) })
                     : comment;
                 return (
                     <ListRow
