@@ -162,11 +162,20 @@ test('a manager sees their 200 reports and nobody else, and HR finds anyone', as
     const tx = db.batch();
     writeEmployees({ tx, org, now: Date.now() }, await readOne(db, org.catalog('headcount')), reports);
     await tx.commit();
+    const today = dayIn(TIMEZONE, Date.now());
+    const leave = { id: 'flu', leaveTypeId: 'sick', startDate: today, endDate: today };
+    await org.ref.update({ workWeek: [0, 1, 2, 3, 4, 5, 6] });
+    await team.hr.act('saveLeaveType', { id: 'sick', name: 'Sick leave', uncapped: true });
+    await team.hr.act('recordLeave', { ...leave, employeeId: 'r0' });
+    await team.hr.act('recordLeave', { ...leave, employeeId: colleague.id, endHalf: true });
+    expect(await manager.act('listTeamOnLeave', { day: today })).toEqual({ r0: 1 });
 
     const page = await phone(manager);
     await openTab(page, 'Attendance');
     await openTab(page, 'Team');
-    await expect(field(page, 'Not in: 200')).toBeVisible();
+    await expect(field(page, 'Not in: 199')).toBeVisible();
+    await expect(field(page, 'On leave: 1')).toBeVisible();
+    await expect(row(page, 'Rider 0')).toContainText('On leave');
     await employee.act('recordClockEvent', {
         id: 'now',
         type: 'in',
@@ -184,7 +193,7 @@ test('a manager sees their 200 reports and nobody else, and HR finds anyone', as
     const hr = await phone(team.hr);
     await openTab(hr, 'Attendance');
     await openTab(hr, 'Team');
-    await expect(row(hr, 'Cleo Abara')).toBeVisible();
+    await expect(row(hr, 'Cleo Abara')).toContainText('On leave for half the day');
     await field(hr, 'Find a person').fill('rider 99');
     await expect(row(hr, 'Rider 99')).toContainText('Not clocked in');
 });

@@ -54,6 +54,8 @@ export const cancelOwnLeave = privately(
     })),
 );
 
+export const listTeamOnLeave = byEmployee(() => ({ day: today() }));
+
 export const listWhoIsOut = byEmployee(() => ({ month: monthOf(today()) }));
 
 export const recordLeave = byHr(async (company) => ({

@@ -64,7 +64,10 @@ const usePreview = (records, draft) => {
     return previewLeave({ ...records, type, today, books: { ledger: records.ledger, leaveYears } }, draft);
 };
 
-const WHO_IS_OUT = [['answer', 'listWhoIsOut']];
+const WHO_IS_OUT = [
+    ['answer', 'listWhoIsOut'],
+    ['answer', 'listTeamOnLeave'],
+];
 
 /** Applies for one's own leave or, for HR, records someone else's. `preview` follows the fields. */
 export const useLeaveForm = ({ records, leaveTypeId, onDone }) => {

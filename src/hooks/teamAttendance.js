@@ -3,7 +3,7 @@ import { matchesSearch, searchKeyOf } from '@staffroom/functions/domain/people/e
 import { peopleMissingClockOuts, teamClocks } from '@staffroom/functions/domain/sources/attendance';
 import { currentReports } from '@staffroom/functions/domain/sources/people';
 import { useEffect } from 'react';
-import { mirrored, useLive, useLivePages } from './data';
+import { mirrored, useAnswer, useLive, useLivePages } from './data';
 import { useAccount, useIsHr, useToday } from './session';
 
 /** Anyone can be named as someone's manager, whatever their role. */
@@ -39,5 +39,9 @@ export const useTeamClocks = (search) => {
     });
     return { query, matches, whole };
 };
+
+/** How much of today each of the team who is on approved leave has off, by id. */
+export const useTeamOnLeave = () =>
+    useAnswer('listTeamOnLeave', { day: useToday() }, { mirror: true }).data ?? {};
 
 export const usePeopleMissingClockOuts = () => useLivePages(peopleMissingClockOuts, { today: useToday() });

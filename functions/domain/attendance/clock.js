@@ -72,16 +72,18 @@ export const clockAfter = (clock, changed) => {
     };
 };
 
+const ABSENCES = { 0: 'notIn', 0.5: 'onHalfLeave', 1: 'onLeave' };
+
 /**
- * How someone stands now: `status` is `notIn`, `in`, `out` or `missingOut`. `shifts` are today's, or
- * those of the day whose shift is still open, and `worked` includes the running time.
+ * How someone stands now: `status` is `in`, `out`, `missingOut` or the absence for today's portion of `leave`.
+ * `shifts` are today's, or those of the day whose shift is still open, and `worked` includes the running time.
  */
-export const presenceOf = (clock, { today, now }) => {
+export const presenceOf = (clock, { today, now }, leave = 0) => {
     const open = openShiftOf(clock);
     const shifts = open || clock?.day >= today ? clock.shifts : [];
     const worked = timeWorked(shifts) + timeRunning(shifts, now);
     if (open) {
         return { status: isOverdue(open, now) ? 'missingOut' : 'in', shifts, worked };
     }
-    return { status: shifts.length > 0 ? 'out' : 'notIn', shifts, worked };
+    return { status: shifts.length > 0 ? 'out' : ABSENCES[leave], shifts, worked };
 };

@@ -6,4 +6,4 @@ export { removeHoliday, saveHolidays } from './holidays.js';
 export { listHolidayRegions, listPublicHolidays } from './publicHolidays.js';
 export { recordLeave, applyForLeave } from './submit.js';
 export { saveLeaveType } from './types.js';
-export { listWhoIsOut } from './whoIsOut.js';
+export { listTeamOnLeave, listWhoIsOut } from './whoIsOut.js';

@@ -1,12 +1,13 @@
 // Who is away. It says when, and never the type or the reason; only those who oversee a person see their
 // pending leave. At most a page of each group is read, however large the organization.
 import * as v from 'valibot';
-import { HOUR, firstDayOf, lastDayOf } from '../../domain/days.js';
-import { id, month, optional } from '../../domain/input.js';
+import { HOUR, firstDayOf, lastDayOf, yearOf } from '../../domain/days.js';
+import { day, id, month, optional } from '../../domain/input.js';
 import { yearsOf } from '../../domain/leave/books.js';
 import { absencesIn } from '../../domain/leave/absences.js';
+import { approvedPortionOn } from '../../domain/leave/days.js';
 import { HR_ADMIN, STAFF } from '../../domain/roles.js';
-import { leaveTeam } from '../../domain/sources/leave.js';
+import { leaveChargedOn, leaveTeam } from '../../domain/sources/leave.js';
 import { db } from '../../lib/admin.js';
 import { readEach, readList } from '../../lib/store.js';
 import { leaveYearRef } from './books.js';
@@ -60,5 +61,33 @@ export const listWhoIsOut = {
         const { people, cutAt } = await (input.departmentId ? readGroup(org, input) : readTeam(org, me));
         const range = { startDate: firstDayOf(input.month), endDate: lastDayOf(input.month) };
         return { away: await readAbsences(context, people, range), cutAt };
+    },
+};
+
+// HR oversees everyone, so only those with leave on the day are looked at.
+const readOverseenIds = async ({ org, me, caller, input }) => {
+    if (caller.role !== HR_ADMIN) {
+        return (await readGroup(org, { managerId: me.id })).people.map((person) => person.id);
+    }
+    const source = leaveChargedOn({ orgId: org.id, dates: [input.day] });
+    return (await readList(db, { ...source, select: ['employeeId'] })).map(({ employeeId }) => employeeId);
+};
+
+/** Maps those of the caller's reports, or for HR of everyone, who have approved leave that day to its portion. */
+export const listTeamOnLeave = {
+    access: STAFF,
+    input: v.object({ day }),
+    limit: { count: 600, per: HOUR },
+    transaction: false,
+    run: async (context) => {
+        const { org, input } = context;
+        const refs = (await readOverseenIds(context)).map((each) =>
+            leaveYearRef(org, each, yearOf(input.day)),
+        );
+        const portions = (await readEach(db, refs)).map((leaveYear) => [
+            leaveYear?.employeeId,
+            approvedPortionOn(leaveYear, input.day),
+        ]);
+        return Object.fromEntries(portions.filter(([, portion]) => portion > 0));
     },
 };

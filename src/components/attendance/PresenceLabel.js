@@ -2,7 +2,14 @@
 import { useTranslation } from 'react-i18next';
 import { StatusLabel } from '../kit';
 
-const TONES = { in: 'success', out: 'accent', notIn: 'neutral', missingOut: 'warning' };
+const TONES = {
+    in: 'success',
+    out: 'accent',
+    notIn: 'neutral',
+    onLeave: 'accent',
+    onHalfLeave: 'accent',
+    missingOut: 'warning',
+};
 
 const PresenceLabel = ({ status }) => {
     const { t } = useTranslation();

@@ -8,9 +8,9 @@ import PersonPortrait from '../people/PersonPortrait';
 import FlagLabels from './FlagLabels';
 import PresenceLabel from './PresenceLabel';
 
-const TeamRow = ({ person, present, onPress }) => {
+const TeamRow = ({ person, present, leave, onPress }) => {
     const { clock } = person;
-    const { status, shifts, worked } = presenceOf(clock, present);
+    const { status, shifts, worked } = presenceOf(clock, present, leave);
     const hasAttended = status === 'in' || status === 'out';
     const flags = new Set(hasAttended ? flagsOf(clock, present) : []);
     if (status !== 'missingOut' && clock?.unsettledDays.some((day) => day < present.today)) {

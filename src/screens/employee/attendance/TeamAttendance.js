@@ -7,16 +7,22 @@ import TeamRow from '../../../components/attendance/TeamRow';
 import { FigureStrip, ListPage, ListRow, Panel, SearchBox } from '../../../components/kit';
 import { usePresent } from '../../../hooks/attendance';
 import { useIsHr } from '../../../hooks/session';
-import { useTeamClocks } from '../../../hooks/teamAttendance';
+import { useTeamClocks, useTeamOnLeave } from '../../../hooks/teamAttendance';
 
-const Headcount = ({ people, present }) => {
+const Headcount = ({ people, present, onLeave }) => {
     const { t } = useTranslation();
-    const statuses = people.map(({ clock }) => presenceOf(clock, present).status);
+    const statuses = people.map(({ id, clock }) => presenceOf(clock, present, onLeave[id]).status);
     const figureOf = (...counted) => ({
         label: t(`attendance.team.${counted[0]}`),
         value: statuses.filter((status) => counted.includes(status)).length,
     });
-    return <FigureStrip figures={[figureOf('in'), figureOf('out'), figureOf('notIn', 'missingOut')]} />;
+    const figures = [
+        figureOf('in'),
+        figureOf('out'),
+        figureOf('onLeave', 'onHalfLeave'),
+        figureOf('notIn', 'missingOut'),
+    ];
+    return <FigureStrip figures={figures} />;
 };
 
 const TeamAttendance = ({ toolbar, ...page }) => {
@@ -26,10 +32,11 @@ const TeamAttendance = ({ toolbar, ...page }) => {
     const present = usePresent();
     const [search, setSearch] = useState('');
     const { query, matches, whole } = useTeamClocks(search);
+    const onLeave = useTeamOnLeave();
 
     const overview = (
         <Panel>
-            {whole ? <Headcount people={whole} present={present} /> : null}
+            {whole ? <Headcount people={whole} present={present} onLeave={onLeave} /> : null}
             <ListRow
                 icon="beach"
                 title={t('leave.out.title')}
@@ -61,6 +68,7 @@ const TeamAttendance = ({ toolbar, ...page }) => {
                 <TeamRow
                     person={person}
                     present={present}
+                    leave={onLeave[person.id]}
                     onPress={() => navigation.navigate('EmployeeAttendance', { id: person.id })}
                 />
             )}
