@@ -37,7 +37,14 @@ test('HR publishes to a department, edits and withdraws, and its people follow',
     await expect(button(employee, 'Updates')).toBeVisible();
     await expect(dot).toBeHidden();
 
+    const unread = team.org
+        .employee(team.employee.id)
+        .collection('notifications')
+        .where('readAt', '==', null);
+    const countUnread = async () => (await unread.get()).size;
+    await expect.poll(countUnread).toBe(1);
     await row(employee, /^Fire drill/).click();
+    await expect.poll(countUnread).toBe(0);
     await row(hr, /^Fire drill/).click();
     await button(hr, 'Edit').click();
     await field(hr, 'Message').fill('Meet in the yard at one.');

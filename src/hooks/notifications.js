@@ -23,7 +23,21 @@ export const useMarkAllRead = () =>
 // Offline, the notification just stays unread.
 const useMarkRead = () => {
     const { collection } = sources.notifications(useAccount());
-    return (id) => writeOwn(`${collection}/${id}`, { readAt: serverNow() }).catch(() => {});
+    return (id) => {
+        writeOwn(`${collection}/${id}`, { readAt: serverNow() }).catch(() => {});
+        device.alerts.dismiss(id);
+    };
+};
+
+/** For a screen that shows what this notification tells of, however the reader came to it. */
+export const useReadNotification = (id) => {
+    const markRead = useEffectEvent(useMarkRead());
+    const isUnread = useLive(sources.notification, { id }).data?.readAt === null;
+    useEffect(() => {
+        if (isUnread) {
+            markRead(id);
+        }
+    }, [id, isUnread]);
 };
 
 /** Works on anything that has a `targetRoute` and a `targetId`. */
@@ -53,7 +67,6 @@ export const useOpenNotification = () => {
     return (notification) => {
         if (!notification.readAt) {
             markRead(notification.id);
-            device.alerts.dismiss(notification.id);
         }
         targets.open(notification);
     };

@@ -8,6 +8,8 @@ export const notifications = ({ orgId, employeeId, onlyUnread }) => ({
     mirror: true,
 });
 
+export const notification = ({ id, ...account }) => ({ doc: `${notifications(account).collection}/${id}` });
+
 const unread = (account) => notifications({ ...account, onlyUnread: true });
 
 /** Enough for the dot on Home's bell. */

@@ -28,6 +28,8 @@ export const isNewsTo = (announcement, person) =>
     announcement.authorId !== person.id &&
     audiencesWith(person).some((audience) => announcement.audience.includes(audience));
 
+export const notificationIdOf = (announcementId) => `announcement-${announcementId}`;
+
 /** How many people an announcement to these departments reaches, or to everyone if there are none. */
 export const reachOf = (departmentIds, { departments, headcount }) =>
     departmentIds.length > 0

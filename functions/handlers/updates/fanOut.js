@@ -1,7 +1,7 @@
 // Brings everyone's notifications in line with an announcement, one shard of the directory at a time.
 // A batch commits together with the fan-out's place, and that write sets off the next batch. So a batch
 // that is cut short, or set off twice, tells nobody twice.
-import { isNewsTo } from '../../domain/updates/announcements.js';
+import { isNewsTo, notificationIdOf } from '../../domain/updates/announcements.js';
 import { nextShard } from '../../domain/sources/directory.js';
 import { db } from '../../lib/admin.js';
 import { notify } from '../../lib/notify.js';
@@ -17,7 +17,7 @@ export const resumeFanOut = ({ tx, org, now }, fanOut) =>
 
 const settleShard = async (context, { fanOut, announcement }, shard) => {
     const { tx, org } = context;
-    const id = `announcement-${fanOut.id}`;
+    const id = notificationIdOf(fanOut.id);
     const people = Object.entries(shard.people).map(([employeeId, entry]) => ({ id: employeeId, ...entry }));
     const refs = people.map((person) => org.employee(person.id, 'notifications', id));
     const earlier = fanOut.isFirst ? [] : await readEach(tx, refs);

@@ -1,4 +1,5 @@
 // One announcement in full, which HR may edit or withdraw.
+import { notificationIdOf } from '@staffroom/functions/domain/updates/announcements';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, ButtonRow, ConfirmSheet, Page, QueryState } from '../../../components/kit';
@@ -9,6 +10,7 @@ import {
     useUnreadAnnouncements,
     useWithdrawAnnouncement,
 } from '../../../hooks/announcements';
+import { useReadNotification } from '../../../hooks/notifications';
 import { useIsHr } from '../../../hooks/session';
 
 const AnnouncementScreen = ({ navigation, route }) => {
@@ -22,6 +24,7 @@ const AnnouncementScreen = ({ navigation, route }) => {
     // The marker covers all that came before, so it moves only when nothing else is unread.
     const unread = useUnreadAnnouncements();
     useMarkReadUpTo(unread.every((each) => each.id === id) ? unread[0]?.publishedAt : undefined);
+    useReadNotification(notificationIdOf(id));
 
     const changes = (
         <ButtonRow>
