@@ -6,7 +6,7 @@ import {
     withMessageFrom,
     withoutMember,
 } from '../../functions/domain/chat/conversation';
-import { joinNewest, readByOf, threadRows } from '../../functions/domain/chat/thread';
+import { isReadByAll, joinNewest, readByOf, threadRows } from '../../functions/domain/chat/thread';
 import { DAY, MINUTE, dayAt } from '../../functions/domain/days';
 
 const line = (id, senderId, sentAt, fields) => ({ id, senderId, sentAt, ...fields });
@@ -74,6 +74,15 @@ test('the live window leaves no gap as it slides or leaps', () => {
 test('readBy names the other members whose markers have reached the message', () => {
     const readers = Object.entries({ me: 9, cleo: 5, mara: 4 }).map(([id, readAt]) => ({ id, readAt }));
     expect(readByOf(line('a', 'me', 5), readers)).toEqual(['cleo']);
+});
+
+test('a message is read by all without a member who has left the organization', () => {
+    const isRead = (readBy, people) =>
+        isReadByAll(line('a', 'me', 5), readBy, { memberIds: ['me', 'cleo', 'mara'], people });
+    expect(isRead(['cleo'], { me: {}, cleo: {} })).toBe(true);
+    expect(isRead(['cleo'], { me: {}, cleo: {}, mara: {} })).toBe(false);
+    expect(isRead(['cleo'], undefined)).toBe(false);
+    expect(isRead([], { me: {} })).toBe(false);
 });
 
 test('a member has received exactly what others sent while they were in the group', () => {

@@ -20,8 +20,8 @@ export const previewOf = ({ kind, lastMessage }, myId) => {
 
 const MOST_READERS_NAMED = 2;
 
-export const receiptText = ({ kind, memberIds, names }, readBy) => {
-    if (readBy.length === memberIds.length - 1) {
+export const receiptText = ({ kind, names }, readBy, isReadByAll) => {
+    if (isReadByAll) {
         return t(kind === 'direct' ? 'chat.states.read' : 'chat.readBy.everyone');
     }
     const named = readBy.slice(0, MOST_READERS_NAMED).map((id) => names[id]);

@@ -19,6 +19,11 @@ export const isStored = (queued, messages) =>
 export const readByOf = ({ senderId, sentAt }, readers) =>
     readers.filter(({ id, readAt }) => id !== senderId && readAt >= sentAt).map(({ id }) => id);
 
+/** Nobody waits for a member who is no longer among the directory's `people`, once those have loaded. */
+export const isReadByAll = ({ senderId }, readBy, { memberIds, people }) =>
+    readBy.length > 0 &&
+    memberIds.every((id) => id === senderId || readBy.includes(id) || (people && !people[id]));
+
 const continues = (earlier, later) =>
     earlier?.senderId === later.senderId &&
     !earlier.event &&

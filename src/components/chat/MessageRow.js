@@ -1,5 +1,5 @@
 // One row of a thread: any separators, then a message or a change to the group.
-import { readByOf } from '@staffroom/functions/domain/chat/thread';
+import { isReadByAll, readByOf } from '@staffroom/functions/domain/chat/thread';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useAccount } from '../../hooks/session';
@@ -13,11 +13,12 @@ import ThreadSeparator from './ThreadSeparator';
 
 const PORTRAIT_SIZE = 28;
 
-const Message = ({ row, conversation, readers, sender }) => {
+const Message = ({ row, conversation, readers, people }) => {
+    const sender = people?.[row.senderId];
     const isFromMember = conversation.kind === 'group' && !row.isMine;
     const author = isFromMember && row.startsRun ? (sender ?? { fullName: row.senderName }) : null;
     const readBy = row.isMine && row.status === 'sent' ? readByOf(row, readers) : [];
-    const isRead = readBy.length > 0 && readBy.length === conversation.memberIds.length - 1;
+    const isRead = isReadByAll(row, readBy, { memberIds: conversation.memberIds, people });
     return (
         <>
             <View style={[styles.message, row.isMine && styles.mine, row.startsRun && styles.apart]}>
@@ -30,7 +31,7 @@ const Message = ({ row, conversation, readers, sender }) => {
             </View>
             {row.isLast && readBy.length > 0 ? (
                 <Text variant="caption" tone="muted" style={styles.receipt}>
-                    {receiptText(conversation, readBy)}
+                    {receiptText(conversation, readBy, isRead)}
                 </Text>
             ) : null}
         </>

@@ -19,13 +19,7 @@ const Thread = ({ conversation, isRefreshing }) => {
     const [deletingId, setDeletingId] = useState(null);
 
     const renderRow = (row) => (
-        <MessageRow
-            row={row}
-            today={today}
-            conversation={conversation}
-            readers={readers}
-            sender={people?.[row.senderId]}
-        >
+        <MessageRow row={row} today={today} conversation={conversation} readers={readers} people={people}>
             {row.status === 'failed' ? (
                 <FailedActions failure={row.failure} onRetry={retry} onDelete={() => setDeletingId(row.id)} />
             ) : null}
