@@ -11,7 +11,7 @@ import { Refusal } from '../functions/domain/refusal.js';
 import { readTable } from '../functions/lib/spreadsheet.js';
 
 const ANSWERS = {
-    dateOrder: 'dayFirst|monthFirst',
+    dateOrder: 'dayFirst|monthFirst|yearFirst',
     decimalMark: 'point|comma',
     period: 'YYYY-MM',
     currency: 'CODE',
@@ -41,7 +41,7 @@ const asProblem = (name, { row, column, value }) => ({
     row,
     column,
     code: `imports.${name}`,
-    message: `${value ? `“${value}” can be read in two ways` : `No column holds the ${name}`}. Add ${optionFor(name)}.`,
+    message: `${value ? `“${value}” can be read in more than one way` : `No column holds the ${name}`}. Add ${optionFor(name)}.`,
 });
 
 const read = async () => {

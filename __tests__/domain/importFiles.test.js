@@ -115,6 +115,32 @@ test('a date that can be read two ways is asked about', async () => {
     expect((await read('employees', file, { dateOrder: 'monthFirst' })).rows[0].startDate).toBe('2027-03-04');
 });
 
+test('so is a dashed date whose year may come first, unless its column tells', async () => {
+    const readDates = (dates, answers) => {
+        const lines = dates.map((date, index) => `Ada,a${index}@example.com,${date}`);
+        return read('employees', ['Name,Email,Start date', ...lines].join('\n'), answers);
+    };
+    const firstOf = async (...given) => (await readDates(...given)).rows[0].startDate;
+    expect(await readDates(['19-04-15'])).toMatchObject({
+        rows: [],
+        questions: { dateOrder: { value: '19-04-15', ways: ['dayFirst', 'yearFirst'] } },
+    });
+    expect(await firstOf(['19-04-15'], { dateOrder: 'yearFirst' })).toBe('2019-04-15');
+    expect(await firstOf(['19-04-15', '98-04-15'])).toBe('2019-04-15');
+    for (const dates of [
+        ['19-04-15', '19-04-98'],
+        ['19/04/15'],
+        ['19.04.15'],
+        ['19-Apr-15'],
+        ['19-04-2015'],
+    ]) {
+        expect(await firstOf(dates)).toBe('2015-04-19');
+    }
+    expect((await readDates(['19-04-15', '04-19-15'])).problems).toMatchObject([
+        { row: 2, code: 'imports.notDay' },
+    ]);
+});
+
 test('so are such a number, and a month or currency that no column holds', async () => {
     const file = 'Employee number;Gross;Net\n007;1.250;1.250';
     expect(Object.keys((await read('payslips', file)).questions)).toEqual([

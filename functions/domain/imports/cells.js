@@ -116,7 +116,9 @@ export const dayReadings = (cell) => {
     }
     const dayFirst = dayFrom(third, second, first);
     const monthFirst = dayFrom(third, first, second);
-    return parts.some(monthNamed) ? eitherWay(dayFirst ?? monthFirst) : { dayFirst, monthFirst };
+    // Spreadsheets save 19/04/15 and 19.04.15 with the year last, but 19-04-15 may be a shortened 2019-04-15.
+    const yearFirst = /^\d\d-\d\d?-\d\d(?!\d)/.test(plain(cell)) ? dayFrom(first, second, third) : null;
+    return parts.some(monthNamed) ? eitherWay(dayFirst ?? monthFirst) : { dayFirst, monthFirst, yearFirst };
 };
 
 /** A spreadsheet turns a month into a date, so a whole date counts as its month. */
@@ -124,9 +126,9 @@ export const monthReadings = (cell) => {
     const parts = dateParts(cell);
     // A year of two digits is told from a day only by following the month's name, as in Apr-27.
     const year = monthNamed(parts[0] ?? '') ? 1 : parts.findIndex((part) => /^\d{4}$/.test(part));
-    const { dayFirst, monthFirst } =
+    const readings =
         parts.length === 2 && year >= 0 && !/\.\d$/.test(cell)
             ? eitherWay(dayFrom(parts[year], parts[1 - year], '1'))
             : dayReadings(cell);
-    return { dayFirst: dayFirst && monthOf(dayFirst), monthFirst: monthFirst && monthOf(monthFirst) };
+    return Object.fromEntries(Object.entries(readings).map(([way, day]) => [way, day && monthOf(day)]));
 };

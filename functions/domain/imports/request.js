@@ -13,7 +13,7 @@ export const MOST_COLUMNS = 100;
 export const IMPORT_KINDS = ['employees', 'payslips'];
 
 /** The ways in which a whole file may write its dates and its numbers. */
-export const CONVENTIONS = { dateOrder: ['dayFirst', 'monthFirst'], decimalMark: ['point', 'comma'] };
+const CONVENTIONS = { dateOrder: ['dayFirst', 'monthFirst', 'yearFirst'], decimalMark: ['point', 'comma'] };
 
 /** What a file may leave unsaid, so that HR is asked. */
 const answers = v.object({

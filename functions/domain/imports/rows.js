@@ -29,21 +29,23 @@ const TRIAL_ROWS = 50;
 // These let a proposal's sums be tried before HR has answered. KWD has decimals enough for any amount.
 const TRIAL_ANSWERS = { dateOrder: 'dayFirst', decimalMark: 'point', period: '2000-01', currency: 'KWD' };
 
+const waysOf = (readings) => Object.keys(readings).filter((way) => readings[way] !== null);
+
 /** A cell that can be read only one way, such as 27/09/2021, shows how the whole file is written. */
 const conventionsShownBy = (table, columns) => {
     const shown = { dateOrder: new Set(), decimalMark: new Set() };
     for (const { index, type } of columns.filter((column) => column.type)) {
         for (const cell of new Set(filledCellsOf(table, index))) {
-            const possible = Object.entries(type.readingsOf(cell)).filter(([, value]) => value !== null);
+            const possible = waysOf(type.readingsOf(cell));
             if (possible.length === 1) {
-                shown[type.question].add(possible[0][0]);
+                shown[type.question].add(possible[0]);
             }
         }
     }
     return (question) => (shown[question].size === 1 ? [...shown[question]][0] : null);
 };
 
-/** Gives `{ value }` or a problem's `{ code }`, and the `question` on which the value hangs, if any. */
+/** Gives `{ value }` or a problem's `{ code }`, and any `question` on which it hangs, with the `ways` to answer. */
 const readCell = (cell, type, shown, answers) => {
     if (isDamaged(cell)) {
         return { code: 'imports.damaged' };
@@ -57,9 +59,11 @@ const readCell = (cell, type, shown, answers) => {
         return values.length === 1 ? { value: values[0] } : { code: type.unreadable };
     }
     const { question } = type;
-    return shown(question)
-        ? { value: readings[shown(question)] }
-        : { value: readings[answers[question]], question };
+    const value = readings[shown(question) ?? answers[question]];
+    if (value === null) {
+        return { code: type.unreadable };
+    }
+    return shown(question) ? { value } : { value, question, ways: waysOf(readings) };
 };
 
 // Among numbers a dash is zero, and "n/a" is reported.
@@ -96,11 +100,11 @@ const readMatched = (table, format, roles, answers) => {
         }
         const filled = columns.filter(({ index, type }) => holdsValue(cells[index] ?? '', type));
         const read = filled.map(({ index, header, role, type }) => {
-            const { value, code, question } = readCell(cells[index], type, shown, answers);
+            const { value, code, question, ways } = readCell(cells[index], type, shown, answers);
             if (code) {
                 problems.push({ row, column: header, code, params: { value: cells[index] } });
             } else if (question) {
-                questions[question] ??= { row, column: header, value: cells[index] };
+                questions[question] ??= { row, column: header, value: cells[index], ways };
             }
             return { role, header, written: cells[index], value };
         });

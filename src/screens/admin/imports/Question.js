@@ -1,6 +1,6 @@
 // One thing that a file leaves open. `cause` is the cell, the count or the leave types that raised it.
 import { addMonths, monthOf } from '@staffroom/functions/domain/days';
-import { CONVENTIONS, allowanceFor } from '@staffroom/functions/domain/imports/request';
+import { allowanceFor } from '@staffroom/functions/domain/imports/request';
 import { checkInput, optional } from '@staffroom/functions/domain/input';
 import { dayAmount } from '@staffroom/functions/domain/leave/amounts';
 import { reason } from '@staffroom/functions/domain/payslips/payslip';
@@ -60,8 +60,8 @@ const Question = ({ name, cause, value, onChange }) => {
     return (
         <ChoiceBox
             label={label}
-            hint={t('imports.questions.twoWays', cause)}
-            options={CONVENTIONS[name].map((way) => ({ value: way, label: t(`imports.questions.${way}`) }))}
+            hint={t('imports.questions.ambiguous', cause)}
+            options={cause.ways.map((way) => ({ value: way, label: t(`imports.questions.${way}`) }))}
             value={value}
             onChange={onChange}
         />
