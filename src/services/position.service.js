@@ -16,7 +16,10 @@ const { getState, setState, subscribe } = usePositionStore;
 
 let stopWatch = null;
 
-export const stopLocating = () => {
+// A screen can be left while its permission check, or a tap's search, is still under way.
+let isWanted = false;
+
+const endWatch = () => {
     stopWatch?.();
     stopWatch = null;
     setState({ isSearching: false });
@@ -27,14 +30,14 @@ const block = (obstacle) => setState({ fix: null, obstacle, isSearching: false }
 const isPermitted = async (ask) => {
     const permission = await device.location.permission({ ask });
     if (permission !== 'granted') {
-        stopLocating();
+        endWatch();
         block(permission);
     }
     return permission === 'granted';
 };
 
 const watch = () => {
-    stopLocating();
+    endWatch();
     setState({ obstacle: null, isSearching: true });
     const stop = device.location.watch(
         (fix) => setState({ fix, obstacle: null, isSearching: false }),
@@ -44,7 +47,7 @@ const watch = () => {
         if (getState().isSearching) {
             block('unavailable');
         }
-        stopLocating();
+        endWatch();
     }, WATCH_TIME);
     stopWatch = () => {
         clearTimeout(timer);
@@ -54,9 +57,15 @@ const watch = () => {
 
 /** Keeps the position store up to date for a while. Only with `ask` may the system ask for permission. */
 export const startLocating = async ({ ask }) => {
-    if (await isPermitted(ask)) {
+    isWanted = true;
+    if ((await isPermitted(ask)) && isWanted) {
         watch();
     }
+};
+
+export const stopLocating = () => {
+    isWanted = false;
+    endWatch();
 };
 
 const ageOf = (fix) => Math.abs(Date.now() - fix.takenAt);
@@ -85,6 +94,9 @@ export const takeFix = async () => {
     if (!isUsable(fix)) {
         const cameUpShort = obstacle === 'unavailable' || (fix && !isAccurate(fix));
         await search(cameUpShort ? PATIENCE.again : PATIENCE.first);
+    }
+    if (!isWanted) {
+        endWatch();
     }
     const best = getState().fix;
     if (!best || ageOf(best) > OLDEST_FIX) {
