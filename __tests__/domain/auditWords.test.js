@@ -5,7 +5,7 @@ import { exportPartInput } from '../../functions/domain/exports/request';
 import { IMPORT_KINDS } from '../../functions/domain/imports/request';
 import '../../src/i18n';
 import * as strings from '../../src/i18n/en';
-import { changesLine, kindOptions } from '../../src/utils/auditText';
+import { aboutText, changesLine, kindOptions } from '../../src/utils/auditText';
 
 /** The source of a folder's handlers, without what they send as notifications, which have kinds too. */
 const sourceOf = (folder) =>
@@ -50,4 +50,15 @@ test('an edit reads in plain words, and leaves out what is only bookkeeping', ()
     expect(changesLine({ topic: 'people', isEdit: true, changes })).toBe(
         'Job title: None → Cook; Retired: No → Yes; Status: Invited → Active; Role: Employee → HR admin',
     );
+});
+
+test('an entry does not repeat its own day, or a year that its days share', () => {
+    const yearsIn = (text) => text.match(/\d{4}/g);
+    const changes = changesOf({
+        before: { clockOut: '2026-12-31 23:00' },
+        after: { clockOut: '2027-01-01 01:00' },
+    });
+    expect(yearsIn(changesLine({ label: '2026-12-31', isEdit: true, changes }))).toEqual(['2027']);
+    expect(yearsIn(aboutText({ span: { from: '2027-01-28', to: '2027-02-01' } }))).toEqual(['2027']);
+    expect(yearsIn(aboutText({ span: { from: '2026-12-28', to: '2027-01-04' } }))).toEqual(['2026', '2027']);
 });

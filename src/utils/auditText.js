@@ -48,9 +48,9 @@ const VALUE_TEXTS = {
     text: (text) => text,
     number: (number) => formatNumber(number, { maximumFractionDigits: 6 }),
     day: (day) => formatDay(day),
-    wallClock: (moment) => {
+    wallClock: (moment, label) => {
         const [day, time] = moment.split(' ');
-        return `${formatDay(day)}, ${formatTimeOfDay(time)}`;
+        return day === label ? formatTimeOfDay(time) : `${formatDay(day)}, ${formatTimeOfDay(time)}`;
     },
     flag: (isOn) => t(isOn ? 'audit.yes' : 'audit.no'),
     status: (status) => t([`people.standing.${status}`, `audit.requestStatus.${status}`]),
@@ -63,11 +63,11 @@ const VALUE_TEXTS = {
 };
 
 /** Gives `{ name, before, after }` for each field of an edit, and `{ name, value }` for anything else. */
-export const changeTexts = ({ topic, isEdit, changes }) =>
+export const changeTexts = ({ topic, label, isEdit, changes }) =>
     changes.map(({ field, type, before, after }) => {
         const name = isDay(field) ? formatDay(field) : t(`audit.fields.${field}`, { context: topic });
         const textOf = (value) =>
-            value === null ? t([`audit.unset.${field}`, 'common.none']) : VALUE_TEXTS[type](value);
+            value === null ? t([`audit.unset.${field}`, 'common.none']) : VALUE_TEXTS[type](value, label);
         return isEdit
             ? { name, before: textOf(before), after: textOf(after) }
             : { name, value: textOf(after ?? before) };

@@ -1,5 +1,5 @@
 // Dates, times and numbers in the phone's locale.
-import { MINUTE, firstDayOf, midnightOf } from '@staffroom/functions/domain/days';
+import { MINUTE, firstDayOf, midnightOf, yearOf } from '@staffroom/functions/domain/days';
 import { t } from 'i18next';
 
 const DATE_STYLES = {
@@ -32,8 +32,11 @@ export const phoneOffsetAt = (instant) => -new Date(instant).getTimezoneOffset()
 
 export const formatDay = (day, style = 'medium') => formatUtc(midnightOf(day), style);
 
-export const formatDayRange = (from, to, style = 'short') =>
-    from === to ? formatDay(from, style) : `${formatDay(from, style)} – ${formatDay(to, style)}`;
+/** A year that both days share is written once. */
+export const formatDayRange = (from, to, style = 'short') => {
+    const fromStyle = style === 'medium' && yearOf(from) === yearOf(to) ? 'short' : style;
+    return from === to ? formatDay(from, style) : `${formatDay(from, fromStyle)} – ${formatDay(to, style)}`;
+};
 
 export const formatMonth = (month) => formatDay(firstDayOf(month), 'month');
 

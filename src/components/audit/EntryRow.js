@@ -9,17 +9,17 @@ const EntryRow = ({ entry, namesSubject, onPress }) => {
     const { t } = useTranslation();
     const isMine = entry.actorId === useAccount().employeeId;
     const actor = isMine ? t('audit.byYou') : t('audit.by', { name: entry.actorName });
+    const details = [namesSubject && entry.subjectName, aboutText(entry), entry.isEdit && changesLine(entry)];
     return (
         <ListRow
             title={kindText(entry.kind)}
-            subtitle={joinFacts(namesSubject && entry.subjectName, aboutText(entry))}
             below={
                 <>
-                    {entry.isEdit ? (
-                        <Text variant="detail" numberOfLines={2}>
-                            {changesLine(entry)}
+                    {details.filter(Boolean).map((detail, index) => (
+                        <Text key={index} variant="detail" numberOfLines={2}>
+                            {detail}
                         </Text>
-                    ) : null}
+                    ))}
                     <Text variant="caption">{joinFacts(formatTime(entry.at, entry.utcOffset), actor)}</Text>
                 </>
             }

@@ -23,7 +23,7 @@ const Sheet = ({ title, footer, tall, onClose, children }) => {
             />
             <View style={[styles.sheet, tall && styles.tall, surface]}>
                 <View style={styles.heading}>
-                    <Text role="heading" aria-level={2} variant="title" style={styles.fill}>
+                    <Text role="heading" aria-level={2} variant="title" style={styles.title}>
                         {title}
                     </Text>
                     <IconButton icon="close" tone="muted" label={t('common.close')} onPress={onClose} />
@@ -48,6 +48,7 @@ const styles = StyleSheet.create({
     sheet: { ...column, flexShrink: 1, borderTopLeftRadius: corners.xl, borderTopRightRadius: corners.xl },
     tall: { flexGrow: 20 },
     heading: { flexDirection: 'row', alignItems: 'center', padding: spacing.sm, paddingLeft: spacing.lg },
+    title: { flex: 1, paddingVertical: spacing.sm },
     content: { gap: spacing.lg, paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
     footer: { gap: spacing.sm, padding: spacing.lg, paddingTop: spacing.sm },
 });
