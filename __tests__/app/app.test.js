@@ -51,7 +51,7 @@ test('an employee signs in and clocks in, and a screen reader hears of errors', 
 test('a sheet in a sheet shares its Modal, closes first, and steps aside for another screen', async () => {
     await signIn(known.hr);
     followLink(known.stops.signedIn.find(({ route }) => route === 'HolidayCalendar').path);
-    await press('Add a holiday');
+    await press('Add holiday');
     await press(/^Date: /);
     await screen.findByRole('button', { name: 'Done' });
     expect(openModals()).toHaveLength(1);

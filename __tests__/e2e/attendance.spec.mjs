@@ -133,7 +133,7 @@ test('a shift clocked by mistake is removed by an approver who has only the empl
     const page = await phone(person);
     await page.goto(`/attendance/days/${yesterday}`);
     await button(page, 'Correct').click();
-    await button(page, 'Remove the shift').click();
+    await button(page, 'Remove shift').click();
     await button(sheet(page), 'Send for approval').click();
     await expect(button(page, 'Withdraw')).toBeVisible();
 
@@ -142,7 +142,7 @@ test('a shift clocked by mistake is removed by an approver who has only the empl
     await openTab(approver, 'Team');
     await expect(row(approver, 'Nia Brandt')).toContainText('Missing clock-out');
     await approver.goto('/approvals');
-    await row(approver, 'Remove the shift').click();
+    await row(approver, 'Remove shift').click();
     await button(approver, 'Approve').click();
     await expect(page.getByRole('heading', { name: 'Removed' })).toBeVisible();
     await expect(button(page, 'Correct')).toBeHidden();

@@ -47,7 +47,7 @@ test("one's own photo and phone number reach the directory, where HR can remove 
     await pickPhoto(page, 'Add photo', await plainPhoto('teal'));
     await expect(button(page, 'Change photo')).toBeVisible();
 
-    await row(page, 'Add a number').click();
+    await row(page, 'Add number').click();
     await field(page, 'Work phone').fill('+44 117 496 0042');
     await button(sheet(page), 'Save').click();
 

@@ -39,7 +39,7 @@ test('HR imports employees past a problem, a question and an interruption, and t
     await expect(text(page, /only partly imported/)).toBeVisible();
     await page.unrouteAll();
     await page.reload();
-    await button(page, 'Finish the import').click();
+    await button(page, 'Finish import').click();
     await expect(text(page, '2 invitations were sent.')).toBeVisible();
     expect(await mailsTo(ben)).toHaveLength(1);
     await button(page, 'See employees').click();

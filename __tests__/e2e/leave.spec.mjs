@@ -109,7 +109,7 @@ test('Acceptance 7: an approval notifies the employee and adds to used', async (
 
 test('HR adds a type, records leave and adjusts the balance', async ({ phone, team }) => {
     const page = await phone(team.hr);
-    await button(page, 'Add a leave type').click();
+    await button(page, 'Add leave type').click();
     await field(page, 'Name').fill('Annual leave');
     await field(page, 'Days a year').fill('20');
     await button(page, 'Save').click();
@@ -136,7 +136,7 @@ test('HR loads public holidays, and adds one over booked leave', async ({ phone,
     await team.hr.act('recordLeave', longWeekend({ employeeId: team.employee.id }));
     const page = await phone(team.hr);
     await page.goto('/admin/holidays');
-    await button(page, 'Add a calendar').click();
+    await button(page, 'Add calendar').click();
     await field(page, 'Name').fill('Bristol');
     await button(page, 'Save').click();
     await button(page, 'Next year').click();
@@ -149,7 +149,7 @@ test('HR loads public holidays, and adds one over booked leave', async ({ phone,
     await expect(row(page, /Easter Monday/)).toBeVisible();
     await expect(text(page, 'Good Friday')).toHaveCount(0);
 
-    await button(page, 'Add a holiday').click();
+    await button(page, 'Add holiday').click();
     await field(page, 'Name').fill('Founders’ Day');
     await pickDate(page, 'Date', `${YEAR}-12-25`);
     await button(page, 'Save').click();

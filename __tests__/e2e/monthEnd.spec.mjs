@@ -105,12 +105,12 @@ test('from an empty organization, HR imports and pays 300 people, closes the mon
     await button(page, 'Month end').click();
     await row(page, '1 day differs').click();
     await expect(text(page, 'Timesheet 9 h · Clocked 7 h 15 min')).toBeVisible();
-    await button(page, 'Open the timesheet').click();
+    await button(page, 'Open timesheet').click();
     await button(page, 'Approve').click();
     await expect(row(page, '1 day differs')).toBeVisible();
     await expect(row(page, 'Waiting for HR')).toBeHidden();
     await row(page, /^Close \w+ \d{4}$/).click();
-    await button(page, 'Close the month').click();
+    await button(page, 'Close month').click();
     await button(page, 'Export').click();
 
     const ofStaff = (rows) => rows.filter((cells) => cells['Employee number']);
@@ -141,10 +141,10 @@ test('a reopening and an edit are in the audit log, in its export and, for the e
     await button(page, 'Admin').click();
     await button(page, 'Month end').click();
     await button(page, 'Reopen').click();
-    await button(page, 'Reopen the month').click();
+    await button(page, 'Reopen month').click();
     await expect(text(page, 'This is required.')).toBeVisible();
     await field(page, 'Reason').fill('A late sick note');
-    await button(page, 'Reopen the month').click();
+    await button(page, 'Reopen month').click();
     await expect(row(page, /^Close \w+ \d{4}$/)).toBeVisible();
 
     await page.goto('/admin/audit-log');

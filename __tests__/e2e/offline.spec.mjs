@@ -45,7 +45,7 @@ test('days later and with no connection, the app starts with all it showed befor
 
     await test.step('a change says that it needs a connection, and is not replayed', async () => {
         await openTab(page, 'Profile');
-        await row(page, 'Add a number').click();
+        await row(page, 'Add number').click();
         await field(page, 'Work phone').fill('0117 496 0042');
         await button(sheet(page), 'Save').click();
         await expect(page.getByRole('alert')).toContainText('This needs a connection.');

@@ -121,10 +121,10 @@ test('HR types a payslip, publishes it, corrects it and withdraws it', async ({ 
     await button(page, 'Admin').click();
     await button(page, 'Payroll').click();
     await unlock(page);
-    await button(page, 'Add a payslip').click();
+    await button(page, 'Add payslip').click();
     await row(sheet(page), /Emil Novak/).click();
     await choose(page, 'Currency', 'AUD');
-    await button(page, 'Add a deduction').click();
+    await button(page, 'Add deduction').click();
     await fill({
         'Earning 1 amount': '4321,87',
         'Gross pay': '4321.87',

@@ -12,7 +12,6 @@ import {
     leaveRequests,
     leaveYear,
 } from '@staffroom/functions/domain/sources/leave';
-import { employee as employeeSource } from '@staffroom/functions/domain/sources/organization';
 import { t } from 'i18next';
 import { useWatch } from 'react-hook-form';
 import { act } from '../services/action.service';
@@ -20,17 +19,15 @@ import { newId } from '../utils/newId';
 import { combined } from './combined';
 import { useAction, useAnswer, useLive, useLivePages } from './data';
 import { useActionForm } from './form';
-import { useAccount, useCatalog, useIsHr, useOrganization, useToday } from './session';
+import { useAccount, useCatalog, useEmployee, useIsHr, useOrganization, useToday } from './session';
 
 export const useThisYear = () => yearOf(useToday());
 
 export const useLeaveTypes = () => useCatalog('leaveTypes', { select: typesOf });
 
-export const useLeaveTaker = (employeeId) => useLive(employeeSource, { employeeId });
-
 const useBalanceQueries = (employeeId) => ({
     leaveTypes: useCatalog('leaveTypes'),
-    employee: useLeaveTaker(employeeId),
+    employee: useEmployee(employeeId),
     ledger: useLive(leaveLedger, { employeeId }),
 });
 

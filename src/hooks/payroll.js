@@ -1,7 +1,6 @@
 // HR's payroll: a month's drafts and issued payslips, and the changes to them.
 import { decimalsOf } from '@staffroom/functions/domain/payslips/money';
 import { draftInput, withdrawalInput } from '@staffroom/functions/domain/payslips/payslip';
-import { employee } from '@staffroom/functions/domain/sources/organization';
 import {
     payroll,
     payrollEntries,
@@ -16,6 +15,7 @@ import { combined } from './combined';
 import { useAction, useLive, useLivePages } from './data';
 import { useActionForm } from './form';
 import { FORGET_AT_ONCE } from './payslips';
+import { useEmployee } from './session';
 
 export const usePayroll = (period) => useLive(payroll, { period }, FORGET_AT_ONCE);
 
@@ -27,7 +27,7 @@ export const usePayrollEntries = (period, list) =>
 /** One person's month, as `{ person, draft, issued }`. */
 export const usePayrollEntry = ({ period, employeeId }) =>
     combined({
-        person: useLive(employee, { employeeId }),
+        person: useEmployee(employeeId),
         draft: useLive(payrollEntry, { period, employeeId, list: 'drafts' }, FORGET_AT_ONCE),
         issued: useLive(payrollEntry, { period, employeeId, list: 'issued' }),
     });

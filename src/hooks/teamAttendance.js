@@ -2,8 +2,7 @@
 import { matchesSearch, searchKeyOf } from '@staffroom/functions/domain/people/employeeSearch';
 import { peopleMissingClockOuts, teamClocks } from '@staffroom/functions/domain/sources/attendance';
 import { currentReports } from '@staffroom/functions/domain/sources/people';
-import { useEffect } from 'react';
-import { mirrored, useAnswer, useLive, useLivePages } from './data';
+import { mirrored, useAnswer, useLive, useLivePages, useMorePages } from './data';
 import { useAccount, useIsHr, useToday } from './session';
 
 /** Anyone can be named as someone's manager, whatever their role. */
@@ -32,11 +31,7 @@ export const useTeamClocks = (search) => {
 
     const query = searchKey ? narrowed : team;
     const matches = search ? query.data?.filter((person) => matchesSearch(person, search)) : query.data;
-    useEffect(() => {
-        if (matches?.length === 0 && query.hasNextPage) {
-            query.fetchNextPage();
-        }
-    });
+    useMorePages(query, matches?.length === 0);
     return { query, matches, whole };
 };
 

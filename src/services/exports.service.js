@@ -4,7 +4,7 @@ import { refuse } from '@staffroom/functions/domain/refusal';
 import { t } from 'i18next';
 import { device } from '../context/handedIn';
 import { auditTableOf } from '../utils/auditText';
-import { formatNumber } from '../utils/format';
+import { writesDecimalComma } from '../utils/format';
 import { newId } from '../utils/newId';
 import { act } from './action.service';
 import { PATIENT } from './batches.service';
@@ -30,7 +30,7 @@ export const saveExport = async (request, onProgress) => {
     const file = {
         name: `${t(`monthEnd.exports.${request.kind}.file`, request)}.csv`,
         mimeType: 'text/csv',
-        text: csvOf(rows, { hasDecimalComma: formatNumber(0.5).includes(',') }),
+        text: csvOf(rows, { hasDecimalComma: writesDecimalComma() }),
     };
     const isSaved = await device.files.save(file).catch(() => refuse('monthEnd.notSaved'));
     return isSaved ? file.name : null;

@@ -2,12 +2,7 @@
 import { isRemoval } from '@staffroom/functions/domain/attendance/corrections';
 import { wallClockOf } from '@staffroom/functions/domain/attendance/shifts';
 import { t } from 'i18next';
-import { formatDay, formatNumber, formatTime } from './format';
-
-export const NO_VALUE = '–';
-
-/** Keeps a time or a duration on one line. */
-export const unbroken = (text) => text.replaceAll(' ', '\u00a0');
+import { formatDay, formatNumber, formatTime, unbroken } from './format';
 
 /** A stamp that is not on the given `day` gets its weekday too. */
 export const stampTime = (stamp, day) => {

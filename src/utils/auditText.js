@@ -1,5 +1,5 @@
 // Audit entries in words. The kind `leave.approved` is the string `leave.audit.approved`.
-import { wallClockOf } from '@staffroom/functions/domain/attendance/shifts';
+import { wallClockText } from '@staffroom/functions/domain/attendance/shifts';
 import { firstDayOf, isDay } from '@staffroom/functions/domain/days';
 import { t } from 'i18next';
 import {
@@ -53,7 +53,7 @@ const VALUE_TEXTS = {
         return day === label ? formatTimeOfDay(time) : `${formatDay(day)}, ${formatTimeOfDay(time)}`;
     },
     flag: (isOn) => t(isOn ? 'audit.yes' : 'audit.no'),
-    status: (status) => t([`people.standing.${status}`, `audit.requestStatus.${status}`]),
+    status: (status) => t([`people.standing.${status}`, `approvals.status.${status}`]),
     role: (role) => t(`people.roles.${role}`),
     timezone: (name) => name.replaceAll('_', ' '),
     workWeek: (weekdays) => weekdays.map((weekday) => formatWeekday(weekday)).join(', '),
@@ -82,7 +82,7 @@ export const changesLine = (entry) =>
 export const auditTableOf = (entries) => [
     ['at', 'kind', 'actor', 'subject', 'label', 'changes', 'reason'].map((part) => t(`audit.parts.${part}`)),
     ...entries.map((entry) => [
-        Object.values(wallClockOf(entry)).join(' '),
+        wallClockText(entry),
         kindText(entry.kind),
         entry.actorName,
         entry.subjectName,

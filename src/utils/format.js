@@ -58,6 +58,12 @@ export const formatMoment = (instant, utcOffset) =>
 export const formatNumber = (number, options = { maximumFractionDigits: 2 }) =>
     formatterFor(Intl.NumberFormat, options).format(number);
 
+export const writesDecimalComma = () => formatNumber(0.5).includes(',');
+
+/** A change, behind its plus or minus. `format` is given its size. */
+export const formatSigned = (change, format = formatNumber) =>
+    ['−', '', '+'][Math.sign(change) + 1] + format(Math.abs(change));
+
 export const formatPercent = (fraction) => formatNumber(fraction, { style: 'percent' });
 
 export const formatDuration = (milliseconds) => {
@@ -68,6 +74,12 @@ export const formatDuration = (milliseconds) => {
     }
     return t(parts.hours === 0 ? 'common.duration.minutes' : 'common.duration.both', parts);
 };
+
+/** Stands where a figure would be. */
+export const NO_VALUE = '–';
+
+/** Keeps a time or a duration on one line. */
+export const unbroken = (text) => text.replaceAll(' ', '\u00a0');
 
 /** Joins the facts of a subtitle, leaving out those that are missing. */
 export const joinFacts = (...facts) => facts.filter(Boolean).join(' · ');

@@ -3,8 +3,7 @@ import { t } from 'i18next';
 import { Linking } from 'react-native';
 import { showToast } from './toast';
 
-export const openLink = (url) =>
-    Linking.openURL(url).catch(() => showToast(t('directory.person.noApp'), 'danger'));
+export const openLink = (url) => Linking.openURL(url).catch(() => showToast(t('common.noApp'), 'danger'));
 
 // The "(0)" of "+44 (0)117…" is not dialled, and a comma pauses before an extension.
 const dialled = (phone) =>

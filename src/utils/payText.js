@@ -2,7 +2,7 @@
 import { decimalsOf } from '@staffroom/functions/domain/payslips/money';
 import { isLive } from '@staffroom/functions/domain/payslips/payslip';
 import { t } from 'i18next';
-import { formatNumber } from './format';
+import { formatNumber, formatSigned } from './format';
 
 export const formatMoney = (amount, currency) => {
     const decimals = decimalsOf(currency);
@@ -16,7 +16,7 @@ export const formatMoney = (amount, currency) => {
 };
 
 export const formatMoneyChange = (amount, currency) =>
-    (amount > 0 ? '+' : '') + formatMoney(amount, currency);
+    formatSigned(amount, (size) => formatMoney(size, currency));
 
 /** The props of a `StatusLabel`. */
 export const payslipStatus = (payslip) => {

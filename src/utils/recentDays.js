@@ -9,7 +9,7 @@ export const phoneDayAt = (instant) => dayAt(instant, phoneOffsetAt(instant));
 export const recentDayName = (day, today, style = 'full') => {
     const age = daysApart(day, today);
     if (age <= 1) {
-        return t(age === 1 ? 'notifications.yesterday' : 'notifications.today');
+        return t(age === 1 ? 'common.yesterday' : 'common.today');
     }
     return formatDay(day, yearOf(day) === yearOf(today) ? style : 'medium');
 };

@@ -4,7 +4,7 @@
 //   proposals   gives ways to match a table's columns, likeliest first
 //   typeOf      gives `number`, `day` or `month` for a role that is not text
 //   slotOf      names what a `{ role, header, index }` column fills; no two columns may fill the same
-//   needs       lists of roles, one of each of which must be matched
+//   needs       lists of roles; from each list, at least one must have a column
 //   asks        the fields that HR is asked for when no column holds them
 //   build       turns a row's `{ role, header, written, value }` cells into `{ value, problems, listed }`,
 //               where `listed` holds the cells behind the value's one list, so that a problem finds its column

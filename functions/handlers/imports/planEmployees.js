@@ -7,7 +7,7 @@ import { db } from '../../lib/admin.js';
 import { awaitsMail } from '../../lib/invitations.js';
 import { ledgerRef } from '../../lib/leaveLedger.js';
 import { readEach } from '../../lib/store.js';
-import { dayIn } from '../../lib/zone.js';
+import { todayOf } from '../../lib/zone.js';
 import { withFields } from './applyEmployees.js';
 import { batchesOf, readEveryEmployee, readInChunks } from './bulk.js';
 
@@ -50,7 +50,7 @@ const accentedNamesIn = (file, changes) =>
               .slice(0, NAMES_TO_CHECK);
 
 export const planEmployeeImport = async (context, rows, { isWholeFile }) => {
-    const { org, me, organization, input, docs, now } = context;
+    const { org, me, input, docs } = context;
     const employees = await readEveryEmployee(org, [
         ...IMPORTED_FIELDS,
         'leftOn',
@@ -63,7 +63,7 @@ export const planEmployeeImport = async (context, rows, { isWholeFile }) => {
         ...docs,
         employees,
         ledgers: await readLedgers(org, employees, rows),
-        year: yearOf(dayIn(organization.timezone, now)),
+        year: yearOf(todayOf(context)),
         allowances: input.answers.allowances,
         callerId: me.id,
         newId: randomUUID,

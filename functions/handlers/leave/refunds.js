@@ -4,18 +4,17 @@ import { holidayRefundOf, leaverRefundOf } from '../../domain/leave/refunds.js';
 import { leaveChargedOn, leaveEndingAfter } from '../../domain/sources/leave.js';
 import { db } from '../../lib/admin.js';
 import { amendApproval, withdrawApproval } from '../../lib/approvals/index.js';
-import { chunksOf } from '../../lib/chunks.js';
+import { MOST_VALUES_IN_A_FILTER, chunksOf } from '../../lib/chunks.js';
 import { readEach, readList, readNamed } from '../../lib/store.js';
 import { bookRefs, inboxSummaryOf, requestRefs, writeRequest } from './books.js';
 import { daysInWords } from './words.js';
 
-const DATES_PER_QUERY = 30;
 const PEOPLE_AT_ONCE = 50;
 
 /** Gives `{ employee, refunds }` for each person who gets days back; a refund is `{ request, dates, days }`. */
 export const findAffected = async ({ org, organization }, change) => {
     const pages = await Promise.all(
-        chunksOf(change.dates, DATES_PER_QUERY).map((dates) =>
+        chunksOf(change.dates, MOST_VALUES_IN_A_FILTER).map((dates) =>
             readList(db, leaveChargedOn({ orgId: org.id, dates })),
         ),
     );

@@ -2,8 +2,8 @@
 import { coordinatesText } from '@staffroom/functions/domain/attendance/coordinates';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { accuracyText, stampTime, unbroken } from '../../utils/attendanceText';
-import { joinFacts } from '../../utils/format';
+import { accuracyText, stampTime } from '../../utils/attendanceText';
+import { joinFacts, unbroken } from '../../utils/format';
 import { ListRow, Text } from '../kit';
 import FlagLabels from './FlagLabels';
 

@@ -23,7 +23,7 @@ const PositionFailure = ({ failure, onRetry, onPermitted }) => {
             tone="danger"
             icon="map-marker-off-outline"
             message={refusalText(failure)}
-            action={{ label: t('attendance.openSettings'), onPress: device.openSettings }}
+            action={{ label: t('common.openSettings'), onPress: device.openSettings }}
         />
     ) : (
         <FailureNote failure={failure} onRetry={onRetry} />

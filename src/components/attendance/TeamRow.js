@@ -1,8 +1,8 @@
 // How one person stands today.
 import { presenceOf } from '@staffroom/functions/domain/attendance/clock';
 import { flagsOf } from '@staffroom/functions/domain/attendance/shifts';
-import { spanText, unbroken } from '../../utils/attendanceText';
-import { formatDuration, joinFacts } from '../../utils/format';
+import { spanText } from '../../utils/attendanceText';
+import { formatDuration, joinFacts, unbroken } from '../../utils/format';
 import { ListRow } from '../kit';
 import PersonPortrait from '../people/PersonPortrait';
 import FlagLabels from './FlagLabels';

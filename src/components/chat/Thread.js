@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useThread } from '../../hooks/chatThread';
 import { useDirectory } from '../../hooks/directory';
-import { usePhoneDay } from '../../hooks/phoneDay';
+import { usePhoneDay } from '../../hooks/time';
 import { ConfirmSheet, Placeholder, QueryState, Spinner } from '../kit';
 import FailedActions from './FailedActions';
 import MessageList from './MessageList';

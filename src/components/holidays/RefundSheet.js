@@ -1,7 +1,7 @@
 // Shows whose booked leave new holidays fall on, and asks before the days go back.
 import { useTranslation } from 'react-i18next';
+import { formatDateList, formatDayCount } from '../../utils/leaveText';
 import { ConfirmSheet, ListRow, Panel } from '../kit';
-import { formatDateList, formatDayCount } from '../leave/format';
 import PersonPortrait from '../people/PersonPortrait';
 
 const RefundSheet = ({ question: { affected, confirm, dismiss } }) => {

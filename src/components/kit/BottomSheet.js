@@ -35,12 +35,11 @@ const Sheet = ({ title, footer, tall, onClose, children }) => {
     );
 };
 
-const BottomSheet = ({ visible = true, ...sheet }) =>
-    visible ? (
-        <Overlay label={sheet.title} onClose={sheet.onClose}>
-            <Sheet {...sheet} />
-        </Overlay>
-    ) : null;
+const BottomSheet = (sheet) => (
+    <Overlay label={sheet.title} onClose={sheet.onClose}>
+        <Sheet {...sheet} />
+    </Overlay>
+);
 
 const styles = StyleSheet.create({
     fill: { flex: 1 },

@@ -3,8 +3,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAdjustmentForm } from '../../hooks/leave';
 import { joinFacts } from '../../utils/format';
+import { formatDaysLeft } from '../../utils/leaveText';
 import { FormSheet, FormText, SegmentBar, Text } from '../kit';
-import { formatDaysLeft } from './format';
 
 const AdjustSheet = ({ balance, onClose }) => {
     const { t } = useTranslation();

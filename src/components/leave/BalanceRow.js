@@ -1,8 +1,8 @@
 // One type's balance, in a row.
 import { useTranslation } from 'react-i18next';
 import { joinFacts } from '../../utils/format';
+import { formatDaysLeft } from '../../utils/leaveText';
 import { ListRow } from '../kit';
-import { formatDaysLeft } from './format';
 
 const BalanceRow = ({ balance, onPress }) => {
     const { t } = useTranslation();

@@ -2,13 +2,11 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useMayAdjust, useThisYear } from '../../hooks/leave';
-import { formatInstant, formatNumber, joinFacts } from '../../utils/format';
+import { formatInstant, formatSigned, joinFacts } from '../../utils/format';
+import { formatDayCount } from '../../utils/leaveText';
 import { BottomSheet, Button, ListRow, Panel, Text } from '../kit';
 import AdjustSheet from './AdjustSheet';
 import BalanceFigures from './BalanceFigures';
-import { formatDayCount } from './format';
-
-const signed = (days) => `${['−', '', '+'][Math.sign(days) + 1]}${formatNumber(Math.abs(days))}`;
 
 const LineRow = ({ line, year }) => {
     const { t } = useTranslation();
@@ -27,7 +25,7 @@ const LineRow = ({ line, year }) => {
         <ListRow
             title={t(`leave.balance.lines.${line.kind}`, { year, lastYear: year - 1 })}
             subtitle={reasons[line.kind]?.()}
-            value={signed(line.days)}
+            value={formatSigned(line.days)}
             lines={0}
         />
     );

@@ -5,10 +5,10 @@ import { useTranslation } from 'react-i18next';
 import { useLeaveRequests } from '../../hooks/leave';
 import { useCatalog } from '../../hooks/session';
 import { joinFacts } from '../../utils/format';
+import { formatDayCount, formatLeaveDates } from '../../utils/leaveText';
 import ApprovalStatus from '../approvals/ApprovalStatus';
 import { ListPage, ListRow } from '../kit';
 import BalancePanel from './BalancePanel';
-import { formatLeaveDates, formatDayCount } from './format';
 
 const LeavePage = ({ employeeId, emptyHint, children, ...page }) => {
     const { t } = useTranslation();

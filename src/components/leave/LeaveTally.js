@@ -2,8 +2,8 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../theme';
+import { formatDayCount } from '../../utils/leaveText';
 import { Text } from '../kit';
-import { formatDayCount } from './format';
 
 const LeaveTally = ({ days, balances = [] }) => {
     const { t } = useTranslation();

@@ -1,8 +1,8 @@
 // What a request asks for.
 import { useTranslation } from 'react-i18next';
 import { formatDay, joinFacts } from '../../utils/format';
+import { formatDayCount } from '../../utils/leaveText';
 import { ListRow, Panel } from '../kit';
-import { formatDayCount } from './format';
 
 const dateText = (date) => `${formatDay(date, 'weekday')} ${formatDay(date)}`;
 

@@ -1,8 +1,8 @@
 // What has happened to a request, oldest first.
 import { useTranslation } from 'react-i18next';
 import { formatMoment, joinFacts } from '../../utils/format';
+import { formatDateList } from '../../utils/leaveText';
 import { ListRow, Panel, Text } from '../kit';
-import { formatDateList } from './format';
 
 const ICONS = {
     submitted: 'send-outline',

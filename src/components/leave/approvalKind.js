@@ -1,11 +1,11 @@
 // Leave in the approvals inbox: its row, and what the approver sees before deciding.
 import { t } from 'i18next';
 import { joinFacts } from '../../utils/format';
+import { formatCut, formatDayCount, formatLeaveDates } from '../../utils/leaveText';
 import { Panel, Placeholder } from '../kit';
 import AwayRow from './AwayRow';
 import BalanceFigures from './BalanceFigures';
 import RequestFacts from './RequestFacts';
-import { formatCut, formatDayCount, formatLeaveDates } from './format';
 
 const summarize = ({ summary, firstDay, lastDay }) =>
     [

@@ -25,7 +25,7 @@ const Scan = ({ email }) => {
             </>
         );
     }
-    const settings = { label: t('security.onPhone.settings'), onPress: device.openSettings };
+    const settings = { label: t('common.openSettings'), onPress: device.openSettings };
     return (
         <>
             <Text tone="muted">{t('security.onPhone.how')}</Text>

@@ -4,8 +4,7 @@ import { hoursAndMinutes, sumOf } from '@staffroom/functions/domain/timesheets/h
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { NO_VALUE } from '../../utils/attendanceText';
-import { formatDay, formatDuration } from '../../utils/format';
+import { NO_VALUE, formatDay, formatDuration } from '../../utils/format';
 import { Text } from '../kit';
 import GridBand from './GridBand';
 import { MOST_COLUMN_SCALE } from './HoursCell';

@@ -3,12 +3,12 @@ import { LONGEST_HOURS_TEXT } from '@staffroom/functions/domain/timesheets/grid'
 import { memo } from 'react';
 import { Platform, StyleSheet, TextInput, View } from 'react-native';
 import { corners, sizes, usePalette } from '../../theme';
-import { formatNumber } from '../../utils/format';
+import { writesDecimalComma } from '../../utils/format';
 
 // No decimal pad has a colon. iOS has another keypad that does; on Android the row offers one.
 const KEYBOARD = Platform.select({ ios: 'numbers-and-punctuation', default: 'decimal-pad' });
 
-const WRITES_COMMA = formatNumber(0.5).includes(',');
+const WRITES_COMMA = writesDecimalComma();
 
 // A column is too narrow for the text to grow further.
 export const MOST_COLUMN_SCALE = 1.1;

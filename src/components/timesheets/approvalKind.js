@@ -5,8 +5,7 @@ import { hoursAndMinutes, sumOf } from '@staffroom/functions/domain/timesheets/h
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../theme';
-import { unbroken } from '../../utils/attendanceText';
-import { formatDuration, joinFacts } from '../../utils/format';
+import { formatDuration, formatSigned, joinFacts, unbroken } from '../../utils/format';
 import { weekText } from '../../utils/timesheetText';
 import { FigureStrip, Hairline, Panel } from '../kit';
 import DayHeader from './DayHeader';
@@ -17,7 +16,7 @@ import HoursRow from './HoursRow';
 // In whole minutes, so that it agrees with the two figures beside it.
 const differenceOf = (entered, clocked) => {
     const minutes = Math.floor(entered / MINUTE) - Math.floor(clocked / MINUTE);
-    return ['−', '', '+'][Math.sign(minutes) + 1] + hoursAndMinutes(Math.abs(minutes) * MINUTE);
+    return formatSigned(minutes * MINUTE, hoursAndMinutes);
 };
 
 const Details = ({ approval: { firstDay, summary }, details: { days } }) => {

@@ -2,7 +2,7 @@
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
 import { usePalette } from '../../theme';
-import { formatPercent } from '../../utils/format';
+import { NO_VALUE, formatPercent } from '../../utils/format';
 import { Text } from '../kit';
 
 const SIZE = 68;
@@ -28,7 +28,7 @@ const Ring = ({ fraction }) => {
                 </Svg>
             </View>
             <Text variant="strong" tabular allowFontScaling={false} style={styles.percent}>
-                {fraction === null ? '–' : formatPercent(fraction)}
+                {fraction === null ? NO_VALUE : formatPercent(fraction)}
             </Text>
         </View>
     );

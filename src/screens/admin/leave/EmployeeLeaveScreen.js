@@ -2,13 +2,12 @@
 import { useTranslation } from 'react-i18next';
 import { Button, MissingPage } from '../../../components/kit';
 import LeavePage from '../../../components/leave/LeavePage';
-import { useLeaveTaker } from '../../../hooks/leave';
-import { useAccount } from '../../../hooks/session';
+import { useAccount, useEmployee } from '../../../hooks/session';
 
 const EmployeeLeaveScreen = ({ navigation, route }) => {
     const { t } = useTranslation();
     const employeeId = route.params.id;
-    const employee = useLeaveTaker(employeeId);
+    const employee = useEmployee(employeeId);
     const isOwn = useAccount().employeeId === employeeId;
     if (!employee.data) {
         return <MissingPage title={t('leave.title')} query={employee} />;

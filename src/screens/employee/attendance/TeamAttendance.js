@@ -4,7 +4,7 @@ import { presenceOf } from '@staffroom/functions/domain/attendance/clock';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import TeamRow from '../../../components/attendance/TeamRow';
-import { FigureStrip, ListPage, ListRow, Panel, SearchBox } from '../../../components/kit';
+import { FigureStrip, ListPage, ListRow, Panel, SearchBox, noMatches } from '../../../components/kit';
 import { usePresent } from '../../../hooks/attendance';
 import { useIsHr } from '../../../hooks/session';
 import { useTeamClocks, useTeamOnLeave } from '../../../hooks/teamAttendance';
@@ -74,7 +74,7 @@ const TeamAttendance = ({ toolbar, ...page }) => {
             )}
             empty={
                 search
-                    ? { icon: 'magnify', title: t('common.noMatches'), message: t('common.noMatchesHint') }
+                    ? noMatches(t)
                     : {
                           icon: 'account-group-outline',
                           title: t('attendance.team.empty'),

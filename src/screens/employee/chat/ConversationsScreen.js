@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import ConversationRow from '../../../components/chat/ConversationRow';
 import { IconButton, ListPage, SearchBox, noMatches } from '../../../components/kit';
 import { useConversations } from '../../../hooks/chat';
-import { usePhoneDay } from '../../../hooks/phoneDay';
+import { usePhoneDay } from '../../../hooks/time';
 
 const ConversationsScreen = ({ navigation }) => {
     const { t } = useTranslation();

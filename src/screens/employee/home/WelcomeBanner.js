@@ -7,8 +7,7 @@ import Landscape from '../../../components/banner/Landscape';
 import Tag from '../../../components/banner/Tag';
 import { Text } from '../../../components/kit';
 import { useBanners } from '../../../hooks/banners';
-import { usePhoneDay } from '../../../hooks/phoneDay';
-import { useClock } from '../../../hooks/time';
+import { useClock, usePhoneDay } from '../../../hooks/time';
 import { corners, spacing, usePalette } from '../../../theme';
 import { formatDay } from '../../../utils/format';
 

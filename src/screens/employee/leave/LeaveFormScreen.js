@@ -17,13 +17,13 @@ import {
     Placeholder,
     SwitchBox,
 } from '../../../components/kit';
-import { formatDaysLeft } from '../../../components/leave/format';
 import LeaveTally from '../../../components/leave/LeaveTally';
 import SkippedDays from '../../../components/leave/SkippedDays';
 import { useNoTypesPlaceholder } from '../../../components/leave/useNoTypesPlaceholder';
 import { useLeaveForm, useLeaveRecords } from '../../../hooks/leave';
 import { useAccount, useToday } from '../../../hooks/session';
 import { refusalText } from '../../../i18n/refusalText';
+import { formatDaysLeft } from '../../../utils/leaveText';
 
 const LeaveForm = ({ records, types, title, onDone }) => {
     const { t } = useTranslation();

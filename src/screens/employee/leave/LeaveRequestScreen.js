@@ -9,8 +9,8 @@ import { MissingPage, Page, QueryState, Text } from '../../../components/kit';
 import CancelLeaveButton from '../../../components/leave/CancelLeaveButton';
 import RequestFacts from '../../../components/leave/RequestFacts';
 import RequestHistory from '../../../components/leave/RequestHistory';
-import { useLeaveRequest, useLeaveTaker } from '../../../hooks/leave';
-import { useAccount, useCatalog, useIsHr, useToday } from '../../../hooks/session';
+import { useLeaveRequest } from '../../../hooks/leave';
+import { useAccount, useCatalog, useEmployee, useIsHr, useToday } from '../../../hooks/session';
 
 const useFooter = (request, isOwn) => {
     const { t } = useTranslation();
@@ -34,7 +34,7 @@ const LeaveRequestScreen = ({ route }) => {
     const myId = useAccount().employeeId;
     const { id, employeeId = myId } = route.params;
     const isOwn = employeeId === myId;
-    const employee = useLeaveTaker(employeeId);
+    const employee = useEmployee(employeeId);
     const queries = [useLeaveRequest(employeeId, id), useCatalog('leaveTypes')];
     const footer = useFooter(queries[0].data, isOwn);
     if (queries[0].data === null) {

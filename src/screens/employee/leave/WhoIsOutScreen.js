@@ -6,11 +6,11 @@ import { useTranslation } from 'react-i18next';
 import { ChipBar, MonthStepper, Page, Panel, Placeholder, QueryState } from '../../../components/kit';
 import AwayCalendar from '../../../components/leave/AwayCalendar';
 import AwayRow from '../../../components/leave/AwayRow';
-import { formatCut } from '../../../components/leave/format';
 import { useWhoIsOut } from '../../../hooks/leave';
 import { useAccount, useCatalogItems, useToday } from '../../../hooks/session';
 import { useWorkCalendar } from '../../../hooks/workCalendar';
 import { formatDay, joinFacts } from '../../../utils/format';
+import { formatCut } from '../../../utils/leaveText';
 
 const AwayMonth = ({ month, team: { away, cutAt }, workdays }) => {
     const { t } = useTranslation();

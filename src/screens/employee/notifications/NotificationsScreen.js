@@ -10,7 +10,7 @@ import {
     useNotifications,
     useOpenNotification,
 } from '../../../hooks/notifications';
-import { usePhoneDay } from '../../../hooks/phoneDay';
+import { usePhoneDay } from '../../../hooks/time';
 import { phoneDayAt, recentDayName } from '../../../utils/recentDays';
 import { underHeadings } from '../../../utils/underHeadings';
 
@@ -57,7 +57,7 @@ const NotificationsScreen = () => {
                     <Callout
                         icon="bell-off-outline"
                         message={t('notifications.blocked')}
-                        action={{ label: t('notifications.openSettings'), onPress: alerts.openSettings }}
+                        action={{ label: t('common.openSettings'), onPress: alerts.openSettings }}
                     />
                 ) : null
             }
