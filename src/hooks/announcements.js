@@ -1,10 +1,10 @@
 // Announcements: the feed, what is unread in it, and HR's changes.
+import { announcement, announcements, updatesMarker } from '@staffroom/functions/domain/sources/updates';
 import {
     announcementInput,
     audiencesWith,
     isUnread,
 } from '@staffroom/functions/domain/updates/announcements';
-import { announcement, announcements, updatesMarker } from '@staffroom/functions/domain/sources/updates';
 import { t } from 'i18next';
 import { useEffect } from 'react';
 import { useIsOnline } from '../context/connection';

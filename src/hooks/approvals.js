@@ -1,6 +1,6 @@
 // The approvals inbox, its decisions and stand-ins.
-import { decisionInput, reassignmentInput, standInInput } from '@staffroom/functions/domain/approvals/input';
 import { countWaiting, isApprover } from '@staffroom/functions/domain/approvals/approvers';
+import { decisionInput, reassignmentInput, standInInput } from '@staffroom/functions/domain/approvals/input';
 import { MINUTE } from '@staffroom/functions/domain/days';
 import { watchedQueues } from '@staffroom/functions/domain/sources/approvals';
 import { t } from 'i18next';

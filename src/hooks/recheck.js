@@ -1,6 +1,6 @@
 // The check that private figures wait behind: the device lock, or an authenticator code.
-import { codeInput } from '@staffroom/functions/domain/security/input';
 import { PROOF_LIFETIME } from '@staffroom/functions/domain/security/factors';
+import { codeInput } from '@staffroom/functions/domain/security/input';
 import { useSecurityStore } from '../context/securityStore';
 import { recheckByCode, recheckByLock } from '../services/security.service';
 import { useAction } from './data';

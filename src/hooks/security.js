@@ -1,6 +1,6 @@
 // The Security screen's data, and the changes that need fresh proof of identity.
-import { codeInput, proofInput } from '@staffroom/functions/domain/security/input';
 import { noInput } from '@staffroom/functions/domain/input';
+import { codeInput, proofInput } from '@staffroom/functions/domain/security/input';
 import { t } from 'i18next';
 import { useEffect, useState } from 'react';
 import { device } from '../context/handedIn';

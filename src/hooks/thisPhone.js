@@ -1,6 +1,6 @@
 // This phone as an authenticator. None of it needs a connection.
-import { keyInput } from '@staffroom/functions/domain/security/input';
 import { refuse } from '@staffroom/functions/domain/refusal';
+import { keyInput } from '@staffroom/functions/domain/security/input';
 import { readEnrolmentLink } from '@staffroom/functions/domain/security/totp';
 import { focusManager, useQuery } from '@tanstack/react-query';
 import { t } from 'i18next';

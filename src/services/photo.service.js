@@ -1,8 +1,8 @@
 // Photos, each read from the server once and then kept on the phone until its URL changes.
 import { photoIdOf } from '@staffroom/functions/domain/photos';
 import { photo } from '@staffroom/functions/domain/sources/updates';
-import { act } from './action.service';
 import { readStored, writeStored } from './accountStorage.service';
+import { act } from './action.service';
 import { readSource } from './store.service';
 
 // Megabytes take a while over a weak signal.

@@ -1,7 +1,7 @@
 // The departments and leave types that a file names, with those that must be added for it.
 import { itemsOf } from '../catalog.js';
-import { MOST_DEPARTMENTS } from '../people/departments.js';
 import { MOST_LEAVE_TYPES, revisedType } from '../leave/types.js';
+import { MOST_DEPARTMENTS } from '../people/departments.js';
 import { refuse } from '../refusal.js';
 import { foldText } from '../search.js';
 import { tidy } from './cells.js';

@@ -1,10 +1,10 @@
 // A file of employees: one row for each person, and a column for each leave type's entitlement this year.
 import * as v from 'valibot';
 import { itemsOf } from '../catalog.js';
-import { departmentName } from '../people/departments.js';
-import { employeeFields } from '../people/employee.js';
 import { checkInput, optional, text } from '../input.js';
 import { dayAmount } from '../leave/amounts.js';
+import { departmentName } from '../people/departments.js';
+import { employeeFields } from '../people/employee.js';
 import { fieldsOf, keyOf, vocabulary } from './headers.js';
 import { IDENTITY_HEADERS } from './identity.js';
 import { filledCellsOf, holdsNumbers } from './table.js';

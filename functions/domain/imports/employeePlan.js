@@ -1,7 +1,7 @@
 // What a file's rows would change among the employees. An empty cell leaves its field as it is.
-import { hasAccepted } from '../people/employee.js';
 import { mayAdjust } from '../leave/adjustment.js';
 import { balanceOf } from '../leave/balance.js';
+import { hasAccepted } from '../people/employee.js';
 import { departmentsFor, leaveTypesFor } from './additions.js';
 import { tidy } from './cells.js';
 import { finderBy, repeatsAmong } from './identity.js';

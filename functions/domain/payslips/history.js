@@ -1,8 +1,8 @@
 // A payslip beside the earlier ones. Amounts in different currencies are never added or compared.
 import { addMonths, yearOf } from '../days.js';
+import { foldText } from '../search.js';
 import { minus, sumOf } from './money.js';
 import { isLive, totalOf } from './payslip.js';
-import { foldText } from '../search.js';
 
 const comparableTo = (payslip, payslips) =>
     payslips.filter((other) => isLive(other) && other.currency === payslip.currency);

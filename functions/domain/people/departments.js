@@ -1,10 +1,10 @@
 // Departments and their nesting. `catalog` is the departments catalog, which may not exist yet.
 import * as v from 'valibot';
 import { itemOf, itemsOf } from '../catalog.js';
-import { ancestorsOf, isOwnAncestor } from './hierarchy.js';
 import { id, optional, text } from '../input.js';
 import { found, refuse } from '../refusal.js';
 import { foldText } from '../search.js';
+import { ancestorsOf, isOwnAncestor } from './hierarchy.js';
 
 export const MOST_DEPARTMENTS = 1000;
 

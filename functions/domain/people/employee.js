@@ -2,8 +2,8 @@
 import * as v from 'valibot';
 import { DAY } from '../days.js';
 import { day, email, flag, id, optional, text } from '../input.js';
-import { workWeek } from './organization.js';
 import { HR_ADMIN, STAFF } from '../roles.js';
+import { workWeek } from './organization.js';
 
 export const PAYSLIP_ACCESS_DAYS = 90;
 

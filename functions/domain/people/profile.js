@@ -1,7 +1,7 @@
 // What people may change about themselves.
 import * as v from 'valibot';
-import { employeeFields } from './employee.js';
 import { image } from '../photos.js';
+import { employeeFields } from './employee.js';
 
 export const ownPhoneInput = v.object({ phone: employeeFields.phone });
 

@@ -1,8 +1,8 @@
 // A sign-in challenge: an attempt that has passed the password and waits for the second factor.
 import * as v from 'valibot';
 import { MINUTE } from '../days.js';
-import { authenticatorCode, phoneCredential, recoveryCode } from './input.js';
 import { flag, id, optional, text } from '../input.js';
+import { authenticatorCode, phoneCredential, recoveryCode } from './input.js';
 
 export const CHALLENGE_LIFETIME = 2 * MINUTE;
 

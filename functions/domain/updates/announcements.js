@@ -1,9 +1,9 @@
 // Announcements, and whom they reach.
 import * as v from 'valibot';
 import { itemOf } from '../catalog.js';
+import { id, list, optional, text } from '../input.js';
 import { withDescendants } from '../people/departments.js';
 import { ancestorsOf } from '../people/hierarchy.js';
-import { id, list, optional, text } from '../input.js';
 
 const EVERYONE = 'everyone';
 

@@ -1,6 +1,6 @@
 // Approving and rejecting, one request or several.
-import { decisionInput, severalInput } from '../../domain/approvals/input.js';
 import { mayDecide } from '../../domain/approvals/approvers.js';
+import { decisionInput, severalInput } from '../../domain/approvals/input.js';
 import { HOUR } from '../../domain/days.js';
 import { Refusal, forbid, found, refuse } from '../../domain/refusal.js';
 import { STAFF } from '../../domain/roles.js';

@@ -1,7 +1,7 @@
 // Reading approvals. It goes through the server because a stand-in or an assignee may see a request, but
 // not the rest of the requester's records.
-import { approversInput, inboxInput } from '../../domain/approvals/input.js';
 import { HR_DESK, mayDecide, ownerIdsOf, serves } from '../../domain/approvals/approvers.js';
+import { approversInput, inboxInput } from '../../domain/approvals/input.js';
 import { idInput } from '../../domain/input.js';
 import { forbid, found } from '../../domain/refusal.js';
 import { HR_ADMIN, STAFF } from '../../domain/roles.js';

@@ -1,9 +1,9 @@
 // The steps that store an import's departments, leave types, people and entitlements.
 import { itemOf } from '../../domain/catalog.js';
-import { demandPlaceInTree } from '../../domain/people/departments.js';
 import { sumDays } from '../../domain/leave/days.js';
 import { adjustmentsOf, withOpeningBalance } from '../../domain/leave/ledger.js';
 import { MOST_LEAVE_TYPES } from '../../domain/leave/types.js';
+import { demandPlaceInTree } from '../../domain/people/departments.js';
 import { Refusal, found } from '../../domain/refusal.js';
 import { audit } from '../../lib/audit.js';
 import { putCatalogItem } from '../../lib/catalog.js';

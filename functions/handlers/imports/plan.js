@@ -5,8 +5,8 @@ import { previewInput, unanswered } from '../../domain/imports/request.js';
 import { readRows } from '../../domain/imports/rows.js';
 import { HR } from '../../domain/roles.js';
 import { readTable } from '../../lib/spreadsheet.js';
-import { planEmployeeImport } from './planEmployees.js';
 import { planPayslipImport } from './payslips.js';
+import { planEmployeeImport } from './planEmployees.js';
 
 // Each gives `{ entries, problems, questions, extras, batches }`.
 const PLANNERS = { employees: planEmployeeImport, payslips: planPayslipImport };

@@ -3,8 +3,8 @@
 import * as v from 'valibot';
 import { HOUR, firstDayOf, lastDayOf, yearOf } from '../../domain/days.js';
 import { day, id, month, optional } from '../../domain/input.js';
-import { yearsOf } from '../../domain/leave/books.js';
 import { absencesIn } from '../../domain/leave/absences.js';
+import { yearsOf } from '../../domain/leave/books.js';
 import { approvedPortionOn } from '../../domain/leave/days.js';
 import { HR_ADMIN, STAFF } from '../../domain/roles.js';
 import { leaveChargedOn, leaveTeam } from '../../domain/sources/leave.js';

@@ -1,8 +1,8 @@
 // What needs HR's attention. It reads the same few documents at any company size.
-import { hasSecondFactor } from '../../domain/security/factors.js';
 import { noInput } from '../../domain/input.js';
 import { concernsOf } from '../../domain/monthEnd/attention.js';
 import { HR } from '../../domain/roles.js';
+import { hasSecondFactor } from '../../domain/security/factors.js';
 import { activeAdmins } from '../../domain/sources/people.js';
 import { db } from '../../lib/admin.js';
 import { readRouting } from '../../lib/approvals/index.js';

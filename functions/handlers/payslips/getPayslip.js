@@ -1,8 +1,8 @@
 // Opening a payslip. It is looked for only among the caller's own, so anyone else's is as forbidden as
 // one that does not exist.
 import { idInput } from '../../domain/input.js';
-import { isLive } from '../../domain/payslips/payslip.js';
 import { changesSinceMonthBefore, yearToDate } from '../../domain/payslips/history.js';
+import { isLive } from '../../domain/payslips/payslip.js';
 import { forbid } from '../../domain/refusal.js';
 import { STAFF_AND_LEAVERS } from '../../domain/roles.js';
 import { payslipsUpTo } from '../../domain/sources/payslips.js';

@@ -1,8 +1,8 @@
 // Adding, changing and deleting departments.
 import { isDeepStrictEqual } from 'node:util';
 import { itemOf, itemsOf } from '../../domain/catalog.js';
-import { demandPlaceInTree, departmentInput } from '../../domain/people/departments.js';
 import { idInput } from '../../domain/input.js';
+import { demandPlaceInTree, departmentInput } from '../../domain/people/departments.js';
 import { refuse } from '../../domain/refusal.js';
 import { HR } from '../../domain/roles.js';
 import { anyoneInDepartment } from '../../domain/sources/people.js';

@@ -1,9 +1,9 @@
 // What an account without a session may do about its invitations: see them, and accept one.
-import { acceptanceInput } from '../../domain/people/employee.js';
-import { hasSecondFactor } from '../../domain/security/factors.js';
 import { noInput } from '../../domain/input.js';
+import { acceptanceInput } from '../../domain/people/employee.js';
 import { refuse } from '../../domain/refusal.js';
 import { LEAVER } from '../../domain/roles.js';
+import { hasSecondFactor } from '../../domain/security/factors.js';
 import { invitationsTo } from '../../domain/sources/people.js';
 import { db } from '../../lib/admin.js';
 import { readFactorsOf } from '../../lib/factors.js';

@@ -1,8 +1,8 @@
 // An approval phone's answer to a challenge. A session is not enough: it takes the phone's own credential.
-import { decisionInput } from '../../domain/security/challenge.js';
-import { approvingPhones } from '../../domain/security/factors.js';
 import { forbid, refuse } from '../../domain/refusal.js';
 import { STAFF_AND_LEAVERS } from '../../domain/roles.js';
+import { decisionInput } from '../../domain/security/challenge.js';
+import { approvingPhones } from '../../domain/security/factors.js';
 import { audit } from '../../lib/audit.js';
 import { challengeRef, demandUnexpired } from './challengeStore.js';
 import { phoneHolding } from './codes.js';

@@ -1,9 +1,9 @@
 // Setting up and removing an authenticator, and replacing the recovery codes.
 import { MINUTE } from '../../domain/days.js';
-import { enrolmentInput } from '../../domain/security/input.js';
-import { hasSecondFactor } from '../../domain/security/factors.js';
 import { noInput } from '../../domain/input.js';
 import { refuse } from '../../domain/refusal.js';
+import { hasSecondFactor } from '../../domain/security/factors.js';
+import { enrolmentInput } from '../../domain/security/input.js';
 import { enrolmentLink } from '../../domain/security/totp.js';
 import { seal, unseal } from '../../lib/secrets.js';
 import { announce } from './announce.js';

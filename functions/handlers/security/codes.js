@@ -1,13 +1,13 @@
 // Checking what someone presents as their second factor. Each code works once, and each wrong one is counted.
 import { randomBytes, randomInt, scrypt } from 'node:crypto';
 import { promisify } from 'node:util';
-import { isAuthenticatorCode } from '../../domain/security/input.js';
 import {
     RECOVERY_CODE_COUNT,
     countWrongCode,
     demandUnlocked,
     lockedUntil,
 } from '../../domain/security/factors.js';
+import { isAuthenticatorCode } from '../../domain/security/input.js';
 import { stepOfCode } from '../../domain/security/totp.js';
 import { saveFactors } from '../../lib/factors.js';
 import { hashSecret, unseal } from '../../lib/secrets.js';

@@ -1,4 +1,6 @@
 // All that the Security screen shows, and no secret.
+import { noInput } from '../../domain/input.js';
+import { STAFF_AND_LEAVERS } from '../../domain/roles.js';
 import {
     factorsOf,
     hasSecondFactor,
@@ -6,8 +8,6 @@ import {
     recoveryCodesLeft,
     registeredPhones,
 } from '../../domain/security/factors.js';
-import { noInput } from '../../domain/input.js';
-import { STAFF_AND_LEAVERS } from '../../domain/roles.js';
 import { db } from '../../lib/admin.js';
 import { factorsRef } from '../../lib/factors.js';
 import { readLiveSessions } from '../../lib/sessions.js';

@@ -1,8 +1,8 @@
 // What every change of one's own factors has in common: fresh proof before it, and recovery codes to match.
 import { HOUR } from '../../domain/days.js';
-import { hasSecondFactor, provenUntil, recoveryCodesLeft, withProof } from '../../domain/security/factors.js';
 import { refuse } from '../../domain/refusal.js';
 import { STAFF_AND_LEAVERS } from '../../domain/roles.js';
+import { hasSecondFactor, provenUntil, recoveryCodesLeft, withProof } from '../../domain/security/factors.js';
 import { saveFactors } from '../../lib/factors.js';
 import { newRecovery } from './codes.js';
 import { withFactors } from './withFactors.js';

@@ -1,4 +1,5 @@
 // The ways to turn a challenge into a session. Each takes the challenge's secret, and works once.
+import { forbid, refuse } from '../../domain/refusal.js';
 import {
     claimByCodeInput,
     claimByRecoveryInput,
@@ -6,7 +7,6 @@ import {
     isPastClaiming,
 } from '../../domain/security/challenge.js';
 import { approvingPhones, changePhones, demandUnlocked, withProof } from '../../domain/security/factors.js';
-import { forbid, refuse } from '../../domain/refusal.js';
 import { saveFactors } from '../../lib/factors.js';
 import { PASSWORD } from '../../lib/perform.js';
 import { hashSecret } from '../../lib/secrets.js';

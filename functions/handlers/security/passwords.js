@@ -1,7 +1,7 @@
 // Changing a password inside a session, and setting one from a mailed link. Neither touches the second factor.
-import { changePasswordInput, passwordLinkInput, setPasswordInput } from '../../domain/security/password.js';
 import { refuse } from '../../domain/refusal.js';
 import { STAFF_AND_LEAVERS } from '../../domain/roles.js';
+import { changePasswordInput, passwordLinkInput, setPasswordInput } from '../../domain/security/password.js';
 import { auth, db } from '../../lib/admin.js';
 import { callAuthApi } from '../../lib/authApi.js';
 import { passwordEpochOf } from '../../lib/caller.js';

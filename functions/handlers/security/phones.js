@@ -1,13 +1,13 @@
 // Registering and removing approval phones.
-import { newPhoneInput } from '../../domain/security/input.js';
+import { idInput } from '../../domain/input.js';
+import { found, refuse } from '../../domain/refusal.js';
 import {
     MOST_PHONES,
     hasSecondFactor,
     registeredPhones,
     removePhones,
 } from '../../domain/security/factors.js';
-import { idInput } from '../../domain/input.js';
-import { found, refuse } from '../../domain/refusal.js';
+import { newPhoneInput } from '../../domain/security/input.js';
 import { hashSecret, newSecret } from '../../lib/secrets.js';
 import { announce } from './announce.js';
 import { demandFreshProof, factorAction, saveAddition, saveChange } from './factorChange.js';

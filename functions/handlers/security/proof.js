@@ -1,8 +1,8 @@
 // Proving again, inside a session, that it is still its owner who holds the phone.
-import { codeInput, proofInput } from '../../domain/security/input.js';
-import { approvingPhones, hasSecondFactor, withProof } from '../../domain/security/factors.js';
 import { refuse } from '../../domain/refusal.js';
 import { STAFF_AND_LEAVERS } from '../../domain/roles.js';
+import { approvingPhones, hasSecondFactor, withProof } from '../../domain/security/factors.js';
+import { codeInput, proofInput } from '../../domain/security/input.js';
 import { saveFactors } from '../../lib/factors.js';
 import { phoneHolding, spendCode } from './codes.js';
 import { PASSWORD_GUESSES, demandOwnPassword } from './passwordChecks.js';

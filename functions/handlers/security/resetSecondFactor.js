@@ -1,10 +1,10 @@
 // HR's way back in for someone who has lost every factor.
 import { error as logError } from 'firebase-functions/logger';
 import { HOUR } from '../../domain/days.js';
-import { hasSecondFactor, removePhones } from '../../domain/security/factors.js';
 import { idInput } from '../../domain/input.js';
 import { found, refuse } from '../../domain/refusal.js';
 import { HR } from '../../domain/roles.js';
+import { hasSecondFactor, removePhones } from '../../domain/security/factors.js';
 import { voidPassword } from '../../lib/accounts.js';
 import { readFactorsOf, saveFactors } from '../../lib/factors.js';
 import { mailPasswordLink } from '../../lib/invitations.js';

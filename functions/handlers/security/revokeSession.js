@@ -1,7 +1,7 @@
 // Signing one's own sessions out from elsewhere.
-import { changePhones, factorsOf } from '../../domain/security/factors.js';
 import { forbid } from '../../domain/refusal.js';
 import { STAFF_AND_LEAVERS } from '../../domain/roles.js';
+import { changePhones, factorsOf } from '../../domain/security/factors.js';
 import { revocationInput } from '../../domain/security/session.js';
 import { audit } from '../../lib/audit.js';
 import { factorsRef, saveFactors } from '../../lib/factors.js';

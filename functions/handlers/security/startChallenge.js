@@ -1,5 +1,7 @@
 // The step after the password: a session for an account without a second factor, else a challenge.
 import { randomInt, randomUUID } from 'node:crypto';
+import { DAY } from '../../domain/days.js';
+import { LEAVER } from '../../domain/roles.js';
 import {
     ATTEMPT_LIMIT,
     CHALLENGE_LIFETIME,
@@ -7,14 +9,12 @@ import {
     placeOfTimezone,
     startInput,
 } from '../../domain/security/challenge.js';
-import { DAY } from '../../domain/days.js';
 import {
     approvingPhones,
     hasSecondFactor,
     lockedUntil,
     registeredPhones,
 } from '../../domain/security/factors.js';
-import { LEAVER } from '../../domain/roles.js';
 import { latestPrompt } from '../../domain/sources/challenges.js';
 import { invitationsTo } from '../../domain/sources/people.js';
 import { db } from '../../lib/admin.js';

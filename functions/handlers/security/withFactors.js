@@ -1,7 +1,7 @@
 // A transaction on an account's factors that can refuse and still commit. Throwing inside a plain
 // transaction would roll back the count of a wrong code.
-import { factorsOf } from '../../domain/security/factors.js';
 import { Refusal } from '../../domain/refusal.js';
+import { factorsOf } from '../../domain/security/factors.js';
 import { db } from '../../lib/admin.js';
 import { factorsRef } from '../../lib/factors.js';
 import { readNamed } from '../../lib/store.js';

@@ -1,11 +1,11 @@
 // Publishing, editing and withdrawing announcements. Each answers at once, and leaves the telling to a fan-out.
 import { isDeepStrictEqual } from 'node:util';
-import { announcementInput, audienceOf } from '../../domain/updates/announcements.js';
 import { itemOf } from '../../domain/catalog.js';
 import { HOUR } from '../../domain/days.js';
 import { idInput } from '../../domain/input.js';
 import { found, refuse } from '../../domain/refusal.js';
 import { HR } from '../../domain/roles.js';
+import { announcementInput, audienceOf } from '../../domain/updates/announcements.js';
 import { audit } from '../../lib/audit.js';
 import { resumeFanOut, startFanOut } from './fanOut.js';
 

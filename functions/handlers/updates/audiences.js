@@ -1,6 +1,6 @@
 // Keeps announcements' audiences true when departments are added, moved or deleted.
-import { audienceOf, reshapedDepartments } from '../../domain/updates/announcements.js';
 import { departmentAnnouncements } from '../../domain/sources/updates.js';
+import { audienceOf, reshapedDepartments } from '../../domain/updates/announcements.js';
 import { db } from '../../lib/admin.js';
 import { readList, readOne } from '../../lib/store.js';
 

@@ -1,4 +1,9 @@
 // HR's changes to the photos of the welcome banner.
+import { itemOf } from '../../domain/catalog.js';
+import { HOUR } from '../../domain/days.js';
+import { idInput } from '../../domain/input.js';
+import { found, refuse } from '../../domain/refusal.js';
+import { HR } from '../../domain/roles.js';
 import {
     BANNER_SIZE,
     MOST_BANNERS,
@@ -7,11 +12,6 @@ import {
     bannersOf,
     newBannerInput,
 } from '../../domain/updates/banners.js';
-import { itemOf } from '../../domain/catalog.js';
-import { HOUR } from '../../domain/days.js';
-import { idInput } from '../../domain/input.js';
-import { found, refuse } from '../../domain/refusal.js';
-import { HR } from '../../domain/roles.js';
 import { db } from '../../lib/admin.js';
 import { audit } from '../../lib/audit.js';
 import { putCatalogItem } from '../../lib/catalog.js';

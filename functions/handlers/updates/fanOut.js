@@ -1,8 +1,8 @@
 // Brings everyone's notifications in line with an announcement, one shard of the directory at a time.
 // A batch commits together with the fan-out's place, and that write sets off the next batch. So a batch
 // that is cut short, or set off twice, tells nobody twice.
-import { isNewsTo, notificationIdOf } from '../../domain/updates/announcements.js';
 import { nextShard } from '../../domain/sources/directory.js';
+import { isNewsTo, notificationIdOf } from '../../domain/updates/announcements.js';
 import { db } from '../../lib/admin.js';
 import { notify } from '../../lib/notify.js';
 import { readEach, readList, readNamed } from '../../lib/store.js';

@@ -3,8 +3,8 @@ import { missingClockOutsOf } from '@staffroom/functions/domain/attendance/clock
 import { useTranslation } from 'react-i18next';
 import { ListPage, ListRow, StatusLabel } from '../../../components/kit';
 import PersonPortrait from '../../../components/people/PersonPortrait';
-import { usePeopleMissingClockOuts } from '../../../hooks/teamAttendance';
 import { useToday } from '../../../hooks/session';
+import { usePeopleMissingClockOuts } from '../../../hooks/teamAttendance';
 import { stampTime } from '../../../utils/attendanceText';
 import { formatDay } from '../../../utils/format';
 
