@@ -65,6 +65,7 @@ export default [
         ignores: ['functions/domain/**'],
         languageOptions: { globals: globals.node },
     },
+    { files: ['src/navigation/**'], languageOptions: { globals: { require: 'readonly' } } },
     { files: ['__tests__/**/*.js'], languageOptions: { globals: globals.jest } },
     {
         files: ['dev/**', '__tests__/e2e/**'],

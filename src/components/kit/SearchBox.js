@@ -1,6 +1,6 @@
 // A search input that reports its text once typing pauses.
 import debounce from 'lodash.debounce';
-import { useEffect, useMemo, useState } from 'react';
+import { startTransition, useEffect, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { spacing } from '../../theme';
@@ -14,7 +14,11 @@ const PAUSE = 120;
 const SearchBox = ({ label, onSearch, ...input }) => {
     const { t } = useTranslation();
     const [text, setText] = useState('');
-    const report = useMemo(() => debounce(onSearch, PAUSE), [onSearch]);
+    // As a transition, drawing the results gives way to the next key.
+    const report = useMemo(
+        () => debounce((typed) => startTransition(() => onSearch(typed)), PAUSE),
+        [onSearch],
+    );
     useEffect(() => report.cancel, [report]);
     const change = (typed) => {
         setText(typed);

@@ -1,5 +1,4 @@
 // Importing employees or payslips from a file.
-import ImportScreen from '../../screens/admin/imports/ImportScreen';
 import { HR } from './access';
 
 export default [
@@ -7,6 +6,6 @@ export default [
         name: 'Import',
         path: 'admin/import/:kind(employees|payslips)',
         access: HR,
-        screen: () => ImportScreen,
+        screen: () => require('../../screens/admin/imports/ImportScreen').default,
     },
 ];

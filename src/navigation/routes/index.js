@@ -1,5 +1,5 @@
 // Every route outside the tabs, as `{ name, path, access, screen }`. `screen` is a function, so that
-// Metro loads a screen's code when it first opens.
+// a screen's code is loaded when it first opens.
 import admin from './admin';
 import approvals from './approvals';
 import attendance from './attendance';

@@ -1,7 +1,11 @@
 // The list behind Home's bell.
-import NotificationsScreen from '../../screens/employee/notifications/NotificationsScreen';
 import { STAFF } from './access';
 
 export default [
-    { name: 'Notifications', path: 'notifications', access: STAFF, screen: () => NotificationsScreen },
+    {
+        name: 'Notifications',
+        path: 'notifications',
+        access: STAFF,
+        screen: () => require('../../screens/employee/notifications/NotificationsScreen').default,
+    },
 ];

@@ -1,25 +1,35 @@
 // An employee's payslips, and HR's payroll.
-import PayrollEntryScreen from '../../screens/admin/payroll/PayrollEntryScreen';
-import PayrollScreen from '../../screens/admin/payroll/PayrollScreen';
-import PayslipFormScreen from '../../screens/admin/payroll/PayslipFormScreen';
-import PayslipDetailScreen from '../../screens/employee/payslips/PayslipDetailScreen';
-import PayslipsScreen from '../../screens/employee/payslips/PayslipsScreen';
 import { HR, STAFF_AND_LEAVERS } from './access';
 
 export default [
-    { name: 'Payslips', path: 'payslips', access: STAFF_AND_LEAVERS, screen: () => PayslipsScreen },
-    { name: 'Payslip', path: 'payslips/:id', access: STAFF_AND_LEAVERS, screen: () => PayslipDetailScreen },
-    { name: 'Payroll', path: 'admin/payroll', access: HR, screen: () => PayrollScreen },
+    {
+        name: 'Payslips',
+        path: 'payslips',
+        access: STAFF_AND_LEAVERS,
+        screen: () => require('../../screens/employee/payslips/PayslipsScreen').default,
+    },
+    {
+        name: 'Payslip',
+        path: 'payslips/:id',
+        access: STAFF_AND_LEAVERS,
+        screen: () => require('../../screens/employee/payslips/PayslipDetailScreen').default,
+    },
+    {
+        name: 'Payroll',
+        path: 'admin/payroll',
+        access: HR,
+        screen: () => require('../../screens/admin/payroll/PayrollScreen').default,
+    },
     {
         name: 'PayrollEntry',
         path: 'admin/payroll/:period/:employeeId',
         access: HR,
-        screen: () => PayrollEntryScreen,
+        screen: () => require('../../screens/admin/payroll/PayrollEntryScreen').default,
     },
     {
         name: 'PayslipForm',
         path: 'admin/payroll/:period/:employeeId/draft',
         access: HR,
-        screen: () => PayslipFormScreen,
+        screen: () => require('../../screens/admin/payroll/PayslipFormScreen').default,
     },
 ];

@@ -1,14 +1,4 @@
 // Joining or founding an organization, and HR's care of its people, departments and settings.
-import EmployeeDetailScreen from '../../screens/admin/employees/EmployeeDetailScreen';
-import EmployeeFormScreen from '../../screens/admin/employees/EmployeeFormScreen';
-import EmployeesScreen from '../../screens/admin/employees/EmployeesScreen';
-import LeaverScreen from '../../screens/admin/employees/LeaverScreen';
-import DepartmentFormScreen from '../../screens/admin/organization/DepartmentFormScreen';
-import DepartmentsScreen from '../../screens/admin/organization/DepartmentsScreen';
-import OrganizationSettingsScreen from '../../screens/admin/organization/OrganizationSettingsScreen';
-import CreateOrganizationScreen from '../../screens/auth/joining/CreateOrganizationScreen';
-import GetStartedScreen from '../../screens/auth/joining/GetStartedScreen';
-import JoinScreen from '../../screens/auth/joining/JoinScreen';
 import {
     ForgotPasswordScreen,
     InvitationLinkScreen,
@@ -17,7 +7,12 @@ import {
 import { HR, SIGNED_OUT } from './access';
 
 export default [
-    { name: 'GetStarted', path: 'get-started', access: SIGNED_OUT, screen: () => GetStartedScreen },
+    {
+        name: 'GetStarted',
+        path: 'get-started',
+        access: SIGNED_OUT,
+        screen: () => require('../../screens/auth/joining/GetStartedScreen').default,
+    },
     { name: 'SignUp', path: 'sign-up', access: SIGNED_OUT, screen: () => SignUpScreen },
     { name: 'InvitationLink', path: 'invitation', access: SIGNED_OUT, screen: () => InvitationLinkScreen },
     {
@@ -26,28 +21,58 @@ export default [
         access: SIGNED_OUT,
         screen: () => ForgotPasswordScreen,
     },
-    { name: 'Join', path: 'join', access: SIGNED_OUT, screen: () => JoinScreen },
+    {
+        name: 'Join',
+        path: 'join',
+        access: SIGNED_OUT,
+        screen: () => require('../../screens/auth/joining/JoinScreen').default,
+    },
     {
         name: 'CreateOrganization',
         path: 'new-organization',
         access: SIGNED_OUT,
-        screen: () => CreateOrganizationScreen,
+        screen: () => require('../../screens/auth/joining/CreateOrganizationScreen').default,
     },
-    { name: 'Employees', path: 'admin/employees', access: HR, screen: () => EmployeesScreen },
-    { name: 'EmployeeDetail', path: 'admin/employees/:id', access: HR, screen: () => EmployeeDetailScreen },
-    { name: 'EmployeeForm', path: 'admin/employee-form/:id?', access: HR, screen: () => EmployeeFormScreen },
-    { name: 'Leaver', path: 'admin/employees/:id/leaver', access: HR, screen: () => LeaverScreen },
-    { name: 'Departments', path: 'admin/departments', access: HR, screen: () => DepartmentsScreen },
+    {
+        name: 'Employees',
+        path: 'admin/employees',
+        access: HR,
+        screen: () => require('../../screens/admin/employees/EmployeesScreen').default,
+    },
+    {
+        name: 'EmployeeDetail',
+        path: 'admin/employees/:id',
+        access: HR,
+        screen: () => require('../../screens/admin/employees/EmployeeDetailScreen').default,
+    },
+    {
+        name: 'EmployeeForm',
+        path: 'admin/employee-form/:id?',
+        access: HR,
+        screen: () => require('../../screens/admin/employees/EmployeeFormScreen').default,
+    },
+    {
+        name: 'Leaver',
+        path: 'admin/employees/:id/leaver',
+        access: HR,
+        screen: () => require('../../screens/admin/employees/LeaverScreen').default,
+    },
+    {
+        name: 'Departments',
+        path: 'admin/departments',
+        access: HR,
+        screen: () => require('../../screens/admin/organization/DepartmentsScreen').default,
+    },
     {
         name: 'DepartmentForm',
         path: 'admin/department-form/:id?',
         access: HR,
-        screen: () => DepartmentFormScreen,
+        screen: () => require('../../screens/admin/organization/DepartmentFormScreen').default,
     },
     {
         name: 'OrganizationSettings',
         path: 'admin/organization',
         access: HR,
-        screen: () => OrganizationSettingsScreen,
+        screen: () => require('../../screens/admin/organization/OrganizationSettingsScreen').default,
     },
 ];
