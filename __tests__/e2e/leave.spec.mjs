@@ -110,6 +110,10 @@ test('Acceptance 7: an approval notifies the employee and adds to used', async (
 test('HR adds a type, records leave and adjusts the balance', async ({ phone, team }) => {
     const page = await phone(team.hr);
     await button(page, 'Add leave type').click();
+    await field(page, 'Name').fill('Sabbatical');
+    await button(page, 'Back').click();
+    await button(sheet(page), 'Discard').click();
+    await button(page, 'Add leave type').click();
     await field(page, 'Name').fill('Annual leave');
     await field(page, 'Days a year').fill('20');
     await button(page, 'Save').click();

@@ -136,6 +136,8 @@ test('HR types a payslip, publishes it, corrects it and withdraws it', async ({ 
     await setVisibility(page, 'hidden');
     await expect(field(page, 'Gross pay')).toHaveCount(0);
     await setVisibility(page, 'visible');
+    await button(page, 'Back').click();
+    await button(sheet(page), 'Keep editing').click();
     await fill({ 'Net pay': '3445.33' });
     await expect(row(page, /Emil Novak/)).toContainText('A$3,445.33');
     expect(await everythingStored(page)).not.toMatch(PAY_FIGURES);
