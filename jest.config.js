@@ -41,6 +41,15 @@ const asOnPhone = {
 
 module.exports = {
     testTimeout: 90_000,
-    maxWorkers: 2,
-    projects: [inNode('domain'), onEmulators('rules'), onEmulators('functions'), asOnPhone],
+    // More than there may be cores, because these tests mostly wait for the emulators.
+    maxWorkers: 4,
+    projects: [
+        inNode('domain'),
+        onEmulators('rules'),
+        {
+            ...onEmulators('functions'),
+            setupFilesAfterEnv: ['<rootDir>/__tests__/functions/support/isolate.js'],
+        },
+        asOnPhone,
+    ],
 };

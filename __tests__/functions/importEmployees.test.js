@@ -1,3 +1,4 @@
+import { duringMailOutage } from './support/mailOutage';
 import { randomUUID } from 'node:crypto';
 import { csvFile, fileOf } from '../../dev/company/files.mjs';
 import { mailsTo } from '../../dev/company/http.mjs';
@@ -198,9 +199,7 @@ test('invitations that the mail service refuses are counted, and sent by the nex
         ['Name', 'Email'],
         ['Ada Obi', newEmail()],
     ];
-    const { AUTH_API_URL } = process.env;
-    process.env.AUTH_API_URL = `${AUTH_API_URL}/refusing`;
-    const job = await run(rows).finally(() => Object.assign(process.env, { AUTH_API_URL }));
+    const { result: job } = await duringMailOutage(() => run(rows));
     expect(job).toMatchObject({ unsentCount: 1, unconfirmed: [] });
     expect(await run(rows)).toMatchObject({ unsentCount: 0, extras: { invitationCount: 1 } });
     expect(await mailsTo(rows[1][1])).toHaveLength(1);

@@ -1,3 +1,4 @@
+import { duringMailOutage } from './support/mailOutage';
 import { randomUUID } from 'node:crypto';
 import { beginSignIn, enrolAuthenticator } from '../../dev/company/factors.mjs';
 import { callAuth, mailsTo } from '../../dev/company/http.mjs';
@@ -140,20 +141,14 @@ describe('an invitation', () => {
     });
 
     test('that could not be mailed stays marked as unsent, until a resend succeeds', async () => {
-        const { AUTH_API_URL } = process.env;
-        process.env.AUTH_API_URL = `${AUTH_API_URL}/missing`;
-        const log = jest.spyOn(console, 'error').mockImplementation(() => {});
-        let ivy;
-        try {
-            ivy = await invite(hr);
-            await expect(hr.act('resendInvitation', ivy)).rejects.toMatchObject({
+        const { result: ivy, logged } = await duringMailOutage(async () => {
+            const invitee = await invite(hr);
+            await expect(hr.act('resendInvitation', invitee)).rejects.toMatchObject({
                 code: 'people.mailFailed',
             });
-            expect(log).toHaveBeenCalledTimes(2);
-        } finally {
-            log.mockRestore();
-            process.env.AUTH_API_URL = AUTH_API_URL;
-        }
+            return invitee;
+        });
+        expect(logged).toBe(2);
         expect(await stored(ivy)).toMatchObject({ status: 'invited', invitedAt: null });
         await hr.act('resendInvitation', ivy);
         expect(await mailsTo(ivy.email)).toHaveLength(1);
