@@ -3,6 +3,9 @@ import { withStack } from './stack/index.mjs';
 
 const [suite, ...args] = process.argv.slice(2);
 
+// In a run this short, Java's optimizing compiler takes more time than it saves.
+process.env.JAVA_TOOL_OPTIONS ??= '-XX:TieredStopAtLevel=1 -XX:+UseSerialGC';
+
 console.log('Starting the Firebase emulators…');
 
 await withStack({}, async ({ run }) => {

@@ -1,7 +1,7 @@
 import { execFile } from 'node:child_process';
 import { readFileSync, readdirSync } from 'node:fs';
 import { promisify } from 'node:util';
-import AxeBuilder from '@axe-core/playwright';
+import axe from 'axe-core';
 import { tourAs, tourSignedOut } from '../../dev/screenshots/tour.mjs';
 import { auth } from '../../functions/lib/admin.js';
 import { expect, test } from './fixtures.mjs';
@@ -12,6 +12,13 @@ const declaredRoutes = () =>
     ['tabs.js', ...readdirSync('src/navigation/routes').map((file) => `routes/${file}`)]
         .flatMap((file) => [...readFileSync(`src/navigation/${file}`, 'utf8').matchAll(/name: '(\w+)'/g)])
         .map(([, name]) => name);
+
+const violationsOn = async (page) => {
+    if (await page.evaluate(() => !window.axe)) {
+        await page.addScriptTag({ content: axe.source });
+    }
+    return page.evaluate(async () => (await window.axe.run({ resultTypes: ['violations'] })).violations);
+};
 
 test('every route opens with a clean console and nothing serious for axe', async ({ phone }) => {
     test.setTimeout(600_000);
@@ -29,11 +36,7 @@ test('every route opens with a clean console and nothing serious for axe', async
         });
         await walk(page, async ({ route, name }) => {
             visited.add(route);
-            const { violations } = await new AxeBuilder({ page })
-                .setLegacyMode()
-                .options({ resultTypes: ['violations'] })
-                .analyze();
-            for (const { id, impact, nodes } of violations) {
+            for (const { id, impact, nodes } of await violationsOn(page)) {
                 if (['serious', 'critical'].includes(impact)) {
                     faults.push(`${name}: ${id} at ${nodes[0].html}`);
                 }

@@ -4,8 +4,11 @@ import { delimiter, join } from 'node:path';
 import { ports } from '../stack/attach.mjs';
 import { urlOf } from '../stack/settings.mjs';
 
+// The headless shell opens a page at a fraction of the cost.
+const PROGRAMS = ['chromium-headless-shell', 'chromium', 'chromium-browser', 'google-chrome'];
+
 const findChromium = () => {
-    const candidates = ['chromium', 'chromium-browser', 'google-chrome'].flatMap((name) =>
+    const candidates = PROGRAMS.flatMap((name) =>
         process.env.PATH.split(delimiter).map((folder) => join(folder, name)),
     );
     const path = process.env.CHROMIUM_PATH ?? candidates.find(existsSync);

@@ -37,7 +37,7 @@ for (const platform of ['android', 'ios']) {
     reactNative(
         'bundle',
         ...['--platform', platform, '--entry-file', 'index.js', '--dev', 'false', '--minify', 'false'],
-        ...['--bundle-output', bundle, '--sourcemap-output', `${bundle}.map`],
+        ...['--bundle-output', bundle, '--sourcemap-output', `${bundle}.map`, '--assets-dest', FOLDER],
     );
     const { sources } = JSON.parse(readFileSync(`${bundle}.map`));
     const shipped = /^\/(node_modules|src|functions\/domain)\/|^\/(index\.js|app\.json)$|^[^/]/;
