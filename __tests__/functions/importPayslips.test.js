@@ -3,7 +3,8 @@ import { actUntilDone, importFile, publishPayroll, readPayroll } from '../../dev
 import { createTeam } from '../../dev/company/index.mjs';
 import { db } from '../../functions/lib/admin';
 import { newEmployee, writeEmployees } from '../../functions/lib/employees';
-import { readList } from '../../functions/lib/store';
+import { payrollRefs } from '../../functions/lib/payroll';
+import { readList, readOne } from '../../functions/lib/store';
 
 const kind = 'payslips';
 const period = '2026-11';
@@ -48,29 +49,31 @@ test('rows are matched by e-mail or number, and the same file changes nothing be
     expect((await importFile(team.hr, request)).counts.unchanged).toBe(2);
     expect(await readPayroll(team.hr, period)).toMatchObject({ draftCount: 0, publishedCount: 2 });
     expect(await stored(team.colleague.id, 'payslips')).toMatchObject([{ net: 1500, correction: 0 }]);
+    expect(await stored(team.colleague.id, 'notifications')).toHaveLength(1);
 });
 
-test('other figures for a published payslip need a reason, and correct only that one', async () => {
-    const original = requestFor([team.employee, team.manager]);
-    await importFile(team.hr, original);
+test('a published payslip is corrected only with a reason, and only if its figures differ', async () => {
+    await importFile(team.hr, requestFor([team.employee, team.manager]));
     await publishPayroll(team.hr, period);
-    const people = [{ ...team.employee, gross: 3100 }, team.manager];
+    const managers = await stored(team.manager.id, 'payslips');
+    const people = [{ ...team.employee, gross: 3100 }, team.manager, team.colleague];
     expect(await team.hr.act('previewImport', requestFor(people))).toMatchObject({
-        isSound: false,
-        questions: { reason: { count: 1 } },
+        isSound: true,
+        questions: { reason: { count: 2 } },
+        new: { count: 1 },
+        extras: { correctionCount: 0, skippedCount: 2 },
     });
 
-    const corrected = requestFor(people, { reason: 'Pay rise' });
-    await importFile(team.hr, corrected);
-    await importFile(team.hr, original);
-    expect((await readPayroll(team.hr, period)).draftCount).toBe(0);
-
-    await importFile(team.hr, corrected);
-    await publishPayroll(team.hr, period);
+    for (let round = 0; round < 2; round += 1) {
+        await importFile(team.hr, requestFor(people, { reason: 'Pay rise' }));
+        await publishPayroll(team.hr, period);
+    }
     expect(await stored(team.employee.id, 'payslips')).toMatchObject([
         { net: 2600, correction: 1, reason: 'Pay rise' },
     ]);
-    expect(await stored(team.manager.id, 'notifications')).toHaveLength(1);
+    expect(await stored(team.manager.id, 'payslips')).toEqual(managers);
+    const notified = await Promise.all(people.map(({ id }) => stored(id, 'notifications')));
+    expect(notified.map(({ length }) => length)).toEqual([2, 1, 1]);
 });
 
 test('a row must name one person, once', async () => {
@@ -92,11 +95,25 @@ test('a row must name one person, once', async () => {
     ]);
 });
 
-test('a file that repeats a person cannot find out their published figures', async () => {
-    await importFile(team.hr, requestFor([team.employee]));
-    await publishPayroll(team.hr, period);
-    const tries = [2900, 3000, 3100].map((gross) => ({ ...team.employee, gross }));
-    expect((await team.hr.act('previewImport', requestFor(tries))).unchanged.count).toBe(0);
+test('nothing that HR sees tells a right guess at published figures from a wrong one', async () => {
+    const { hr, org, employee, manager } = team;
+    await importFile(hr, requestFor([employee, { ...manager, gross: 4000 }]));
+    await publishPayroll(hr, period);
+    const now = Date.now() + 1;
+    const seenOnGuessing = async (person) => {
+        const correction = requestFor([person], { reason: 'A guess' });
+        const seen = [
+            await hr.act('previewImport', requestFor([person])),
+            await hr.act('previewImport', correction),
+            await importFile(hr, correction, { now }),
+            await publishPayroll(hr, period, { now }),
+            await readOne(db, payrollRefs(org, period).issued(person.id)),
+            await hr.act('searchAuditLog', { personId: person.id }),
+        ];
+        const identity = new RegExp(`${person.email}|${person.fullName}|[\\da-f-]{36}`, 'gi');
+        return JSON.parse(JSON.stringify(seen).replace(identity, ''));
+    };
+    expect(await seenOnGuessing(employee)).toEqual(await seenOnGuessing(manager));
 });
 
 test('a publish that stops halfway is finished by a retry, with nobody notified twice', async () => {

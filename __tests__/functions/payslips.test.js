@@ -107,8 +107,8 @@ test('only the totals that were reviewed are published', async () => {
 });
 
 test('publishing happens once, and leaves no figure where anyone but the owner can read', async () => {
-    await publish({ id: 'retried' });
-    await publish({ id: 'retried' });
+    await publish();
+    await publishPayroll(team.hr, period);
 
     const [payslip] = await own('payslips');
     const notifications = await own('notifications');
@@ -120,6 +120,15 @@ test('publishing happens once, and leaves no figure where anyone but the owner c
     const readableByHr = await Promise.all(paths.map(stored));
     expect(readableByHr.at(-1)).toMatchObject([{ fullName: 'Emil Novak', period, status: 'published' }]);
     expect(JSON.stringify([readableByHr, notifications])).not.toMatch(/00\.25/);
+});
+
+test('saving a draft again after it was published is refused, whether or not the figures match', async () => {
+    await publish({ id: 'retried' });
+    for (const change of [{}, { gross: 600, net: 100 }, { reason: 'Sent twice' }]) {
+        await expect(draft({ id: 'retried', ...change })).rejects.toMatchObject({
+            code: 'payslips.publishedSince',
+        });
+    }
 });
 
 test('a correction needs a reason, is numbered, and replaces the payslip in the year to date', async () => {

@@ -27,15 +27,18 @@ export const withEmployees = (fileRows, employees) => {
         return { ...payslip, employee: { id: employee.id, fullName: employee.fullName } };
     });
     const repeats = repeatsAmong(rows, 'email', ({ employee, period }) => employee.id + period);
-    // A preview says which rows equal a published payslip, so repeats would let one file try thousands of figures.
-    const repeated = new Set(repeats.map(({ row }) => row));
-    return { rows: rows.filter(({ row }) => !repeated.has(row)), problems: [...problems, ...repeats] };
+    return { rows, problems: [...problems, ...repeats] };
 };
 
-/** `payslip` and `draft` are what is stored for the row's person and period. */
-export const effectOf = (row, { draft, payslip }) => {
-    const current = draft ?? (isLive(payslip) ? payslip : null);
-    const isPublished = isLive(payslip) && hasSameFigures(payslip, row);
-    const outcome = (!current && 'new') || (hasSameFigures(current, row) ? 'unchanged' : 'changed');
-    return { outcome, isPublished, corrects: outcome === 'changed' && isLive(payslip) && !isPublished };
+/**
+ * `draft` and `issued` are what HR may read of the row's person and period. Published figures play no part, or
+ * a preview would confirm a guess at them: such a row is a correction if it has a `reason`, and else is skipped.
+ */
+export const effectOf = (row, { draft, issued }) => {
+    const isPublished = isLive(issued);
+    const isSkipped = isPublished && !row.reason;
+    if (isSkipped || (draft && hasSameFigures(draft, row))) {
+        return { outcome: 'unchanged', isPublished, isSkipped };
+    }
+    return { outcome: draft || isPublished ? 'changed' : 'new', isPublished, corrects: isPublished };
 };

@@ -33,7 +33,8 @@ export const unanswered = (questions, given) =>
     Object.keys(questions).filter((question) => {
         const { value, problems } = checkInput(answers.entries[question], given[question]);
         const lacks = (name) => allowanceFor(name, value) === null;
-        return problems.length > 0 || !value || questions[question].leaveTypes?.some(lacks);
+        const { isOptional, leaveTypes } = questions[question];
+        return problems.length > 0 || !(value || isOptional) || leaveTypes?.some(lacks);
     });
 
 const kind = v.picklist(IMPORT_KINDS);

@@ -12,36 +12,44 @@ const readEffects = async (reader, org, rows) => {
         reader,
         rows.flatMap(({ period, employee }) => {
             const refs = payrollRefs(org, period);
-            return [refs.draft(employee.id), refs.payslip(employee.id)];
+            return [refs.draft(employee.id), refs.issued(employee.id)];
         }),
     );
     return rows.map((values) => {
-        const [draft, payslip] = stored.splice(0, 2);
-        return { values, draft, ...effectOf(values, { draft, payslip }) };
+        const [draft, issued] = stored.splice(0, 2);
+        return { values, draft, ...effectOf(values, { draft, issued }) };
     });
 };
 
 export const planPayslipImport = async ({ org, input }, fileRows) => {
     const employees = await readEveryEmployee(org, ['email', 'employeeNumber', 'fullName']);
     const { rows, problems } = withEmployees(fileRows, employees);
-    const effects = await readInChunks(rows, (chunk) => readEffects(db, org, chunk));
-    const correctionCount = effects.filter(({ corrects }) => corrects).length;
+    const { reason } = input.answers;
+    const effects = await readInChunks(
+        rows.map((row) => ({ ...row, reason })),
+        (chunk) => readEffects(db, org, chunk),
+    );
+    const countOf = (flag) => effects.filter((effect) => effect[flag]).length;
+    const publishedCount = countOf('isPublished');
     const periods = [...new Set(rows.map(({ period }) => period))].sort();
     const changes = effects
         .filter(({ outcome }) => outcome !== 'unchanged')
-        .map(({ values, corrects }) => ({ ...values, reason: corrects ? input.answers.reason : null }));
+        .map(({ values, corrects }) => ({ ...values, reason: corrects ? reason : null }));
     return {
-        entries: effects.map(({ values: { row, employee, currency, net }, outcome, corrects }) => ({
-            row,
-            fullName: employee.fullName,
-            currency,
-            net,
-            outcome,
-            corrects,
-        })),
+        entries: effects.map(
+            ({ values: { row, employee, currency, net }, outcome, corrects, isSkipped }) => ({
+                row,
+                fullName: employee.fullName,
+                currency,
+                net,
+                outcome,
+                corrects,
+                isSkipped,
+            }),
+        ),
         problems,
-        questions: correctionCount > 0 ? { reason: { count: correctionCount } } : {},
-        extras: { periods, correctionCount },
+        questions: publishedCount > 0 ? { reason: { count: publishedCount, isOptional: true } } : {},
+        extras: { periods, correctionCount: countOf('corrects'), skippedCount: countOf('isSkipped') },
         batches: periods.flatMap((period) =>
             batchesOf(
                 'saveDrafts',
@@ -59,14 +67,14 @@ export const saveDrafts = async (context, rows) => {
         readOne(tx, payrollRefs(org, period).summary),
         readEffects(tx, org, rows),
     ]);
-    if (effects.some(({ values, corrects }) => corrects && !values.reason)) {
+    if (effects.some(({ isSkipped }) => isSkipped)) {
         refuse('imports.outdated');
     }
     const changes = effects
         .filter(({ outcome }) => outcome !== 'unchanged')
-        .map(({ values, draft, isPublished }) => ({
+        .map(({ values, draft }) => ({
             before: draft,
-            after: isPublished ? null : newDraft({ ...values, draftId: docs.job.importId }),
+            after: newDraft({ ...values, draftId: docs.job.importId }),
         }));
     writeDrafts(context, { period, summary, changes });
 };

@@ -20,25 +20,27 @@ export const savePayslipDraft = {
             employee: org.employee(employeeId),
             summary: refs.summary,
             before: refs.draft(employeeId),
-            payslip: refs.payslip(employeeId),
+            issued: refs.issued(employeeId),
         };
     },
     run: (context) => {
         const { input, docs } = context;
-        const { summary, before, payslip } = docs;
+        const { summary, before, issued } = docs;
         const employee = found(docs.employee, 'employeeId');
         const [problem] = figureProblems(input);
         if (problem) {
             refuse(problem.code, problem.field, problem.params);
         }
-        const isRepeatOf = (stored) => stored?.draftId === input.id && hasSameFigures(stored, input);
-        if (isRepeatOf(payslip) || (isRepeatOf(before) && before.reason === input.reason)) {
+        if (issued?.draftId === input.id) {
+            refuse('payslips.publishedSince');
+        }
+        if (before?.draftId === input.id && hasSameFigures(before, input) && before.reason === input.reason) {
             return;
         }
         if (before && before.draftId !== input.id) {
             refuse('payslips.draftExists', 'employeeId');
         }
-        if (isLive(payslip) && !input.reason) {
+        if (isLive(issued) && !input.reason) {
             refuse('payslips.reasonNeeded', 'reason');
         }
         const after = newDraft({ ...input, draftId: input.id, employee });

@@ -1,11 +1,11 @@
 // Publishing or discarding a month's drafts. Each call takes one batch in one transaction and answers
 // how many are left, so a run that stops anywhere is finished by calling again.
-import { isLive, reviewedInput } from '../../domain/payslips/payslip.js';
+import { hasSameFigures, isLive, reviewedInput } from '../../domain/payslips/payslip.js';
 import { found, refuse } from '../../domain/refusal.js';
 import { HR } from '../../domain/roles.js';
 import { payrollEntries } from '../../domain/sources/payslips.js';
 import { payrollRefs, writeDrafts } from '../../lib/payroll.js';
-import { readEach, readList } from '../../lib/store.js';
+import { readEach, readList, readNamed } from '../../lib/store.js';
 import { announcePayslip, auditPayslip } from './records.js';
 
 const DRAFTS_PER_CALL = 100;
@@ -33,41 +33,50 @@ const clearingDrafts = (settle) => ({
     },
 });
 
-const publish = (context, draft, earlier) => {
+const publish = (context, draft, issued, earlier) => {
     const { tx, org, now } = context;
-    const { id, draftId, currency, gross, net, lines, reason, ...entry } = draft;
+    const { id, currency, gross, net, lines, reason: given, ...entry } = draft;
     const { employeeId, period } = entry;
     const refs = payrollRefs(org, period);
     const standing = {
         status: 'published',
-        correction: earlier ? earlier.correction + 1 : 0,
+        correction: issued ? issued.correction + 1 : 0,
         publishedAt: now,
     };
-    const payslip = {
+    // A draft that replaces a withdrawn payslip needs no reason, and then keeps the withdrawal's.
+    const reason = issued ? (given ?? earlier.reason) : null;
+    tx.set(refs.issued(employeeId), { ...entry, ...standing });
+    if (isLive(earlier) && hasSameFigures(earlier, draft)) {
+        // Its owner is left alone. HR sees a correction like any other, or it could confirm a guess at the figures.
+        auditPayslip(context, 'corrected', { ...entry, reason });
+        return;
+    }
+    tx.set(refs.payslip(employeeId), {
         ...standing,
-        draftId,
         employeeId,
         period,
         currency,
         gross,
         net,
         lines,
-        // A draft that replaces a withdrawn payslip needs no reason, and then keeps the withdrawal's.
-        reason: earlier ? (reason ?? earlier.reason) : null,
-    };
-    tx.set(refs.payslip(employeeId), payslip);
-    tx.set(refs.issued(employeeId), { ...entry, ...standing });
-    announcePayslip(context, earlier ? 'corrected' : 'published', { ...entry, reason: payslip.reason });
+        reason,
+    });
+    announcePayslip(context, issued ? 'corrected' : 'published', { ...entry, reason });
 };
 
 export const publishPayroll = clearingDrafts(async (context, drafts) => {
-    const refs = payrollRefs(context.org, context.input.period);
-    const earlier = await readEach(
-        context.tx,
-        drafts.map(({ employeeId }) => refs.payslip(employeeId)),
+    const { tx, org, input } = context;
+    const refs = payrollRefs(org, input.period);
+    const issued = await readEach(
+        tx,
+        drafts.map(({ id }) => refs.issued(id)),
     );
-    drafts.forEach((draft, index) => publish(context, draft, earlier[index]));
-    return earlier.filter((payslip) => !isLive(payslip)).length;
+    const earlier = await readNamed(
+        tx,
+        Object.fromEntries(issued.filter(Boolean).map(({ id }) => [id, refs.payslip(id)])),
+    );
+    drafts.forEach((draft, index) => publish(context, draft, issued[index], earlier[draft.id]));
+    return issued.filter((entry) => !isLive(entry)).length;
 });
 
 export const discardPayroll = clearingDrafts((context, drafts) => {

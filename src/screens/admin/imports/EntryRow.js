@@ -4,7 +4,7 @@ import { ListRow, Portrait, Text } from '../../../components/kit';
 import { formatDay, formatNumber, joinFacts } from '../../../utils/format';
 import { formatMoney } from '../../../utils/payText';
 
-const EntryRow = ({ row, fullName, email, currency, net, corrects, changes = [] }) => {
+const EntryRow = ({ row, fullName, email, currency, net, corrects, isSkipped, changes = [] }) => {
     const { t } = useTranslation();
     const formats = { role: (role) => t(`people.roles.${role}`), startDate: formatDay };
     const inWords = ({ role, name, value }) =>
@@ -19,6 +19,7 @@ const EntryRow = ({ row, fullName, email, currency, net, corrects, changes = [] 
                 t('imports.preview.row', { row }),
                 email,
                 corrects && t('imports.preview.correction'),
+                isSkipped && t('imports.preview.published'),
             )}
             value={currency && formatMoney(net, currency)}
             below={changes.map((change) => (

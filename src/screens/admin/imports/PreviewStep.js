@@ -16,15 +16,22 @@ const PreviewStep = ({ flow, bar }) => {
     const present = OUTCOMES.filter((outcome) => preview[outcome].count > 0);
     const [chosen, setChosen] = useState(null);
     const shown = present.includes(chosen) ? chosen : present[0];
-    const count = preview.new.count + preview.changed.count || preview.extras.invitationCount;
+    const { invitationCount, skippedCount } = preview.extras;
+    const count = preview.new.count + preview.changed.count || invitationCount;
     usePreventRemove(count > 0 && !flow.isBusy, flow.backToColumns);
 
     const header = (
         <>
             <OutcomeCounts countOf={(outcome) => preview[outcome].count} />
-            {count ? (
-                <Consequences {...preview.extras} />
-            ) : (
+            {skippedCount ? (
+                <Callout
+                    tone="warning"
+                    title={t('imports.preview.skipped', { count: skippedCount })}
+                    message={t('imports.preview.skippedHint')}
+                />
+            ) : null}
+            {count ? <Consequences {...preview.extras} /> : null}
+            {count || skippedCount ? null : (
                 <Callout tone="success" message={t('imports.preview.nothingNew')} />
             )}
             {present.length > 1 ? (
