@@ -2,17 +2,7 @@ import { Transaction } from 'firebase-admin/firestore';
 import { db } from '../../functions/lib/admin';
 import { readList, readOne } from '../../functions/lib/store';
 import { SITE, createTeamWithSite } from './support/attendanceTeam';
-
-let team;
-let worker;
-
-beforeAll(async () => {
-    team = await createTeamWithSite();
-});
-
-beforeEach(async () => {
-    worker = await team.addWorker();
-});
+import { team, worker } from './support/freshWorker';
 
 afterEach(() => jest.restoreAllMocks());
 

@@ -1,19 +1,9 @@
 import { randomUUID } from 'node:crypto';
-import { SITE, createTeamWithSite } from './support/attendanceTeam';
+import { SITE } from './support/attendanceTeam';
+import { team, worker } from './support/freshWorker';
 
 const MONDAY = '2026-06-01';
 const TUESDAY = '2026-06-02';
-
-let team;
-let worker;
-
-beforeAll(async () => {
-    team = await createTeamWithSite();
-});
-
-beforeEach(async () => {
-    worker = await team.addWorker();
-});
 
 const inputFor = async ({ day = MONDAY, ...fields } = {}) => ({
     id: randomUUID(),
