@@ -203,6 +203,51 @@ test('a missed shift is added once, in real elapsed time, and leaves the open sh
     expect([await worker.hours('2026-03-28'), await worker.hours(TUESDAY)]).toEqual([7, 4]);
 });
 
+describe('a time on a night when the clocks change', () => {
+    const back = { day: '2025-10-25', inTime: '22:00', outDay: '2025-10-26', outTime: '01:30' };
+    const repeated = (field) => ({ code: 'attendance.repeatedTime', field });
+
+    test.each([
+        ['first', 3.5],
+        ['second', 4.5],
+    ])('that came twice is asked about, and the %s earns %d hours', async (outOccurrence, hours) => {
+        await expect(ask(back)).rejects.toMatchObject(repeated('outOccurrence'));
+        await decide(await ask({ ...back, outOccurrence }));
+        expect(await worker.hours(back.day)).toBe(hours);
+    });
+
+    test('that came twice stays as it was recorded, until the other one is chosen', async () => {
+        const early = { day: '2025-10-26', inTime: '01:45', outTime: '01:15' };
+        await correctAsHr({ ...early, inOccurrence: 'first', outOccurrence: 'second' });
+        expect(await worker.hours(early.day)).toBe(0.5);
+
+        const longer = { ...early, outTime: '06:45' };
+        await correctAsHr(longer);
+        expect(await worker.hours(early.day)).toBe(6);
+        await expect(correctAsHr(longer)).rejects.toMatchObject(repeated('inOccurrence'));
+        await correctAsHr({ ...longer, inOccurrence: 'second' });
+        expect(await worker.hours(early.day)).toBe(5);
+    });
+
+    test('that was skipped is refused', async () => {
+        await expect(ask({ day: '2026-03-29', inTime: '01:30' })).rejects.toMatchObject({
+            code: 'attendance.skippedTime',
+            field: 'inTime',
+        });
+    });
+});
+
+test.each([
+    ['a request', ask],
+    ['a correction by HR', correctAsHr],
+])('%s does not report success for what was changed after a lost reply', async (_, send) => {
+    const sent = { id: 'lost', shiftId: null };
+    await send(sent);
+    for (const edit of [{ inTime: '08:00' }, { outTime: '18:00' }, { reason: 'No signal' }]) {
+        await expect(send({ ...sent, ...edit })).rejects.toMatchObject({ code: 'attendance.alreadySent' });
+    }
+});
+
 test('no shift is added after one that is still open, however long ago that began', async () => {
     await worker.clock('in', '2026-03-10 09:00');
     await expect(correctAsHr()).rejects.toMatchObject({

@@ -1,6 +1,6 @@
 // Time zones are resolved on the server only, because Hermes has rejected valid zone names.
 import { TZDate, tzOffset } from '@date-fns/tz';
-import { dayAt } from '../domain/days.js';
+import { DAY, MINUTE, dayAt } from '../domain/days.js';
 
 export const isTimezone = (name) => {
     try {
@@ -23,4 +23,13 @@ export const instantIn = (timezone, day, time = '00:00') => {
     const [year, month, date] = day.split('-').map(Number);
     const [hours, minutes] = time.split(':').map(Number);
     return new TZDate(year, month - 1, date, hours, minutes, timezone).getTime();
+};
+
+/** Each such `{ at, utcOffset }`, in order: two in the hour that repeats when clocks go back, none in a skipped one. */
+export const momentsIn = (timezone, day, time) => {
+    const shown = Date.parse(`${day}T${time}Z`);
+    const offsets = new Set([shown - DAY, shown + DAY].map((instant) => utcOffsetAt(timezone, instant)));
+    return [...offsets]
+        .map((utcOffset) => ({ at: shown - utcOffset * MINUTE, utcOffset }))
+        .filter(({ at, utcOffset }) => utcOffsetAt(timezone, at) === utcOffset);
 };

@@ -15,8 +15,10 @@ export const correctionDefaults = (day, shift) => {
         day,
         shiftId: shift?.id ?? null,
         inTime: shift ? wallClockOf(shift.in).time : null,
+        inOccurrence: null,
         outDay: left?.day ?? day,
         outTime: left?.time ?? null,
+        outOccurrence: null,
         reason: '',
     };
 };

@@ -20,6 +20,7 @@ import {
     decisionBy,
     demandFit,
     draftCorrection,
+    isRetry,
     monthsAround,
     notifyOfCorrection,
     recordChanges,
@@ -70,7 +71,7 @@ export const requestCorrection = {
     }),
     run: async (context) => {
         const { tx, org, me, input, docs } = context;
-        if (docs.stored) {
+        if (isRetry(context)) {
             return { approvalId: docs.stored.approvalId, clock: me.clock ?? null };
         }
         demandOpenMonths(context.organization, { from: input.day });
@@ -138,7 +139,7 @@ export const correctAttendance = {
         if (employee.id === me.id) {
             refuse('attendance.ownRecord');
         }
-        if (docs.stored) {
+        if (isRetry(context)) {
             return;
         }
         const correction = { ...draftCorrection(context, employee), ...decisionBy(context, 'approved') };

@@ -4,6 +4,7 @@ import { demandRoomForShift } from '../../domain/attendance/clock.js';
 import {
     changesOf,
     demandOrder,
+    demandSameAsStored,
     isRemoval,
     lastOutDayOf,
     shiftAfter,
@@ -15,7 +16,7 @@ import { addDays, monthOf } from '../../domain/days.js';
 import { found } from '../../domain/refusal.js';
 import { audit } from '../../lib/audit.js';
 import { notify } from '../../lib/notify.js';
-import { instantIn, utcOffsetAt } from '../../lib/zone.js';
+import { momentsIn } from '../../lib/zone.js';
 import { recordEvents, removeShift } from './record.js';
 
 /** The day's month and, at a month's edge, the one into or out of which a night shift may reach. */
@@ -34,12 +35,18 @@ const otherShifts = (docs, employee, { shiftId }) => {
     return [...days, employee.clock].flatMap((day) => day?.shifts ?? []).filter(({ id }) => id !== shiftId);
 };
 
+const clocksOf = (organization) => (typed) => momentsIn(organization.timezone, typed.day, typed.time);
+
+export const isRetry = ({ organization, input, docs: { stored } }) => {
+    if (stored) {
+        demandSameAsStored(input, stored, clocksOf(organization));
+    }
+    return Boolean(stored);
+};
+
 /** A pending correction, from its form's input. */
-export const draftCorrection = ({ org, organization: { timezone }, input, docs, now }, employee) => {
-    const momentAt = ({ day, time }) => {
-        const at = instantIn(timezone, day, time);
-        return { at, utcOffset: utcOffsetAt(timezone, at) };
-    };
+export const draftCorrection = ({ org, organization, input, docs, now }, employee) => {
+    const momentsAt = clocksOf(organization);
     const before = shiftOf(docs, input);
     return {
         id: input.id,
@@ -48,7 +55,7 @@ export const draftCorrection = ({ org, organization: { timezone }, input, docs, 
         day: input.day,
         shiftId: input.shiftId,
         before,
-        changes: changesOf(input, { shift: before, others: otherShifts(docs, employee, input), momentAt }),
+        changes: changesOf(input, { shift: before, others: otherShifts(docs, employee, input), momentsAt }),
         reason: input.reason,
         status: 'pending',
         approvalId: null,

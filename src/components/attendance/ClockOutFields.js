@@ -3,15 +3,9 @@ import { lastOutDayOf } from '@staffroom/functions/domain/attendance/corrections
 import { useTranslation } from 'react-i18next';
 import { useToday } from '../../hooks/session';
 import { formatDay } from '../../utils/format';
-import { ChipBar, DateBox, FormField, Labelled } from '../kit';
-
-const USUAL_END = '17:00';
-
-const DayChips = ({ label, error, ...chips }) => (
-    <Labelled label={label} error={error}>
-        <ChipBar label={label} {...chips} />
-    </Labelled>
-);
+import { FormField } from '../kit';
+import LabelledChips from './LabelledChips';
+import ShiftTimeField, { forgetOccurrence } from './ShiftTimeField';
 
 const ClockOutFields = ({ form, day, ...timeBox }) => {
     const { t } = useTranslation();
@@ -19,25 +13,21 @@ const ClockOutFields = ({ form, day, ...timeBox }) => {
         value,
         label: formatDay(value, 'withWeekday'),
     }));
+    const reconsiderTime = () => {
+        form.clearErrors('outTime');
+        forgetOccurrence(form, 'out');
+    };
     return (
         <>
-            <FormField
-                as={DateBox}
-                mode="time"
-                form={form}
-                name="outTime"
-                label={t('attendance.correction.outTime')}
-                startAt={USUAL_END}
-                {...timeBox}
-            />
+            <ShiftTimeField form={form} type="out" {...timeBox} />
             {day < useToday() ? (
                 <FormField
-                    as={DayChips}
+                    as={LabelledChips}
                     form={form}
                     name="outDay"
                     label={t('attendance.correction.outDay')}
                     options={options}
-                    onChange={() => form.clearErrors('outTime')}
+                    onChange={reconsiderTime}
                 />
             ) : null}
         </>

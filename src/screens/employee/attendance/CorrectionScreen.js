@@ -6,22 +6,13 @@ import ApproverNote from '../../../components/approvals/ApproverNote';
 import AttendeeGate from '../../../components/attendance/AttendeeGate';
 import ClockOutFields from '../../../components/attendance/ClockOutFields';
 import RemovalSheet from '../../../components/attendance/RemovalSheet';
-import {
-    Callout,
-    DateBox,
-    FormField,
-    FormPage,
-    FormText,
-    IconButton,
-    MissingPage,
-} from '../../../components/kit';
+import ShiftTimeField from '../../../components/attendance/ShiftTimeField';
+import { Callout, FormPage, FormText, IconButton, MissingPage } from '../../../components/kit';
 import { useAsOpened } from '../../../hooks/asOpened';
 import { useAttendanceDay } from '../../../hooks/attendance';
 import { useCorrectionForm } from '../../../hooks/corrections';
 import { useAccount } from '../../../hooks/session';
 import { formatDay, joinFacts } from '../../../utils/format';
-
-const USUAL_START = '09:00';
 
 const RemoveButton = ({ form, onDone, ...removal }) => {
     const { t } = useTranslation();
@@ -60,14 +51,7 @@ const CorrectionForm = ({ employee, day, shift }) => {
             submitLabel={t(isOwn ? 'attendance.correction.send' : 'common.save')}
             actions={shift ? <RemoveButton form={form} {...correction} /> : null}
         >
-            <FormField
-                as={DateBox}
-                mode="time"
-                form={form}
-                name="inTime"
-                label={t('attendance.correction.inTime')}
-                startAt={USUAL_START}
-            />
+            <ShiftTimeField form={form} type="in" />
             <ClockOutFields
                 form={form}
                 day={day}
