@@ -135,7 +135,7 @@ test('HR adds a type, records leave and adjusts the balance', async ({ phone, te
     await expect(sheet(page)).toContainText('Sold back');
 });
 
-test('HR loads public holidays, and adds one over booked leave', async ({ phone, team }) => {
+test('HR loads public holidays, and adds and removes one over booked leave', async ({ phone, team }) => {
     await offerAnnualLeave(team, 10);
     await team.hr.act('recordLeave', longWeekend({ employeeId: team.employee.id }));
     const page = await phone(team.hr);
@@ -163,9 +163,17 @@ test('HR loads public holidays, and adds one over booked leave', async ({ phone,
     await expect(sheet(page)).toContainText('Emil Novak');
     await button(page, 'Save and give the days back').click();
     await expect(page.getByRole('dialog')).toHaveCount(0);
+
+    await row(page, 'Founders’ Day').click();
+    await button(page, 'Remove holiday').click();
+    await button(page, 'Remove').click();
+    await expect(sheet(page)).toContainText('−1 day');
+    await button(page, 'Go ahead and update their leave').click();
+    await expect(page.getByRole('dialog')).toHaveCount(0);
     await page.goto(`/admin/employees/${team.employee.id}/leave`);
-    await row(page, /Annual leave · 1 day/).click();
+    await row(page, /Annual leave · 2 days/).click();
     await expect(text(page, '1 day given back')).toBeVisible();
+    await expect(text(page, '1 day charged')).toBeVisible();
 });
 
 test('a colleague sees who is out, but not the type or the reason', async ({ phone, team }) => {

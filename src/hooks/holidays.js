@@ -47,25 +47,25 @@ export const useCalendarForm = (calendar, onDone) =>
 export const useDeleteCalendar = () =>
     useAction((id) => act('deleteHolidayCalendar', { id }), { success: t('leave.calendars.deleted') });
 
-export const useRemoveHoliday = (calendarId) =>
-    useAction((date) => act('removeHoliday', { calendarId, date }), {
-        success: t('leave.holidays.removed'),
-    });
-
-/** `save` takes `{ holidays, replaces }`. Where leave is booked over them, it raises a `question` instead. */
+/** `save` takes `{ holidays, replaces }` and `remove` a date. Over booked leave, each raises a `question` first. */
 export const useHolidaySaving = (calendarId, onSaved) => {
     const [question, setQuestion] = useState(null);
-    const save = async (change) => {
-        const { affected } = await act('saveHolidays', { calendarId, ...change }, { timeout: MINUTE });
+    const send = async (action, change, success) => {
+        const { affected } = await act(action, { calendarId, ...change }, { timeout: MINUTE });
         if (affected) {
-            const confirm = () => save({ ...change, confirmed: true });
+            const confirm = () => send(action, { ...change, confirmed: true }, success);
             setQuestion({ affected, confirm, dismiss: () => setQuestion(null) });
         } else {
-            showToast(t('leave.holidays.saved', { count: change.holidays.length }));
+            showToast(success);
             onSaved();
         }
     };
-    return { save, question };
+    return {
+        save: (change) =>
+            send('saveHolidays', change, t('leave.holidays.saved', { count: change.holidays.length })),
+        remove: (date) => send('removeHoliday', { date }, t('leave.holidays.removed')),
+        question,
+    };
 };
 
 export const useHolidayForm = (calendar, holiday, save) =>

@@ -9,6 +9,8 @@ const COLUMNS = { pending: 'pending', approved: 'used' };
 
 export const holdsDays = (request) => Boolean(COLUMNS[request?.status]);
 
+export const chargedDatesOf = (request) => (holdsDays(request) ? Object.keys(request.portions) : []);
+
 export const yearsOf = ({ startDate, endDate }) => [...new Set([yearOf(startDate), yearOf(endDate)])];
 
 export const daysIn = ({ portions }, year) =>
@@ -33,11 +35,15 @@ const bookingOf = (request, date) => ({
     half: halfOn(request, date),
 });
 
+// Dates that were given back to a leaver can be booked again, should they return.
+const occupies = (request, date) =>
+    holdsDays(request) && (date in request.portions || date <= (request.releasedAfter ?? date));
+
 const rebookedYear = (leaveYear, year, request) => {
     const days = { ...leaveYear?.days };
     for (const date of eachDay(request.startDate, request.endDate).filter((day) => yearOf(day) === year)) {
         const others = bookingsOn(leaveYear, date).filter(({ requestId }) => requestId !== request.id);
-        days[date] = holdsDays(request) ? [...others, bookingOf(request, date)] : others;
+        days[date] = occupies(request, date) ? [...others, bookingOf(request, date)] : others;
         if (days[date].length === 0) {
             delete days[date];
         }

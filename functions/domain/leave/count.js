@@ -33,6 +33,9 @@ const demandSoundRange = (schedule, { startDate, endDate, startHalf, endHalf }) 
     }
 };
 
+export const portionsOn = (range, dates) =>
+    Object.fromEntries(dates.map((date) => [date, halfOn(range, date) ? 0.5 : 1]));
+
 /** Gives `{ portions, days }`: what each charged date costs, and their sum. */
 export const countLeave = (schedule, range) => {
     demandSoundRange(schedule, range);
@@ -40,7 +43,7 @@ export const countLeave = (schedule, range) => {
     if (dates.length === 0) {
         refuse('leave.noWorkingDays', 'endDate');
     }
-    const portions = Object.fromEntries(dates.map((date) => [date, halfOn(range, date) ? 0.5 : 1]));
+    const portions = portionsOn(range, dates);
     return { portions, days: sumDays(Object.values(portions)) };
 };
 

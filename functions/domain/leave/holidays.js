@@ -32,7 +32,7 @@ export const holidaysInput = v.object({
     confirmed: flag,
 });
 
-export const holidayKeyInput = v.object({ calendarId: id, date: day });
+export const holidayRemovalInput = v.object({ calendarId: id, date: day, confirmed: flag });
 
 export const publicHolidaysInput = v.object({ region: text(40), year });
 

@@ -29,14 +29,19 @@ export const leaveEndingAfter = ({ orgId, employeeId, day }) => ({
     where: [['endDate', '>', day]],
 });
 
-/** Everyone's pending and approved requests that are charged for any of up to 30 `dates`. */
-export const leaveChargedOn = ({ orgId, dates }) => ({
+const leaveListing = (field, { orgId, dates }) => ({
     group: 'leaveRequests',
     where: [
         ['orgId', '==', orgId],
-        ['chargedDates', 'array-contains-any', dates],
+        [field, 'array-contains-any', dates],
     ],
 });
+
+/** Everyone's pending and approved requests that are charged for any of up to 30 `dates`. */
+export const leaveChargedOn = (params) => leaveListing('chargedDates', params);
+
+/** Everyone's requests, of any status, in which a holiday has made one of the `dates` free. */
+export const leaveWaivedOn = (params) => leaveListing('waivedDates', params);
 
 /** The active people of a department or, without one, those under a manager or under none. */
 export const leaveTeam = ({ orgId, managerId = null, departmentId }) => ({

@@ -1,6 +1,6 @@
 // Reading a person's books, and writing a request together with them.
 import { itemOf } from '../../domain/catalog.js';
-import { holdsDays, rebook, yearsOf } from '../../domain/leave/books.js';
+import { chargedDatesOf, rebook, yearsOf } from '../../domain/leave/books.js';
 import { approvalRef } from '../../lib/approvals/index.js';
 import { audit } from '../../lib/audit.js';
 import { ledgerRef, writeLedger } from '../../lib/leaveLedger.js';
@@ -49,7 +49,7 @@ export const writeRequest = (context, docs, { change, step, notice }) => {
     const { id, employeeId } = after;
     tx.set(requestRef(org, employeeId, id), {
         ...after,
-        chargedDates: holdsDays(after) ? Object.keys(after.portions) : [],
+        chargedDates: chargedDatesOf(after),
         history: [...(before?.history ?? []), { comment: null, ...step, at: now, byName: me.fullName }],
     });
 

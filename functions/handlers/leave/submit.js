@@ -1,7 +1,7 @@
 // New requests: one's own, which waits for approval, and one that HR records for someone, which does not.
 import { itemOf } from '../../domain/catalog.js';
 import { HOUR } from '../../domain/days.js';
-import { countLeave } from '../../domain/leave/count.js';
+import { countLeave, skippedDays } from '../../domain/leave/count.js';
 import { demandBookable, leaveRequestInput, recordedLeaveInput } from '../../domain/leave/request.js';
 import { found, refuse } from '../../domain/refusal.js';
 import { HR, STAFF } from '../../domain/roles.js';
@@ -28,9 +28,12 @@ const isRetry = ({ docs: { request }, input }) => {
 const checkedRequest = (context, employee) => {
     const { org, organization, docs, input } = context;
     const type = found(itemOf(docs.leaveTypes, input.leaveTypeId), 'leaveTypeId');
+    const schedule = scheduleOf({ organization, employee, holidays: docs.holidays });
     const request = {
         ...input,
-        ...countLeave(scheduleOf({ organization, employee, holidays: docs.holidays }), input),
+        ...countLeave(schedule, input),
+        waivedDates: skippedDays(schedule, input).holidays.map(({ date }) => date),
+        releasedAfter: null,
         orgId: org.id,
         employeeId: employee.id,
         status: 'pending',
@@ -44,6 +47,17 @@ const checkedRequest = (context, employee) => {
     return type.requiresReason && !input.reason ? refuse('leave.reasonRequired', 'reason') : request;
 };
 
+/** It reads and then writes. Gives the approval's id. */
+export const askForApproval = async (context, docs, request) =>
+    openApproval(context, await readRouting(context, docs.employee), {
+        kind: 'leave',
+        requestId: request.id,
+        firstDay: request.startDate,
+        lastDay: request.endDate,
+        summary: inboxSummaryOf(docs, request),
+        title: `${docs.employee.fullName} asked for ${daysInWords(request.days)} of leave`,
+    });
+
 export const applyForLeave = {
     access: STAFF,
     input: leaveRequestInput,
@@ -55,22 +69,9 @@ export const applyForLeave = {
             return { days: docs.request.days, approvalId: docs.request.approvalId };
         }
         const request = checkedRequest(context, me);
-        const approvalId = openApproval(context, await readRouting(context, me), {
-            kind: 'leave',
-            requestId: request.id,
-            firstDay: request.startDate,
-            lastDay: request.endDate,
-            summary: inboxSummaryOf(docs, request),
-            title: `${me.fullName} asked for ${daysInWords(request.days)} of leave`,
-        });
-        writeRequest(
-            context,
-            { ...docs, employee: me },
-            {
-                change: { ...request, approvalId },
-                step: { event: 'submitted' },
-            },
-        );
+        const records = { ...docs, employee: me };
+        const approvalId = await askForApproval(context, records, request);
+        writeRequest(context, records, { change: { ...request, approvalId }, step: { event: 'submitted' } });
         return { days: request.days, approvalId };
     },
 };

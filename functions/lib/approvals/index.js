@@ -46,10 +46,10 @@ export const openApproval = (context, routing, { kind, requestId, firstDay, last
     return id;
 };
 
-/** For a request that has changed since it was submitted. */
-export const amendApproval = ({ tx, org }, approvalId, summary) =>
-    tx.update(org.doc('approvals', approvalId), { summary });
+/** For a request that has changed since it was submitted. One that never needed an approval passes null. */
+export const amendApproval = (context, approval, fields) =>
+    approval && storeApproval(context, approval, { ...approval, ...fields });
 
-/** For a cancelled request, decided or not. One that never needed an approval passes null. */
+/** For a cancelled request, decided or not. */
 export const withdrawApproval = (context, approval) =>
-    approval && storeApproval(context, approval, { ...approval, status: 'cancelled' });
+    amendApproval(context, approval, { status: 'cancelled' });

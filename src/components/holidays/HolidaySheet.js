@@ -1,14 +1,13 @@
 // Adds a holiday to a calendar, or changes or removes one.
 import { useTranslation } from 'react-i18next';
-import { useHolidayForm, useHolidaySaving, useRemoveHoliday } from '../../hooks/holidays';
+import { useHolidayForm, useHolidaySaving } from '../../hooks/holidays';
 import { ConfirmButton, DateBox, FormField, FormSheet, FormText } from '../kit';
-import RefundSheet from './RefundSheet';
+import BookedLeaveSheet from './BookedLeaveSheet';
 
 const HolidaySheet = ({ calendar, holiday, startAt, onClose }) => {
     const { t } = useTranslation();
-    const { save, question } = useHolidaySaving(calendar.id, onClose);
+    const { save, remove, question } = useHolidaySaving(calendar.id, onClose);
     const form = useHolidayForm(calendar, holiday, save);
-    const remove = useRemoveHoliday(calendar.id);
     return (
         <FormSheet
             form={form}
@@ -27,10 +26,10 @@ const HolidaySheet = ({ calendar, holiday, startAt, onClose }) => {
                         message: t('leave.holidays.removeEffect'),
                         confirmLabel: t('common.remove'),
                     }}
-                    onConfirm={() => remove.mutateAsync(holiday.date).then(onClose)}
+                    onConfirm={() => remove(holiday.date)}
                 />
             ) : null}
-            {question ? <RefundSheet question={question} /> : null}
+            {question ? <BookedLeaveSheet question={question} /> : null}
         </FormSheet>
     );
 };

@@ -11,6 +11,7 @@ const ICONS = {
     rejected: 'close-circle-outline',
     cancelled: 'cancel',
     refunded: 'calendar-star-outline',
+    charged: 'calendar-plus-outline',
     released: 'calendar-remove-outline',
 };
 

@@ -1,7 +1,7 @@
 // Loads a country's or region's public holidays into a calendar, leaving out any that HR unticks.
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import RefundSheet from '../../../components/holidays/RefundSheet';
+import BookedLeaveSheet from '../../../components/holidays/BookedLeaveSheet';
 import {
     Button,
     CheckRow,
@@ -82,7 +82,7 @@ const LoadHolidaysScreen = ({ navigation, route }) => {
                 </QueryState>
             ) : null}
             <Text variant="caption">{t('leave.load.credit')}</Text>
-            {question ? <RefundSheet question={question} /> : null}
+            {question ? <BookedLeaveSheet question={question} /> : null}
         </Page>
     );
 };

@@ -1,28 +1,30 @@
-// Shows whose booked leave new holidays fall on, and asks before the days go back.
+// Shows whose booked leave a change of holidays falls on, and asks before their balances change.
 import { useTranslation } from 'react-i18next';
+import { formatSigned } from '../../utils/format';
 import { formatDateList, formatDayCount } from '../../utils/leaveText';
 import { ConfirmSheet, ListRow, Panel } from '../kit';
 import PersonPortrait from '../people/PersonPortrait';
 
-const RefundSheet = ({ question: { affected, confirm, dismiss } }) => {
+const BookedLeaveSheet = ({ question: { affected, confirm, dismiss } }) => {
     const { t } = useTranslation();
     const unlisted = affected.total - affected.people.length;
+    const context = affected.hasCharges ? 'charges' : undefined;
     return (
         <ConfirmSheet
-            title={t('leave.refund.title', { count: affected.total })}
-            message={t('leave.refund.message')}
-            confirmLabel={t('leave.refund.confirm')}
+            title={t('leave.booked.title', { count: affected.total })}
+            message={t('leave.booked.message', { context })}
+            confirmLabel={t('leave.booked.confirm', { context })}
             onConfirm={confirm}
             onClose={dismiss}
         >
-            <Panel note={unlisted > 0 ? t('leave.refund.unlisted', { count: unlisted }) : null}>
+            <Panel note={unlisted > 0 ? t('leave.booked.unlisted', { count: unlisted }) : null}>
                 {affected.people.map((person) => (
                     <ListRow
                         key={person.id}
                         leading={<PersonPortrait person={person} />}
                         title={person.fullName}
                         subtitle={formatDateList(person.dates)}
-                        value={formatDayCount(person.days)}
+                        value={formatSigned(person.days, formatDayCount)}
                     />
                 ))}
             </Panel>
@@ -30,4 +32,4 @@ const RefundSheet = ({ question: { affected, confirm, dismiss } }) => {
     );
 };
 
-export default RefundSheet;
+export default BookedLeaveSheet;
