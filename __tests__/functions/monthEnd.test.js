@@ -1,10 +1,13 @@
 import { enrolAuthenticator } from '../../dev/company/factors.mjs';
 import { createCompany, newEmail } from '../../dev/company/index.mjs';
 import { HOUR } from '../../functions/domain/days';
+import { db } from '../../functions/lib/admin';
 import { SITE } from './support/attendanceTeam';
 import { createMonthEndTeam, month } from './support/monthEndTeam';
 
 const refused = (attempt, code) => expect(attempt).rejects.toMatchObject({ code });
+
+afterEach(() => jest.restoreAllMocks());
 
 test("the review holds the month's own loose ends and no others", async () => {
     const { addWorker, applyFor, approve, byHr, handIn } = await createMonthEndTeam();
@@ -86,6 +89,28 @@ test('closing locks attendance, leave and timesheets until the month is reopened
         ['monthEnd.closed', month, null],
         ['monthEnd.reopened', month, 'A late sick note'],
     ]);
+});
+
+test('work that is under way when a month closes does not change it', async () => {
+    const { org, employee, manager, april, applyFor, byHr } = await createMonthEndTeam();
+    const { approvalId } = await applyFor(employee, '2027-03-02');
+    await byHr('saveHolidayCalendar', { id: 'uk', name: 'England' });
+    const transact = db.runTransaction.bind(db);
+    const closeFirst = (...work) => byHr('closeMonth', { month }).then(() => transact(...work));
+    const closeAfterNextTransaction = () =>
+        jest.spyOn(db, 'runTransaction').mockImplementationOnce(transact).mockImplementationOnce(closeFirst);
+
+    closeAfterNextTransaction();
+    expect(await manager.act('approveSeveral', { ids: [approvalId] }, april)).toMatchObject({
+        refused: [{ code: 'monthClosed' }],
+    });
+
+    await byHr('reopenMonth', { month, reason: 'A forgotten holiday' });
+    closeAfterNextTransaction();
+    const holidays = [{ date: '2027-03-02', name: 'Feast' }];
+    await byHr('saveHolidays', { calendarId: 'uk', holidays, confirmed: true });
+    const ledger = await org.employee(employee.id, 'leaveBalances', 'ledger').get();
+    expect(ledger.get('years.2027.annual')).toMatchObject({ used: 0, pending: 1 });
 });
 
 test('each line of the overview goes once it is fixed', async () => {

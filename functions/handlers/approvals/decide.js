@@ -7,7 +7,7 @@ import { STAFF } from '../../domain/roles.js';
 import { db } from '../../lib/admin.js';
 import { storeApproval } from '../../lib/approvals/queues.js';
 import { readRoutingOf } from '../../lib/approvals/routing.js';
-import { readNamed, readOne } from '../../lib/store.js';
+import { readNamed } from '../../lib/store.js';
 import { todayOf } from '../../lib/zone.js';
 import * as kinds from './kinds.js';
 
@@ -61,6 +61,17 @@ export const decideApproval = {
     run: (context) => settleApproval(context, found(context.docs.approval), context.input),
 };
 
+// A month may have closed, or the caller lost their access, since the call began.
+const approveAfresh = async (context, id) => {
+    const { tx, org, me } = context;
+    const { approval, ...current } = await readNamed(tx, {
+        approval: org.doc('approvals', id),
+        organization: org.ref,
+        me: org.employee(me.id),
+    });
+    await settleApproval({ ...context, ...current }, found(approval), { status: 'approved', comment: null });
+};
+
 /** Each request has its own transaction, so that one refusal does not hold back the rest. */
 export const approveSeveral = {
     access: STAFF,
@@ -71,10 +82,7 @@ export const approveSeveral = {
         const refused = [];
         for (const id of context.input.ids) {
             try {
-                await db.runTransaction(async (tx) => {
-                    const approval = found(await readOne(tx, context.org.doc('approvals', id)));
-                    await settleApproval({ ...context, tx }, approval, { status: 'approved', comment: null });
-                });
+                await db.runTransaction((tx) => approveAfresh({ ...context, tx }, id));
             } catch (error) {
                 if (!(error instanceof Refusal)) {
                     throw error;
