@@ -103,6 +103,14 @@ describe('deciding', () => {
         expect(await company.balance(emil, 2028)).toMatchObject({ entitled: 0, used: 0 });
     });
 
+    test('a leaver who comes back can book the dates that were given back', async () => {
+        await company.decide(await submit(emil, '2027-01-29', '2027-02-02'), 'approved');
+        await act(company.hr, 'markLeaver', { id: emil.id, leftOn: '2027-01-29' });
+        await act(company.hr, 'enableEmployee', { id: emil.id });
+        await act(company.hr, 'recordLeave', leaveOn('2027-02-01', '2027-02-02', { employeeId: emil.id }));
+        expect((await company.balance(emil)).used).toBe(3);
+    });
+
     test('rejecting frees the days and the dates, and keeps the comment', async () => {
         const request = await submit(emil, '2027-03-01', '2027-03-12');
         await company.decide(request, 'rejected', 'Stocktaking');
@@ -224,6 +232,9 @@ describe('HR', () => {
         const deduction = adjustment(-5);
         await act(company.hr, 'adjustLeaveBalance', deduction);
         await act(company.hr, 'adjustLeaveBalance', deduction);
+        await expect(act(company.hr, 'adjustLeaveBalance', { ...deduction, days: -4 })).rejects.toMatchObject(
+            refusal('alreadyAdjusted'),
+        );
         await expect(act(company.hr, 'adjustLeaveBalance', adjustment(-0.5))).rejects.toMatchObject(
             refusal('belowBooked', 'days'),
         );

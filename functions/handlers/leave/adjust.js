@@ -23,7 +23,12 @@ export const adjustLeaveBalance = {
         const { docs, me, now } = context;
         const { employeeId, ...adjustment } = context.input;
         const { year, days, reason } = adjustment;
-        if (docs.ledger?.adjustments.some(({ id }) => id === adjustment.id)) {
+        const stored = docs.ledger?.adjustments.find(({ id }) => id === adjustment.id);
+        if (stored) {
+            // After a lost reply the form is still open, and may have been edited.
+            if (stored.days !== days || stored.reason !== reason) {
+                refuse('leave.alreadyAdjusted');
+            }
             return;
         }
         if (!mayAdjust(me.id, employeeId, docs.headcount)) {
