@@ -1,5 +1,8 @@
 // The server's configuration. docs/deploying.md says how to set each value.
-import { defineSecret } from 'firebase-functions/params';
+import { defineSecret, defineString } from 'firebase-functions/params';
+
+/** A parameter, because a deploy reads the functions' options before `process.env` has the .env files. */
+export const region = defineString('REGION');
 
 /** Encrypts authenticator keys at rest: 32 random bytes in base64. */
 export const factorKey = defineSecret('FACTOR_KEY');
