@@ -3,6 +3,7 @@ import './lib/runtime.js';
 import { actions } from './handlers/actions.js';
 import { callableForTable } from './lib/callable.js';
 
-export const act = callableForTable(actions);
+// Importing the largest workbook allowed takes over 600 MB.
+export const act = callableForTable(actions, { memory: '1GiB' });
 export * from './handlers/security/functions.js';
 export * from './handlers/updates/functions.js';

@@ -13,8 +13,8 @@ const addressOf = (rawRequest) =>
 const isWorthLogging = ({ status, code }) =>
     ['permission-denied', 'resource-exhausted'].includes(status) || code.startsWith('security.');
 
-const callable = (route) =>
-    onCall({ secrets: [factorKey] }, async ({ auth, data, rawRequest }) => {
+const callable = (route, options) =>
+    onCall({ ...options, secrets: [factorKey] }, async ({ auth, data, rawRequest }) => {
         const { action, name, input } = route(data);
         const address = addressOf(rawRequest);
         try {
@@ -37,9 +37,9 @@ const callable = (route) =>
 export const callableForOne = (table, name) => callable((input) => ({ action: table[name], name, input }));
 
 /** One function for a whole table, called with `{ action, input }`, so that its actions share a cold start. */
-export const callableForTable = (table) =>
+export const callableForTable = (table, options) =>
     callable((data) => {
         const name = data?.action;
         const isKnown = typeof name === 'string' && Object.hasOwn(table, name);
         return isKnown ? { action: table[name], name, input: data.input } : {};
-    });
+    }, options);
