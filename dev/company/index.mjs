@@ -28,8 +28,12 @@ export const passwordTokenOf = (authUserId) => ({
     firebase: { sign_in_provider: 'password' },
 });
 
+// The emulator settles two transactions that meet by timing one out, which takes seconds, so these take turns.
+let lastTurn = Promise.resolve();
+const transactInTurn = (work) => (lastTurn = lastTurn.catch(() => {}).then(() => db.runTransaction(work)));
+
 const openSession = ({ user, deviceName, now }) =>
-    db.runTransaction(async (tx) => {
+    transactInTurn(async (tx) => {
         const membership = (await readMembership(tx, user.uid, now)) ?? refuse('security.noAccess');
         return addSession({ tx, user, now }, membership, deviceName);
     });
@@ -70,7 +74,7 @@ const createLogin = async ({ email = newEmail(), password = DEFAULT_PASSWORD }) 
 };
 
 const storeEmployee = (org, id, change) =>
-    db.runTransaction(async (tx) => {
+    transactInTurn(async (tx) => {
         const { headcount, before } = await readNamed(tx, {
             headcount: org.catalog('headcount'),
             before: org.employee(id),
@@ -96,16 +100,12 @@ export const createCompany = async ({ founder = {}, now, ...settings } = {}) => 
     };
     await actAs(passwordTokenOf(login.authUserId), 'createOrganization', input, { now });
 
-    // The emulator resolves transactions that meet on the headcount by timing out, so they take turns.
-    let last = Promise.resolve();
-    const store = (id, change) => (last = last.then(() => storeEmployee(org, id, change)));
-
     return {
         org,
         hr: await withNewSession({ ...login, fullName }),
         addPerson: async ({ email, password: chosen, ...fields } = {}) => {
             const { password, ...identity } = await createLogin({ email, password: chosen });
-            const employee = await store(randomUUID(), {
+            const employee = await storeEmployee(org, randomUUID(), {
                 fullName: 'Emil Novak',
                 status: 'active',
                 ...identity,
@@ -113,7 +113,7 @@ export const createCompany = async ({ founder = {}, now, ...settings } = {}) => 
             });
             return withNewSession({ ...employee, password });
         },
-        changePerson: (person, fields) => store(person.id, fields),
+        changePerson: (person, fields) => storeEmployee(org, person.id, fields),
     };
 };
 
