@@ -1,4 +1,3 @@
-import { GrpcStatus } from 'firebase-admin/firestore';
 import { beginSignIn, enrolAuthenticator, swapKey, wrongCodeFor } from '../../dev/company/factors.mjs';
 import { createCompany, withNewSession } from '../../dev/company/index.mjs';
 import { MINUTE } from '../../functions/domain/days';
@@ -26,12 +25,6 @@ const outcomeOf = (promise) =>
         (answer) => answer?.step ?? 'done',
         (refusal) => refusal.code,
     );
-
-// Under load, the emulator ends a race's loser with an error that the Admin SDK does not retry.
-const outcomeOfRacer = async (send) => {
-    const outcome = await outcomeOf(send());
-    return outcome === GrpcStatus.INVALID_ARGUMENT ? outcomeOf(send()) : outcome;
-};
 
 const signInBy = (action) => async (person, code, now) =>
     outcomeOf((await beginSignIn(person, { now })).finish(action, { code }));
@@ -95,9 +88,7 @@ describe('a code works once', () => {
         const person = await enrolled();
         const devices = [await beginSignIn(person), await beginSignIn(person)];
         const code = codeOf(person);
-        const outcomes = await Promise.all(
-            devices.map(({ finish }) => outcomeOfRacer(() => finish(action, { code }))),
-        );
+        const outcomes = await Promise.all(devices.map(({ finish }) => outcomeOf(finish(action, { code }))));
         expect(outcomes.sort()).toEqual(['done', 'security.wrongCode']);
     });
 
@@ -115,7 +106,7 @@ describe('wrong codes', () => {
     test('20 at once get exactly 5 tries', async () => {
         const person = await enrolled();
         const { finish } = await beginSignIn(person, { now: Date.now() });
-        const guess = () => outcomeOfRacer(() => finish('verifyTotp', { code: wrongCodeFor(person.key) }));
+        const guess = () => outcomeOf(finish('verifyTotp', { code: wrongCodeFor(person.key) }));
         const outcomes = await Promise.all(Array.from({ length: 20 }, guess));
         expect(outcomes.sort()).toEqual([
             ...Array(15).fill('security.locked'),
