@@ -9,15 +9,16 @@ import { balancesOf } from '../../functions/domain/leave/balance';
 import { db } from '../../functions/lib/admin';
 import { ledgerRef } from '../../functions/lib/leaveLedger';
 import { readList, readOne } from '../../functions/lib/store';
-import { dayIn } from '../../functions/lib/zone';
 
 const kind = 'employees';
-const year = Number(dayIn('Europe/London', Date.now()).slice(0, 4));
+const year = 2026;
+const now = Date.parse(`${year}-03-02T09:00Z`);
 
 let team;
 
 beforeEach(async () => {
-    team = await createTeam();
+    const { hr, ...others } = await createTeam();
+    team = { ...others, hr: { ...hr, act: (name, input) => hr.act(name, input, { now }) } };
 });
 
 const preview = (rows, more) => team.hr.act('previewImport', { kind, file: csvFile(rows), ...more });

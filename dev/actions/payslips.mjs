@@ -1,12 +1,11 @@
 // Valid calls of the payslips' actions.
 import { randomUUID } from 'node:crypto';
-import { addMonths, monthOf } from '../../functions/domain/days.js';
 import { payrollRefs } from '../../functions/lib/payroll.js';
 import { publishPayroll as publish, readPayroll } from '../company/imports.mjs';
-import { addReport, byHr, byNewcomer, create, privately, today, unique } from './setUp.mjs';
+import { addReport, byHr, byNewcomer, create, privately, unique } from './setUp.mjs';
 
 // A month that the company has no other payslips for.
-const period = addMonths(monthOf(today()), 1);
+const period = '2020-01';
 
 const draftFor = (person) => ({
     employeeId: person.id,
