@@ -94,6 +94,7 @@ test('queued messages survive a restart, and one whose reply was lost is not dou
 }) => {
     const page = await phone(team.employee);
     await startChat(page, 'Cleo Abara');
+    await expect(field(page, 'Message')).toBeVisible();
     await page.route('**/Listen/**', (route) => route.abort());
     await interceptSends(page, (route) => route.fetch());
     await send(page, 'Stored, but unanswered');
