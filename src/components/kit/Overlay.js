@@ -6,6 +6,7 @@ import { createContext, useContext, useEffect, useEffectEvent, useState } from '
 import { Keyboard, Modal, StyleSheet, View } from 'react-native';
 import { Portal } from 'react-native-paper';
 import KeyboardRoom from './KeyboardRoom';
+import Toasts from './Toasts';
 
 const SetCover = createContext(null);
 
@@ -58,6 +59,7 @@ const Overlay = ({ label, onClose, children }) => {
         >
             <KeyboardRoom>
                 <Portal.Host>{layer}</Portal.Host>
+                <Toasts overSheet />
             </KeyboardRoom>
         </Modal>
     );
