@@ -7,6 +7,7 @@ import { useTheme } from 'react-native-paper';
 import { useSessionStore } from '../context/sessionStore';
 import BackgroundWork from './BackgroundWork';
 import { linkingFor } from './linking';
+import { ownScreenRouter } from './ownScreenRouter';
 import { routesFor } from './routes';
 import TabNavigator from './TabNavigator';
 
@@ -46,6 +47,7 @@ const RoleNavigator = ({ role, isAtLaunch }) => {
             onReady={() => setIsReady(true)}
         >
             <Stack.Navigator
+                UNSTABLE_router={ownScreenRouter}
                 screenOptions={SCREEN_OPTIONS}
                 initialRouteName={linking.config.initialRouteName}
             >

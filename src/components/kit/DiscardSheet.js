@@ -20,14 +20,16 @@ const DiscardSheet = ({ form }) => {
         navigation.dispatch(heldAction);
     };
 
+    // Leaving does not call back a save that is on its way.
+    const question = form.isSaving ? 'common.stillSaving' : 'common.discard';
     return (
         <ConfirmSheet
             destructive
             visible={Boolean(heldAction)}
-            title={t('common.discard.title')}
-            message={t('common.discard.message')}
-            confirmLabel={t('common.discard.confirm')}
-            cancelLabel={t('common.discard.keep')}
+            title={t(`${question}.title`)}
+            message={t(`${question}.message`)}
+            confirmLabel={t(`${question}.confirm`)}
+            cancelLabel={t(`${question}.keep`)}
             onConfirm={leave}
             onClose={() => setHeldAction(null)}
         />
