@@ -5,6 +5,7 @@ import { device } from '../context/handedIn';
 import { closeUnwatchedListeners, reopenFailedListeners } from './listener.service';
 import { keepMirror } from './mirror.service';
 import { ensureAccess } from './session.service';
+import { setStoreOnline } from './store.service';
 
 const ACCESS_CHECK_INTERVAL = 30_000;
 
@@ -17,6 +18,7 @@ export const followDevice = () => {
     );
     const timer = setInterval(keepListening, ACCESS_CHECK_INTERVAL);
     const stops = [
+        onlineManager.subscribe(setStoreOnline),
         device.network.watch((isOnline) => onlineManager.setOnline(isOnline)),
         keepMirror(),
         closeUnwatchedListeners(),

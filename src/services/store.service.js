@@ -1,7 +1,9 @@
 // Runs the sources of functions/domain/sources against Firestore.
 import {
     collection,
+    disableNetwork,
     doc,
+    enableNetwork,
     getDocFromServer,
     getDocsFromServer,
     limit,
@@ -45,6 +47,9 @@ export const watchSource = (source, onData, onFailure) =>
         (snapshot) => snapshot.metadata.fromCache || onData(dataOf(snapshot)),
         (error) => onFailure(toRefusal(error)),
     );
+
+/** On a phone the SDK cannot see a connection return, and would wait up to a minute before trying again. */
+export const setStoreOnline = (isOnline) => (isOnline ? enableNetwork : disableNetwork)(firebase.db);
 
 /** Writes fields of a document that the signed-in person owns. */
 export const writeOwn = (path, fields) =>
