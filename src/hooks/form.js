@@ -2,6 +2,7 @@
 import { checkInput } from '@staffroom/functions/domain/input';
 import { useRef, useState } from 'react';
 import { set, useForm } from 'react-hook-form';
+import { Keyboard } from 'react-native';
 import { refusalText } from '../i18n/refusalText';
 import { useAction } from './data';
 
@@ -36,6 +37,8 @@ export const useActionForm = ({ schema, defaults, send, onDone, ...effects }) =>
             if (shownFields.has(refusal.field)) {
                 form.setError(refusal.field, { message: refusalText(refusal) }, { shouldFocus: true });
             } else {
+                // A small phone has no room for both the keyboard and the note.
+                Keyboard.dismiss();
                 setFailure(refusal);
             }
             return;

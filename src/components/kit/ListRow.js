@@ -1,5 +1,5 @@
 // A row: an icon or `leading`, title and subtitle with anything `below`, a value or `trailing`, a chevron.
-import { StyleSheet, View } from 'react-native';
+import { PixelRatio, StyleSheet, View } from 'react-native';
 import { sizes, spacing } from '../../theme';
 import Icon from './Icon';
 import Tappable from './Tappable';
@@ -22,6 +22,8 @@ const ListRow = ({
     ...props
 }) => {
     const Frame = onPress ? Tappable : View;
+    // Larger text gets more lines, so that no more of it is cut off.
+    const mostLines = Math.ceil(lines * PixelRatio.getFontScale());
     return (
         <Frame
             {...(onPress && { onPress })}
@@ -30,11 +32,11 @@ const ListRow = ({
         >
             {icon ? <Icon name={icon} size={22} tone={tone} /> : leading}
             <View style={styles.words}>
-                <Text variant="strong" tone={tone} numberOfLines={lines}>
+                <Text variant="strong" tone={tone} numberOfLines={mostLines}>
                     {title}
                 </Text>
                 {subtitle ? (
-                    <Text variant="detail" numberOfLines={lines}>
+                    <Text variant="detail" numberOfLines={mostLines}>
                         {subtitle}
                     </Text>
                 ) : null}

@@ -21,7 +21,11 @@ const PickerBox = ({ label, text, placeholder, icon = 'chevron-down', onOpen, on
     return (
         <Labelled label={label} {...field}>
             <View style={box}>
-                <Tappable aria-label={`${label}: ${shown}`} onPress={open} style={styles.target}>
+                <Tappable
+                    aria-label={`${label}: ${shown}`}
+                    onPress={open}
+                    style={[styles.target, canClear && styles.beforeClear]}
+                >
                     <Text tone={text ? 'text' : 'faint'} numberOfLines={2} style={styles.value}>
                         {shown}
                     </Text>
@@ -42,6 +46,7 @@ const PickerBox = ({ label, text, placeholder, icon = 'chevron-down', onOpen, on
 
 const styles = StyleSheet.create({
     target: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.xs, padding: spacing.md },
+    beforeClear: { paddingRight: 0 },
     value: { flex: 1, fontSize: 16 },
 });
 

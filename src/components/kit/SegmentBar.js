@@ -38,7 +38,7 @@ const styles = StyleSheet.create({
         flex: 1,
         minHeight: sizes.target,
         justifyContent: 'center',
-        paddingHorizontal: spacing.xs,
+        padding: spacing.xs,
         borderWidth: 3,
         borderRadius: corners.lg,
     },

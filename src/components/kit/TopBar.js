@@ -47,7 +47,7 @@ const styles = StyleSheet.create({
     withBack: { paddingLeft: spacing.xs },
     ruled: { borderBottomWidth: StyleSheet.hairlineWidth },
     leading: { marginRight: 6 },
-    titles: { flex: 1 },
+    titles: { flex: 1, paddingVertical: spacing.sm },
 });
 
 export default TopBar;
