@@ -1,8 +1,10 @@
 import { execFile } from 'node:child_process';
 import { format, promisify } from 'node:util';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native/pure';
-import { AccessibilityInfo, Modal } from 'react-native';
+import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native/pure';
+import { AccessibilityInfo, Modal, RefreshControl } from 'react-native';
+import { LongList } from '../../src/components/kit';
 import strings from '../../src/i18n/en/common.json';
+import { showToast } from '../../src/utils/toast';
 import { followLink, launch, press, settle, signIn } from './phone';
 import { newDevice } from './standIns';
 
@@ -66,6 +68,54 @@ test('a sheet in a sheet shares its Modal, closes first, and steps aside for ano
     expect(openModals()).toHaveLength(0);
     await press('Back');
     await screen.findByRole('button', { name: /^Date: .*\d{4}/ });
+});
+
+test('a toast shows over an open sheet, and outlasts it', async () => {
+    await signIn(known.employee);
+    followLink('/profile');
+    await press('Sign out');
+    act(() => showToast('Key copied'));
+    expect(within(openModals()[0]).queryAllByText('Key copied')).toHaveLength(1);
+
+    fireEvent(openModals()[0], 'requestClose');
+    expect(openModals()).toHaveLength(0);
+    expect(screen.queryAllByText('Key copied')).toHaveLength(1);
+});
+
+test('a screen that goes back late, as after a slow save, closes no other screen', async () => {
+    await signIn(known.employee);
+    followLink('/my-changes');
+    const [{ props }] = screen.UNSAFE_root.findAll(
+        ({ props: { route, navigation } }) => route?.name === 'MyChanges' && navigation,
+    );
+    followLink('/notifications');
+
+    act(props.navigation.goBack);
+    act(props.navigation.goBack);
+    expect(isOpen('Notifications')).toBe(true);
+    await press('Back');
+    expect(isOpen('Home')).toBe(true);
+});
+
+test('a list keeps its rows and says so when its next page or a refresh fails', async () => {
+    const list = () => screen.UNSAFE_getByType(LongList).props;
+    await signIn(known.hr);
+    followLink('/admin/audit-log');
+    await settle();
+    const { length } = list().data;
+
+    const outage = jest.spyOn(globalThis, 'fetch').mockRejectedValue(new TypeError('Network request failed'));
+    try {
+        screen.UNSAFE_getAllByType(RefreshControl).at(-1).props.onRefresh();
+        await screen.findByText(strings.refusals.serverFailed);
+        list().onEndReached();
+        await screen.findByText(strings.state.failed);
+        expect(list().data).toHaveLength(length);
+    } finally {
+        outage.mockRestore();
+    }
+    await press('Retry');
+    await waitFor(() => expect(list().data.length).toBeGreaterThan(length));
 });
 
 test('every route opens', async () => {

@@ -29,17 +29,27 @@ export const useLivePages = (declare, params, options) => {
     const source = useSource(declare, params);
     const name = JSON.stringify(source);
     const [grown, setGrown] = useState({});
-    const limit = grown.name === name ? grown.limit : source.limit;
+    const { limit = source.limit, shorter } = grown.name === name ? grown : {};
     const query = useQuery({
         ...liveQuery({ ...source, limit }),
         placeholderData: limit > source.limit ? keepPreviousData : undefined,
         ...options,
     });
+    // A window that failed to grow has no data of its own.
+    if (query.isLoadingError && shorter) {
+        return {
+            ...query,
+            data: shorter,
+            hasNextPage: true,
+            isFetchNextPageError: true,
+            fetchNextPage: query.refetch,
+        };
+    }
     return {
         ...query,
         hasNextPage: query.data?.length === limit,
         isFetchingNextPage: query.isPlaceholderData && query.isFetching,
-        fetchNextPage: () => setGrown({ name, limit: limit + source.limit }),
+        fetchNextPage: () => setGrown({ name, limit: limit + source.limit, shorter: query.data }),
     };
 };
 

@@ -8,11 +8,19 @@ import Placeholder from './Placeholder';
 import PullToRefresh from './PullToRefresh';
 import QueryState, { hasData } from './QueryState';
 import SectionHeading from './SectionHeading';
-import Spinner from './Spinner';
 
 const isRow = (item) => Boolean(item) && !item.heading;
 const keyOf = (item) => item.id;
 const typeOf = (item) => (isRow(item) ? 'row' : 'heading');
+
+// A page that failed waits for Retry: the list reports its end again after every redraw.
+const loadMore = (query) =>
+    query.hasNextPage && !query.isFetching && !query.isFetchNextPageError && query.fetchNextPage();
+
+const NextPage = ({ query }) =>
+    query.isFetchingNextPage || query.isFetchNextPageError ? (
+        <QueryState compact query={{ ...query, data: undefined, refetch: query.fetchNextPage }} />
+    ) : null;
 
 /**
  * `items` defaults to the first query's data, and that query's next page loads on scrolling.
@@ -57,10 +65,10 @@ const PanelList = ({ query, items, renderRow, header, empty, scrollsToTopOn }) =
                 getItemType={typeOf}
                 contentContainerStyle={styles.content}
                 refreshControl={<PullToRefresh query={query} />}
-                onEndReached={() => main.hasNextPage && !main.isFetching && main.fetchNextPage()}
+                onEndReached={() => loadMore(main)}
                 ListHeaderComponent={header ? <View style={styles.header}>{header}</View> : null}
                 ListEmptyComponent={<QueryState query={query}>{() => <Placeholder {...empty} />}</QueryState>}
-                ListFooterComponent={main.isFetchingNextPage ? <Spinner style={styles.more} /> : null}
+                ListFooterComponent={hasData(query) ? <NextPage query={main} /> : null}
             />
         </View>
     );
@@ -87,7 +95,6 @@ const styles = StyleSheet.create({
         borderBottomLeftRadius: corners.lg,
         borderBottomRightRadius: corners.lg,
     },
-    more: { padding: spacing.lg },
 });
 
 export default PanelList;
