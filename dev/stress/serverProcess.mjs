@@ -1,5 +1,5 @@
 // The server's own code in a process that can be killed. Told a moment, it halts there and says so.
-import './ownDatabase.mjs';
+import '../stack/ownDatabase.mjs';
 import { runNextBatch } from '../../functions/handlers/updates/fanOut.js';
 import { db } from '../../functions/lib/admin.js';
 import { orgRefs } from '../../functions/lib/store.js';

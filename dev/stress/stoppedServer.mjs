@@ -1,5 +1,5 @@
 // The server is killed in the middle of a fan-out, a payroll publish and an import, and each is retried.
-import './ownDatabase.mjs';
+import '../stack/ownDatabase.mjs';
 import { db } from '../../functions/lib/admin.js';
 import { readOne } from '../../functions/lib/store.js';
 import { create } from '../actions/setUp.mjs';

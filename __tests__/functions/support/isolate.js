@@ -2,7 +2,6 @@
 import { mkdirSync, rmdirSync } from 'node:fs';
 import { basename } from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
-import { db } from '../../../functions/lib/admin';
 
 // These need the running functions, which know only the default database, so they take turns.
 const SHARING = ['announcements', 'everyAction', 'faults', 'leaveHolidays', 'payslips', 'sessions'];
@@ -26,9 +25,9 @@ const name = basename(expect.getState().testPath, '.test.js');
 if (SHARING.includes(name)) {
     beforeAll(takeTurn, 900_000);
     afterAll(() => rmdirSync(TURN));
-} else if (name !== 'stoppedServer') {
-    // That one picks its database itself, to share it with the process that it kills.
-    db.settings({ databaseId: name.toLowerCase() });
+} else {
+    process.env.OWN_DATABASE = name.toLowerCase();
+    require('../../../dev/stack/ownDatabase.mjs');
 }
 
 // Under load, the emulator can also end a race with an error that the Admin SDK does not retry.
