@@ -1,9 +1,10 @@
 // Sets up a new team and the demo company, and ends by printing what the tests need to know of them.
 // It has a process of its own, because the server's code does not load under a phone's globals.
 import '../../dev/stack/attach.mjs';
-import { readFileSync } from 'node:fs';
 import { createTeam } from '../../dev/company/index.mjs';
 import { eachStop, findRecords, hrStops, signedOutStops, staffStops } from '../../dev/screenshots/stops.mjs';
+import '../../dev/seed/index.mjs';
+import { logins } from '../../dev/seed/logins.mjs';
 import { auth, db } from '../../functions/lib/admin.js';
 import { readMembership } from '../../functions/lib/sessions.js';
 
@@ -12,8 +13,7 @@ const team = await createTeam();
 await team.hr.act('saveSite', site);
 const { email, password } = team.employee;
 
-const hr = JSON.parse(readFileSync('dev/logins.json')).find(({ role }) => role === 'hr_admin');
-await auth.getUserByEmail(hr.email).catch(() => import('../../dev/seed/index.mjs'));
+const [, , hr] = logins;
 const { uid } = await auth.getUserByEmail(hr.email);
 const records = await findRecords((await readMembership(db, uid, Date.now())).employee);
 

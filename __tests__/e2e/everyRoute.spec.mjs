@@ -3,10 +3,10 @@ import { readFileSync, readdirSync } from 'node:fs';
 import { promisify } from 'node:util';
 import axe from 'axe-core';
 import { tourAs, tourSignedOut } from '../../dev/screenshots/tour.mjs';
-import { auth } from '../../functions/lib/admin.js';
+import { logins } from '../../dev/seed/logins.mjs';
 import { expect, test } from './fixtures.mjs';
 
-const [, manager, hr] = JSON.parse(readFileSync('dev/logins.json'));
+const [, manager, hr] = logins;
 
 const declaredRoutes = () =>
     ['tabs.js', ...readdirSync('src/navigation/routes').map((file) => `routes/${file}`)]
@@ -22,7 +22,7 @@ const violationsOn = async (page) => {
 
 test('every route opens with a clean console and nothing serious for axe', async ({ phone }) => {
     test.setTimeout(600_000);
-    await auth.getUserByEmail(hr.email).catch(() => promisify(execFile)('node', ['dev/seed/index.mjs']));
+    await promisify(execFile)('node', ['dev/seed/index.mjs']);
 
     const visited = new Set();
     const faults = [];

@@ -1,7 +1,13 @@
-// Seeds the demo company, and ends the sessions that the seeding opened.
+// Seeds the demo company unless it is there, and ends the sessions that the seeding opened.
+import '../stack/attach.mjs';
+import { auth } from '../../functions/lib/admin.js';
 import { actAs } from '../company/index.mjs';
 import { seedDemo } from './demo.mjs';
+import { logins } from './logins.mjs';
 
-const { people } = await seedDemo((topic) => console.log(`Seeding ${topic}…`));
+const { users } = await auth.getUsers(logins.map(({ email }) => ({ email })));
 
-await Promise.all(people.map(({ grant }) => actAs(null, 'signOut', grant.refreshToken)));
+if (users.length === 0) {
+    const { people } = await seedDemo((topic) => console.log(`Seeding ${topic}…`));
+    await Promise.all(people.map(({ grant }) => actAs(null, 'signOut', grant.refreshToken)));
+}

@@ -4,8 +4,8 @@ import { DAY, addDays, midnightOf } from '../../functions/domain/days.js';
 import { foldText } from '../../functions/domain/search.js';
 import { createCompany } from '../company/index.mjs';
 import { invite } from '../company/invitations.mjs';
+import { logins } from './logins.mjs';
 
-const logins = JSON.parse(readFileSync('dev/logins.json'));
 const roster = JSON.parse(readFileSync('dev/seed/roster.json'));
 
 const FOUNDER = 'Priya Raman';

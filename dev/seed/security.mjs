@@ -1,9 +1,7 @@
 // Gives an authenticator to each test login that lists a `totpKey`.
-import { readFileSync } from 'node:fs';
 import { DAY } from '../../functions/domain/days.js';
 import { enrolAuthenticator, swapKey } from '../company/factors.mjs';
-
-const logins = JSON.parse(readFileSync('dev/logins.json'));
+import { logins } from './logins.mjs';
 
 export const seedSecurity = async ({ people }) => {
     for (const { email, totpKey } of logins.filter((login) => login.totpKey)) {
