@@ -163,11 +163,14 @@ test('a manager sees their 200 reports and nobody else, and HR finds anyone', as
     writeEmployees({ tx, org, now: Date.now() }, await readOne(db, org.catalog('headcount')), reports);
     await tx.commit();
     const today = dayIn(TIMEZONE, Date.now());
-    const leave = { id: 'flu', leaveTypeId: 'sick', startDate: today, endDate: today };
     await org.ref.update({ workWeek: [0, 1, 2, 3, 4, 5, 6] });
     await team.hr.act('saveLeaveType', { id: 'sick', name: 'Sick leave', uncapped: true });
-    await team.hr.act('recordLeave', { ...leave, employeeId: 'r0' });
-    await team.hr.act('recordLeave', { ...leave, employeeId: colleague.id, endHalf: true });
+    // Tomorrow too, in case midnight passes.
+    for (const day of [today, addDays(today, 1)]) {
+        const leave = { id: day, leaveTypeId: 'sick', startDate: day, endDate: day };
+        await team.hr.act('recordLeave', { ...leave, employeeId: 'r0' });
+        await team.hr.act('recordLeave', { ...leave, employeeId: colleague.id, endHalf: true });
+    }
     expect(await manager.act('listTeamOnLeave', { day: today })).toEqual({ r0: 1 });
 
     const page = await phone(manager);
