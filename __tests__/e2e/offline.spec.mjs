@@ -75,3 +75,12 @@ test('the next person on the phone sees nothing of the last', async ({ phone, te
     await expect(text(page, '1 person')).toBeVisible();
     await expect(page.locator('#phone')).not.toContainText(traces);
 });
+
+test('a screen that is loading when the connection goes stops waiting for it', async ({ phone, team }) => {
+    const page = await phone(team.employee);
+    await page.route('**/act', () => {});
+    await openTab(page, 'Profile');
+    await Promise.all([page.waitForRequest('**/act'), row(page, 'Changes to my records').click()]);
+    await page.context().setOffline(true);
+    await expect(text(page, 'Not available offline')).toBeVisible();
+});

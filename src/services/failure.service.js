@@ -27,20 +27,22 @@ export const toRefusal = (error) => {
     return Object.assign(noAnswer(), { cause: error });
 };
 
-/** Runs a request that needs a connection. It fails at once when offline, and gives up after `timeout`. */
+/** Runs a request that needs a connection. It fails as soon as there is none, and gives up after `timeout`. */
 export const request = async (send, timeout = PATIENCE) => {
     if (!onlineManager.isOnline()) {
         throw noAnswer();
     }
-    let timer;
-    const deadline = new Promise((_, reject) => {
+    let timer, stopWatching;
+    const givingUp = new Promise((_, reject) => {
         timer = setTimeout(() => reject(noAnswer()), timeout);
+        stopWatching = onlineManager.subscribe((isOnline) => isOnline || reject(noAnswer()));
     });
     try {
-        return await Promise.race([send(), deadline]);
+        return await Promise.race([send(), givingUp]);
     } catch (error) {
         throw toRefusal(error);
     } finally {
         clearTimeout(timer);
+        stopWatching();
     }
 };
