@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { SITE } from './support/attendanceTeam';
+import { SITE, createTeamWithSite } from './support/attendanceTeam';
 import { team, worker } from './support/freshWorker';
 
 const MONDAY = '2026-06-01';
@@ -246,6 +246,20 @@ test.each([
     for (const edit of [{ inTime: '08:00' }, { outTime: '18:00' }, { reason: 'No signal' }]) {
         await expect(send({ ...sent, ...edit })).rejects.toMatchObject({ code: 'attendance.alreadySent' });
     }
+});
+
+test('a shift is corrected on the clocks that recorded it, after the time zone has changed', async () => {
+    const moved = await createTeamWithSite();
+    const person = await moved.addWorker();
+    await person.work(`${MONDAY} 09:00`, `${MONDAY} 17:00`);
+    await moved.org.ref.update({ timezone: 'America/New_York' });
+
+    const [{ id: shiftId }] = await person.shifts(MONDAY);
+    await moved.hr.act(
+        'correctAttendance',
+        await inputFor({ employeeId: person.id, shiftId, outTime: '17:30' }),
+    );
+    expect(await person.hours(MONDAY)).toBe(8.5);
 });
 
 test('no shift is added after one that is still open, however long ago that began', async () => {

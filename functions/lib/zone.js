@@ -25,11 +25,16 @@ export const instantIn = (timezone, day, time = '00:00') => {
     return new TZDate(year, month - 1, date, hours, minutes, timezone).getTime();
 };
 
-/** Each such `{ at, utcOffset }`, in order: two in the hour that repeats when clocks go back, none in a skipped one. */
+/** The `{ at, utcOffset }` at which clocks on that offset show the day and time. */
+export const momentOn = (utcOffset, day, time) => ({
+    at: Date.parse(`${day}T${time}Z`) - utcOffset * MINUTE,
+    utcOffset,
+});
+
+/** Each such moment in a zone, in order: two in the hour that repeats when clocks go back, none in a skipped one. */
 export const momentsIn = (timezone, day, time) => {
-    const shown = Date.parse(`${day}T${time}Z`);
-    const offsets = new Set([shown - DAY, shown + DAY].map((instant) => utcOffsetAt(timezone, instant)));
-    return [...offsets]
-        .map((utcOffset) => ({ at: shown - utcOffset * MINUTE, utcOffset }))
+    const offsets = [-DAY, DAY].map((shift) => utcOffsetAt(timezone, momentOn(0, day, time).at + shift));
+    return [...new Set(offsets)]
+        .map((utcOffset) => momentOn(utcOffset, day, time))
         .filter(({ at, utcOffset }) => utcOffsetAt(timezone, at) === utcOffset);
 };

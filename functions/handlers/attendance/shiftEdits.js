@@ -16,7 +16,7 @@ import { addDays, monthOf } from '../../domain/days.js';
 import { found } from '../../domain/refusal.js';
 import { audit } from '../../lib/audit.js';
 import { notify } from '../../lib/notify.js';
-import { momentsIn } from '../../lib/zone.js';
+import { momentOn, momentsIn, utcOffsetAt } from '../../lib/zone.js';
 import { recordEvents, removeShift } from './record.js';
 
 /** The day's month and, at a month's edge, the one into or out of which a night shift may reach. */
@@ -35,19 +35,26 @@ const otherShifts = (docs, employee, { shiftId }) => {
     return [...days, employee.clock].flatMap((day) => day?.shifts ?? []).filter(({ id }) => id !== shiftId);
 };
 
-const clocksOf = (organization) => (typed) => momentsIn(organization.timezone, typed.day, typed.time);
+// A shift shows the times of the clocks that recorded it, even after the organization has changed its zone.
+const clocksOf =
+    ({ timezone }, shift) =>
+    ({ type, day, time }) => {
+        const stamp = shift?.[type] ?? shift?.in;
+        const isOfFormerZone = stamp && stamp.utcOffset !== utcOffsetAt(timezone, stamp.at);
+        return isOfFormerZone ? [momentOn(stamp.utcOffset, day, time)] : momentsIn(timezone, day, time);
+    };
 
 export const isRetry = ({ organization, input, docs: { stored } }) => {
     if (stored) {
-        demandSameAsStored(input, stored, clocksOf(organization));
+        demandSameAsStored(input, stored, clocksOf(organization, stored.before));
     }
     return Boolean(stored);
 };
 
 /** A pending correction, from its form's input. */
 export const draftCorrection = ({ org, organization, input, docs, now }, employee) => {
-    const momentsAt = clocksOf(organization);
     const before = shiftOf(docs, input);
+    const momentsAt = clocksOf(organization, before);
     return {
         id: input.id,
         orgId: org.id,
