@@ -37,7 +37,7 @@ export const holidayRefundOf = (request, { dates, ...records }) => {
     );
     return revisionOf(request, freed, {
         chargedDates: except(charged, freed),
-        waivedDates: [...request.waivedDates, ...freed],
+        waivedDates: [...(request.waivedDates ?? []), ...freed],
     });
 };
 
