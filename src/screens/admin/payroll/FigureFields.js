@@ -51,7 +51,7 @@ const Lines = ({ form, lines, kind }) => {
                         label={words('label', position)}
                         placeholder={t('payslips.form.label')}
                         next={`lines.${index}.amount`}
-                        style={styles.label}
+                        style={styles.half}
                     />
                     <FormText
                         hideLabel
@@ -59,7 +59,7 @@ const Lines = ({ form, lines, kind }) => {
                         name={`lines.${index}.amount`}
                         label={words('amount', position)}
                         placeholder={t('payslips.form.amount')}
-                        style={styles.amount}
+                        style={styles.half}
                         {...KEYPAD}
                     />
                     <IconButton
@@ -103,8 +103,7 @@ const FigureFields = ({ form }) => {
 
 const styles = StyleSheet.create({
     line: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.sm },
-    label: { flex: 5 },
-    amount: { flex: 4 },
+    half: { flex: 1 },
     remove: { marginTop: 2, marginLeft: -spacing.sm, marginRight: -spacing.md },
     add: { alignSelf: 'flex-start', marginLeft: -spacing.md, marginVertical: -spacing.sm },
 });
