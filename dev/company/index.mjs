@@ -13,11 +13,16 @@ import { callAction, callAuth } from './http.mjs';
 
 const DEFAULT_PASSWORD = 'quiet harbour lantern';
 
+// Where Firestore aborts a race's loser, which the Admin SDK retries, a busy emulator can answer this instead.
+const LOST_RACE = 'Transaction is invalid or closed';
+
 export const allActions = { ...actions, ...named };
 
 /** Runs an action in this process, where the caller may say what time it is. */
-export const actAs = (token, name, data, { now = Date.now() } = {}) =>
-    perform(allActions[name], { name, token, data, now, address: '127.0.0.1' });
+export const actAs = (token, name, data, { now = Date.now() } = {}) => {
+    const run = () => perform(allActions[name], { name, token, data, now, address: '127.0.0.1' });
+    return run().catch((error) => (error.message.includes(LOST_RACE) ? run() : Promise.reject(error)));
+};
 
 export const newEmail = () => `${randomUUID().slice(0, 13)}@example.com`;
 

@@ -29,6 +29,3 @@ if (SHARING.includes(name)) {
     process.env.OWN_DATABASE = name.toLowerCase();
     require('../../../dev/stack/ownDatabase.mjs');
 }
-
-// Under load, the emulator can also end a race with an error that the Admin SDK does not retry.
-jest.retryTimes(1, { logErrorsBeforeRetry: true });
