@@ -94,7 +94,14 @@ test('totals follow the drafts, by currency, and the employee sees nothing yet',
         await stored(`payroll/${period}/drafts`),
         await own('payslips'),
         await own('notifications'),
-    ]).toEqual([[], [], []]);
+        (await team.employee.act('listOwnChanges')).items,
+    ]).toEqual([[], [], [], []]);
+    const { items } = await team.hr.act('searchAuditLog', { personId: team.employee.id });
+    expect(items.map(({ kind }) => kind)).toEqual([
+        'payslips.discarded',
+        'payslips.drafted',
+        'payslips.drafted',
+    ]);
 });
 
 test('only the totals that were reviewed are published', async () => {

@@ -14,10 +14,20 @@ const changedFields = (before, after) =>
  * Adds an entry to the context's transaction, keeping only the fields that changed.
  * `kind` is `topic.verb`, `subject` is the employee whose record it is, if any, and `label` names the thing changed.
  * A request is told from others like it by its `span`, the days `{ from, to }`.
+ * The subject may read the entry, unless it `isForHrOnly`.
  */
 export const audit = (
     { tx, org, me, now },
-    { kind, subject = null, label = null, span = null, before = null, after = null, reason = null },
+    {
+        kind,
+        subject = null,
+        label = null,
+        span = null,
+        before = null,
+        after = null,
+        reason = null,
+        isForHrOnly,
+    },
 ) => {
     const fields = changedFields(before, after);
     tx.create(org.doc('audit', randomUUID()), {
@@ -26,7 +36,7 @@ export const audit = (
         at: now,
         actorId: me.id,
         actorName: me.fullName,
-        subjectId: subject?.id ?? null,
+        subjectId: subject && !isForHrOnly ? subject.id : null,
         subjectName: subject?.fullName ?? null,
         personIds: [...new Set([me.id, subject?.id ?? me.id])],
         label,

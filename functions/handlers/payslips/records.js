@@ -16,6 +16,7 @@ export const auditPayslip = (context, verb, { employeeId, fullName, period, reas
         subject: { id: employeeId, fullName },
         label: nameOf(period),
         reason,
+        isForHrOnly: !(verb in NEWS),
     });
 
 export const announcePayslip = (context, verb, entry) => {
