@@ -1,8 +1,9 @@
+import { addCrowd } from '../../dev/company/crowd.mjs';
 import { csvFile } from '../../dev/company/files.mjs';
 import { actUntilDone, importFile, publishPayroll, readPayroll } from '../../dev/company/imports.mjs';
-import { createTeam } from '../../dev/company/index.mjs';
+import { createTeam, newEmail } from '../../dev/company/index.mjs';
+import { invite } from '../../dev/company/invitations.mjs';
 import { db } from '../../functions/lib/admin';
-import { newEmployee, writeEmployees } from '../../functions/lib/employees';
 import { payrollRefs } from '../../functions/lib/payroll';
 import { readList, readOne } from '../../functions/lib/store';
 
@@ -116,17 +117,34 @@ test('nothing that HR sees tells a right guess at published figures from a wrong
     expect(await seenOnGuessing(employee)).toEqual(await seenOnGuessing(manager));
 });
 
+test('an invitation gets no new address, by form or file, until its payslips are withdrawn', async () => {
+    const invitee = await invite(team.hr, { employeeNumber: '008' });
+    await importFile(team.hr, requestFor([invitee]));
+    await publishPayroll(team.hr, period);
+
+    const email = newEmail();
+    const redirect = () => team.hr.act('updateEmployee', { id: invitee.id, email });
+    const file = csvFile([
+        ['Name', 'Email', 'Employee number'],
+        [invitee.fullName, email, '008'],
+    ]);
+    const refusal = { code: 'people.hasPayslips', field: 'email' };
+    await expect(redirect()).rejects.toMatchObject(refusal);
+    const { problems } = await team.hr.act('previewImport', { kind: 'employees', file });
+    expect(problems.first).toMatchObject([{ row: 2, code: refusal.code }]);
+
+    await team.hr.act('withdrawPayslip', {
+        period,
+        employeeId: invitee.id,
+        correction: 0,
+        reason: 'Wrong address',
+    });
+    await redirect();
+    expect(await readOne(db, team.org.employee(invitee.id))).toMatchObject({ email });
+});
+
 test('a publish that stops halfway is finished by a retry, with nobody notified twice', async () => {
-    const people = Array.from({ length: 105 }, (_, at) =>
-        newEmployee({ id: `p${at}`, fullName: `Person ${at}`, email: `p${at}@example.com` }),
-    );
-    const batch = db.batch();
-    writeEmployees(
-        { tx: batch, org: team.org, now: Date.now() },
-        null,
-        people.map((after) => ({ before: null, after })),
-    );
-    await batch.commit();
+    const people = await addCrowd(team.org, 105);
     await importFile(team.hr, requestFor(people));
 
     const { version } = await readPayroll(team.hr, period);

@@ -13,6 +13,12 @@ export const payslipsUpTo = ({ orgId, employeeId, period }) => ({
     limit: 12,
 });
 
+export const anyLivePayslip = ({ orgId, employeeId }) => ({
+    collection: ownPayslips({ orgId, employeeId }).collection,
+    where: [['status', '==', 'published']],
+    limit: 1,
+});
+
 export const payroll = ({ orgId, period }) => ({ doc: `orgs/${orgId}/payroll/${period}` });
 
 export const recentPayrolls = ({ orgId }) => ({

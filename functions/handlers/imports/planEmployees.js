@@ -8,6 +8,7 @@ import { awaitsMail } from '../../lib/invitations.js';
 import { ledgerRef } from '../../lib/leaveLedger.js';
 import { readEach } from '../../lib/store.js';
 import { todayOf } from '../../lib/zone.js';
+import { readPayslipRedirects } from '../people/checks.js';
 import { withFields } from './applyEmployees.js';
 import { batchesOf, readEveryEmployee, readInChunks } from './bulk.js';
 
@@ -58,6 +59,7 @@ export const planEmployeeImport = async (context, rows, { isWholeFile }) => {
         'authUserId',
         'invitedAt',
         'createdAt',
+        'createdUtcOffset',
     ]);
     const { entries, departments, leaveTypes, questions, problems } = planEmployees(rows, {
         ...docs,
@@ -75,9 +77,15 @@ export const planEmployeeImport = async (context, rows, { isWholeFile }) => {
             fields,
             leave: leave.map(({ balance, ...entitlement }) => entitlement),
         }));
-    const invitedIds = entries
-        .filter((entry) => awaitsMail(withFields(entry.before, entry)))
-        .map(({ id }) => id);
+    const people = entries.map((entry) => ({
+        row: entry.row,
+        before: entry.before,
+        after: withFields(entry.before, entry),
+    }));
+    const invitedIds = people.filter(({ after }) => awaitsMail(after)).map(({ after }) => after.id);
+    for (const { row, before } of await readPayslipRedirects(db, org, people)) {
+        problems.push({ row, field: 'email', code: 'people.hasPayslips', params: { name: before.fullName } });
+    }
     return {
         entries: entries.map(shownPartOf),
         // The manager may be in a row that could not be read, whose own problem is the one to fix.

@@ -10,6 +10,7 @@ import { writeEmployees } from '../../lib/employees.js';
 import { notify } from '../../lib/notify.js';
 import { endSession, readLiveSessions } from '../../lib/sessions.js';
 import { readList } from '../../lib/store.js';
+import { readPayslipRedirects } from './checks.js';
 
 const AUDITED = [...Object.keys(employeeFields), 'status', 'leftOn'];
 
@@ -30,6 +31,13 @@ const demandAnAdminStays = async ({ tx, org }, changes) => {
     const admins = await readList(tx, activeAdmins({ orgId: org.id, limit: lost.length + 1 }));
     if (admins.length <= lost.length) {
         refuse('people.lastAdmin', 'role');
+    }
+};
+
+const demandPayslipsStayPrivate = async ({ tx, org }, changes) => {
+    const [redirect] = await readPayslipRedirects(tx, org, changes);
+    if (redirect) {
+        refuse('people.hasPayslips', 'email', { name: redirect.before.fullName });
     }
 };
 
@@ -80,6 +88,7 @@ export const changeEmployees = async (context, headcount, proposed) => {
         Promise.all(changes.map((change) => readOutdatedSessions(context, change))),
         prepareRerouting(context, changes),
         demandAnAdminStays(context, changes),
+        demandPayslipsStayPrivate(context, changes),
     ]);
     writeEmployees(context, headcount, changes);
     reroute();

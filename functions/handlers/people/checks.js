@@ -3,6 +3,7 @@ import { itemOf } from '../../domain/catalog.js';
 import { hasAccepted } from '../../domain/people/employee.js';
 import { numberKeyOf } from '../../domain/people/employeeSearch.js';
 import { found, refuse } from '../../domain/refusal.js';
+import { anyLivePayslip } from '../../domain/sources/payslips.js';
 import { employeesWithEmail, employeesWithNumber } from '../../domain/sources/people.js';
 import { readList, readOne } from '../../lib/store.js';
 
@@ -30,6 +31,15 @@ const demandUnused = async ({ tx }, { id }, source, field) => {
         const isFormer = holder.status === 'disabled' && hasAccepted(holder);
         refuse(isFormer ? 'people.takenByFormer' : 'people.taken', field, { name: holder.fullName });
     }
+};
+
+/** Those of the `changes` that move an invitation to an address whose owner could then read its payslips. */
+export const readPayslipRedirects = async (reader, org, changes) => {
+    const moves = changes.filter(({ before, after }) => before && before.email !== after.email);
+    const payslips = await Promise.all(
+        moves.map(({ after }) => readList(reader, anyLivePayslip({ orgId: org.id, employeeId: after.id }))),
+    );
+    return moves.filter((_, index) => payslips[index].length > 0);
 };
 
 const CHECKS = {
