@@ -1,7 +1,7 @@
+import { addCrowd } from '../../dev/company/crowd.mjs';
 import { addDays, monthOf } from '../../functions/domain/days.js';
 import { db } from '../../functions/lib/admin.js';
-import { newEmployee, writeEmployees } from '../../functions/lib/employees.js';
-import { readList, readOne } from '../../functions/lib/store.js';
+import { readList } from '../../functions/lib/store.js';
 import { dayIn, instantIn } from '../../functions/lib/zone.js';
 import { button, expect, field, openTab, pickDate, row, sheet, test, text } from './fixtures.mjs';
 
@@ -150,18 +150,11 @@ test('a shift clocked by mistake is removed by an approver who has only the empl
 
 test('a manager sees their 200 reports and nobody else, and HR finds anyone', async ({ phone, team }) => {
     const { org, manager, employee, colleague } = team;
-    const reports = Array.from({ length: 199 }, (_, number) => ({
-        after: newEmployee({
-            id: `r${number}`,
-            fullName: `Rider ${number}`,
-            email: `rider${number}@example.com`,
-            status: 'active',
-            managerId: manager.id,
-        }),
+    await addCrowd(org, 199, (number) => ({
+        id: `r${number}`,
+        fullName: `Rider ${number}`,
+        managerId: manager.id,
     }));
-    const tx = db.batch();
-    writeEmployees({ tx, org, now: Date.now() }, await readOne(db, org.catalog('headcount')), reports);
-    await tx.commit();
     const today = dayIn(TIMEZONE, Date.now());
     await org.ref.update({ workWeek: [0, 1, 2, 3, 4, 5, 6] });
     await team.hr.act('saveLeaveType', { id: 'sick', name: 'Sick leave', uncapped: true });

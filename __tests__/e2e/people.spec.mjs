@@ -1,7 +1,7 @@
+import { addCrowd } from '../../dev/company/crowd.mjs';
 import { mailsTo } from '../../dev/company/http.mjs';
 import { newEmail } from '../../dev/company/index.mjs';
 import { db } from '../../functions/lib/admin.js';
-import { newEmployee, writeEmployees } from '../../functions/lib/employees.js';
 import { readOne } from '../../functions/lib/store.js';
 import { button, choose, enterPassword, expect, field, row, sheet, test, text } from './fixtures.mjs';
 
@@ -109,14 +109,10 @@ test('HR nests departments, moves people and hands a leaver over', async ({ phon
 });
 
 test("HR's search reaches past the first pages, and keeps to the chosen status", async ({ phone, team }) => {
-    const { org } = team;
-    const changes = [...Array(90).fill('Ada Henderson'), 'Zoë Henderson'].map((fullName, index) => ({
-        before: null,
-        after: newEmployee({ id: `namesake${index}`, fullName, email: newEmail() }),
+    await addCrowd(team.org, 91, (number) => ({
+        fullName: number < 90 ? 'Ada Henderson' : 'Zoë Henderson',
+        status: 'invited',
     }));
-    await db.runTransaction(async (tx) =>
-        writeEmployees({ tx, org, now: Date.now() }, await readOne(tx, org.catalog('headcount')), changes),
-    );
     const page = await phone(team.hr);
     await page.goto('/admin/employees?status=invited');
     await page.getByRole('searchbox').fill('henderson zoe');

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { invite } from '../../dev/company/invitations.mjs';
 import { act, createLeaveCompany, leaveOn, submit } from './support/leaveCompany';
 
 const refusal = (code, field) => ({ code: `leave.${code}`, ...(field && { field }) });
@@ -282,3 +283,15 @@ test('who is out shows colleagues only the approved dates, and the manager the p
     ]);
     expect(await awayFor(company.colleague)).toEqual([]);
 });
+
+test.each([
+    ['America/Los_Angeles', '2028-01-01T01:00Z', 15],
+    ['Pacific/Auckland', '2027-12-31T20:00Z', 10],
+])(
+    'leave is carried over by the date in %s on which someone was added',
+    async (timezone, addedAt, entitled) => {
+        const { hr, balance } = await createLeaveCompany({ timezone, annual: { carryOverCap: 5 } });
+        const person = await invite(hr, {}, { now: Date.parse(addedAt) });
+        expect(await balance(person, 2028)).toMatchObject({ entitled });
+    },
+);

@@ -15,7 +15,7 @@ export const addCrowd = async (org, count, fieldsOf = () => ({})) => {
     );
     await db.runTransaction(async (tx) =>
         writeEmployees(
-            { tx, org, now: Date.now() },
+            { tx, org, organization: await readOne(tx, org.ref), now: Date.now() },
             await readOne(tx, org.catalog('headcount')),
             people.map((after) => ({ before: null, after })),
         ),

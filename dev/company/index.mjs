@@ -80,12 +80,13 @@ const createLogin = async ({ email = newEmail(), password = DEFAULT_PASSWORD }) 
 
 const storeEmployee = (org, id, change) =>
     transactInTurn(async (tx) => {
-        const { headcount, before } = await readNamed(tx, {
+        const { organization, headcount, before } = await readNamed(tx, {
+            organization: org.ref,
             headcount: org.catalog('headcount'),
             before: org.employee(id),
         });
         const after = newEmployee({ ...before, ...change, id });
-        writeEmployees({ tx, org, now: Date.now() }, headcount, [{ before, after }]);
+        writeEmployees({ tx, org, organization, now: Date.now() }, headcount, [{ before, after }]);
         tx.set(accountRef(after.authUserId), { orgId: org.id, employeeId: id }, { merge: true });
         return after;
     });

@@ -4,6 +4,7 @@ import { FieldValue } from 'firebase-admin/firestore';
 import { isActiveAdmin } from '../domain/people/employee.js';
 import { searchFieldsOf } from '../domain/people/employeeSearch.js';
 import { employmentHistoryOf } from '../domain/people/employment.js';
+import { utcOffsetAt } from './zone.js';
 
 const PEOPLE_PER_SHARD = 250;
 
@@ -46,7 +47,7 @@ const tally = (counts, employee, step) => {
  * Stores each `{ before, after }` in the context's transaction; `before` is null for someone new.
  * Call it once per transaction, with the `headcount` catalog as read in it.
  */
-export const writeEmployees = ({ tx, org, now }, headcount, changes) => {
+export const writeEmployees = ({ tx, org, organization, now }, headcount, changes) => {
     const counts = {
         revision: (headcount?.revision ?? 0) + 1,
         everAdded: headcount?.everAdded ?? 0,
@@ -55,11 +56,12 @@ export const writeEmployees = ({ tx, org, now }, headcount, changes) => {
         byDepartment: { ...headcount?.byDepartment },
         admins: { ...headcount?.admins },
     };
+    const created = { createdAt: now, createdUtcOffset: utcOffsetAt(organization.timezone, now) };
     const shards = {};
     for (const { before, after } of changes) {
         const shard = before?.shard ?? Math.floor(counts.everAdded++ / PEOPLE_PER_SHARD);
         tx.set(org.employee(after.id), {
-            createdAt: now,
+            ...created,
             ...after,
             ...searchFieldsOf(after),
             employmentHistory: employmentHistoryOf({ before, after }, counts.revision),

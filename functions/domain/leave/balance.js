@@ -14,7 +14,8 @@ const proratedDays = (annualDays, year, { startDate, leftOn }) => {
 };
 
 // Of a year before the type or the person was on record, nobody knows how much was taken.
-const firstYearOnRecord = ({ type, employee }) => Math.max(type.firstYear, yearOf(dayAt(employee.createdAt)));
+const firstYearOnRecord = ({ type, employee }) =>
+    Math.max(type.firstYear, yearOf(dayAt(employee.createdAt, employee.createdUtcOffset)));
 
 const carriedInto = ({ year, ...account }) => {
     const { carryOverCap } = termsOf(account.type, year - 1);

@@ -27,7 +27,7 @@ export const createOrganization = {
                 role: HR_ADMIN,
                 status: 'active',
             });
-            const context = { tx, org, me, now };
+            const context = { tx, org, organization: settings, me, now };
             tx.create(org.ref, {
                 ...settings,
                 closedMonths: [],

@@ -53,14 +53,14 @@ export const setOwnPhoto = {
     limit,
     // Resizing takes too long to hold locks through.
     transaction: false,
-    run: async ({ input, org, caller, now }) => {
+    run: async ({ input, org, organization, caller, now }) => {
         const data = await preparePhoto(input.image, PORTRAIT_SIZE);
         await db.runTransaction(async (tx) => {
             const { me, ...docs } = await readNamed(tx, {
                 me: org.employee(caller.employeeId),
                 ...reads({ org }),
             });
-            const context = { tx, org, me, docs, now };
+            const context = { tx, org, organization, me, docs, now };
             const photoUrl = putPhoto(context, photoIdFor(me), data);
             changeProfile(context, me, { photoUrl }, { kind: 'profile.photoChanged' });
         });
