@@ -1,6 +1,7 @@
 // `npm run check:phones`: every step of the release builds that needs no native SDK.
 import { execFileSync } from 'node:child_process';
 import { mkdirSync, readFileSync, readdirSync, statSync } from 'node:fs';
+import linking from '../../react-native.config.js';
 
 const FOLDER = '.local/phones';
 const MOST_BYTECODE = 6_600_000;
@@ -29,9 +30,10 @@ mkdirSync(FOLDER, { recursive: true });
 
 for (const platform of ['android', 'ios']) {
     const bundle = `${FOLDER}/${platform}.js`;
+    const unlinked = nativeLibraries.filter((name) => !linked[name]?.platforms[platform]);
     demandNone(
         `Not autolinked on ${platform}`,
-        nativeLibraries.filter((name) => !linked[name]?.platforms[platform]),
+        unlinked.filter((name) => linking.dependencies[name]?.platforms[platform] !== null),
     );
     reactNative('codegen', '--platform', platform, '--outputPath', FOLDER);
     reactNative(
@@ -45,6 +47,10 @@ for (const platform of ['android', 'ios']) {
         `Not for the ${platform} release`,
         sources.map((path) => path.replace(process.cwd(), '')).filter((path) => !shipped.test(path)),
     );
+    demandNone(
+        `Bundled for ${platform} without its native code`,
+        unlinked.filter((name) => sources.some((path) => path.includes(`/node_modules/${name}/`))),
+    );
 
     execFileSync(HERMESC, [
         '-O',
@@ -57,7 +63,7 @@ for (const platform of ['android', 'ios']) {
     ]);
     const { size } = statSync(`${bundle}.hbc`);
     console.log(
-        `${platform}: ${nativeLibraries.length} libraries linked, ${(size / 1e6).toFixed(2)} MB of bytecode`,
+        `${platform}: ${nativeLibraries.length - unlinked.length} libraries linked, ${(size / 1e6).toFixed(2)} MB of bytecode`,
     );
     demandNone('The bytecode is over its budget', size > MOST_BYTECODE ? [size] : []);
 }

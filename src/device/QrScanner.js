@@ -2,18 +2,12 @@
 import { useEffect, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { Camera, VisionCamera } from 'react-native-vision-camera';
-import { useBarcodeScannerOutput } from 'react-native-vision-camera-barcode-scanner';
-
-const FORMATS = ['qr-code'];
+import { useQrOutput } from './useQrOutput';
 
 export const QrScanner = ({ onScan, onFail }) => {
     const [isAllowed, setIsAllowed] = useState(false);
     const onError = () => onFail('unavailable');
-    const output = useBarcodeScannerOutput({
-        barcodeFormats: FORMATS,
-        onBarcodeScanned: ([code]) => code?.rawValue && onScan(code.rawValue),
-        onError,
-    });
+    const output = useQrOutput({ onScan, onError });
 
     useEffect(() => {
         VisionCamera.requestCameraPermission().then(
