@@ -5,7 +5,9 @@ import { employeesByName } from '@staffroom/functions/domain/sources/people';
 import { keepPreviousData } from '@tanstack/react-query';
 import { t } from 'i18next';
 import { act } from '../services/action.service';
+import { isSame } from '../utils/isSame';
 import { newId } from '../utils/newId';
+import { useCreation } from './creation';
 import { useAction, useMorePages, usePages } from './data';
 import { useActionForm } from './form';
 import { useToday } from './session';
@@ -33,24 +35,20 @@ const formValuesOf = (employee) =>
     );
 
 const differences = (values, original) =>
-    Object.fromEntries(
-        Object.entries(values).filter(
-            ([field, value]) => JSON.stringify(value) !== JSON.stringify(original[field]),
-        ),
-    );
+    Object.fromEntries(Object.entries(values).filter(([field, value]) => !isSame(value, original[field])));
+
+const updateEmployee = (change) => act('updateEmployee', change);
 
 /** Adds someone when there is no `employee`. `onDone` gets their id. */
 export const useEmployeeForm = (employee, onDone) => {
+    const add = useCreation((values) => act('addEmployee', values), updateEmployee);
     const form = useActionForm({
         schema: employeeInput,
         defaults: formValuesOf(employee ?? { id: newId(), role: 'employee' }),
         send: (values) =>
             employee
-                ? act('updateEmployee', {
-                      ...differences(values, form.formState.defaultValues),
-                      id: values.id,
-                  })
-                : act('addEmployee', values),
+                ? updateEmployee({ ...differences(values, form.formState.defaultValues), id: values.id })
+                : add(values),
         success: t(employee ? 'people.form.saved' : 'people.form.added'),
         outdates: OUTDATES,
         onDone: () => onDone(form.getValues('id')),
