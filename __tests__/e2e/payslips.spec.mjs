@@ -124,6 +124,8 @@ test('HR types a payslip, publishes it, corrects it and withdraws it', async ({ 
     await button(page, 'Add payslip').click();
     await row(sheet(page), /Emil Novak/).click();
     await choose(page, 'Currency', 'AUD');
+    await fill({ 'Earning 1 amount': '4,000', 'Gross pay': '4,000', 'Net pay': '4.000' });
+    await expect(text(page, 'Leave out thousands separators')).toHaveCount(3);
     await button(page, 'Add deduction').click();
     await fill({
         'Earning 1 amount': '4321,87',

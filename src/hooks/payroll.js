@@ -8,6 +8,7 @@ import {
     recentPayrolls,
 } from '@staffroom/functions/domain/sources/payslips';
 import { t } from 'i18next';
+import * as v from 'valibot';
 import { act } from '../services/action.service';
 import { actUntilDone } from '../services/batches.service';
 import { newId } from '../utils/newId';
@@ -44,6 +45,19 @@ const asTyped = ({ currency, gross, net, lines }) => {
     };
 };
 
+// With a point or a comma as the decimal mark, 3,000 would pass for 3 and still add up.
+const ungrouped = v.pipe(
+    v.string(),
+    v.check((typed) => !/\d[.,]\d{3}\s*$/.test(typed), 'payslips.grouped'),
+);
+
+const ungroupedDraft = v.pipe(
+    v.looseObject({ gross: ungrouped, net: ungrouped, lines: v.array(v.looseObject({ amount: ungrouped })) }),
+    draftInput,
+);
+
+const typedDraft = v.lazy(({ currency }) => (decimalsOf(currency) < 3 ? ungroupedDraft : draftInput));
+
 export const usePayslipForm = ({ period, employeeId, draft, currency, onDone }) => {
     const blank = {
         currency,
@@ -52,7 +66,7 @@ export const usePayslipForm = ({ period, employeeId, draft, currency, onDone }) 
         lines: [{ ...blankLine('earning'), label: t('payslips.form.basicPay') }],
     };
     return useActionForm({
-        schema: draftInput,
+        schema: typedDraft,
         defaults: {
             ...(draft ? asTyped(draft) : blank),
             id: draft?.draftId ?? newId(),
