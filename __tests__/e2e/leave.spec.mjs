@@ -197,3 +197,18 @@ test('a colleague sees who is out, but not the type or the reason', async ({ pho
     await page.getByRole('checkbox', { name: '0 away' }).first().click();
     await expect(text(page, 'Nobody is on leave')).toBeVisible();
 });
+
+test('saving a leave type keeps what another phone changed meanwhile', async ({ phone, team }) => {
+    const type = { id: 'study', name: 'Study', annualDays: 10 };
+    await team.hr.act('saveLeaveType', type);
+    const page = await phone(team.hr);
+    await page.goto('/admin/leave-types');
+    await row(page, 'Study').click();
+    await field(page, 'Name').fill('Training');
+    await team.hr.act('saveLeaveType', { ...type, name: 'Courses', annualDays: 30 });
+    await expect(field(page, 'Days a year')).toHaveValue('30');
+    await button(page, 'Back').click();
+    await button(sheet(page), 'Keep editing').click();
+    await button(page, 'Save').click();
+    await expect(row(page, 'Training')).toContainText('30 days a year');
+});

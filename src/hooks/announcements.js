@@ -80,6 +80,7 @@ export const useAnnouncementForm = (existing, onDone) => {
             body: existing?.body ?? '',
             audienceDepartmentIds: existing?.audienceDepartmentIds ?? [],
         },
+        isLive: Boolean(existing),
         send: existing ? changeAnnouncement : publish,
         success: t(existing ? 'updates.form.saved' : 'updates.form.published'),
         onDone,

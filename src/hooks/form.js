@@ -1,16 +1,29 @@
 // A form that checks its values with the server's own schema, and shows each refusal beside its field.
 import { checkInput } from '@staffroom/functions/domain/input';
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { set, useForm } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 import { refusalText } from '../i18n/refusalText';
+import { isSame } from '../utils/isSame';
 import { useAction } from './data';
+
+// A save sends every field, and would put back whatever someone else has changed since the form opened.
+const useFollowDefaults = (form, latest) =>
+    useEffect(() => {
+        for (const [name, defaultValue] of Object.entries(latest)) {
+            const opened = form.formState.defaultValues[name];
+            if (!isSame(defaultValue, opened) && isSame(form.getValues(name), opened)) {
+                form.resetField(name, { defaultValue });
+            }
+        }
+    });
 
 /**
  * Gives react-hook-form's methods with `submit`, `isSaving` and `failure`, for `FormPage` and the `Form…`
- * fields. `send` gets the schema's output; `success` and `outdates` are as in `useAction`.
+ * fields. `send` gets the schema's output; `success` and `outdates` are as in `useAction`. With `isLive`,
+ * `defaults` come from a live record, and the fields that have not been edited follow it.
  */
-export const useActionForm = ({ schema, defaults, send, onDone, ...effects }) => {
+export const useActionForm = ({ schema, defaults, isLive, send, onDone, ...effects }) => {
     const action = useAction(send, effects);
     const [shownFields] = useState(() => new Set());
     const [failure, setFailure] = useState(null);
@@ -28,6 +41,7 @@ export const useActionForm = ({ schema, defaults, send, onDone, ...effects }) =>
             return { values: problems.length > 0 ? {} : value, errors };
         },
     });
+    useFollowDefaults(form, isLive ? defaults : {});
 
     const save = async (values) => {
         let answer;

@@ -133,6 +133,7 @@ export const useLeaveTypeForm = (type, onDone) => {
             annualDays: typed(type?.annualDays),
             carryOverCap: typed(type?.carryOverCap),
         },
+        isLive: Boolean(type),
         send: (fields) => act('saveLeaveType', fields),
         success: t('leave.types.saved'),
         onDone,

@@ -16,6 +16,7 @@ export const useSettingsForm = (organization, onDone) =>
     useActionForm({
         schema: settingsInput,
         defaults: settingsOf(organization),
+        isLive: true,
         send: (input) => act('updateOrganization', input),
         success: t('people.organization.saved'),
         onDone,
@@ -25,6 +26,7 @@ export const useDepartmentForm = (department, onDone) =>
     useActionForm({
         schema: departmentInput,
         defaults: department ?? { id: newId(), name: '', parentId: null, headEmployeeId: null },
+        isLive: Boolean(department),
         send: (input) => act('saveDepartment', input),
         success: t('people.departments.saved'),
         onDone,

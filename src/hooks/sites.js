@@ -26,6 +26,7 @@ export const useSiteForm = (site, onDone) =>
             centre: site ? coordinatesText(site) : '',
             radiusM: String(site?.radiusM ?? USUAL_RADIUS_M),
         },
+        isLive: Boolean(site),
         send: ({ centre, ...fields }) => act('saveSite', { ...fields, ...centre }),
         success: t('attendance.sites.saved'),
         onDone,

@@ -91,7 +91,9 @@ const SiteFormScreen = ({ navigation, route }) => {
     const { t } = useTranslation();
     const id = route.params?.id;
     const sites = useCatalog('sites');
-    const site = useAsOpened(itemOf(sites.data, id));
+    const stored = itemOf(sites.data, id);
+    const opened = useAsOpened(stored);
+    const site = stored ?? opened;
     return site || !id ? (
         <SiteForm site={site} onDone={navigation.goBack} />
     ) : (
