@@ -115,7 +115,8 @@ test('HR adds a type, records leave and adjusts the balance', async ({ phone, te
     await button(sheet(page), 'Discard').click();
     await button(page, 'Add leave type').click();
     await field(page, 'Name').fill('Annual leave');
-    await field(page, 'Days a year').fill('20');
+    // 20.0 on an Arabic number pad.
+    await field(page, 'Days a year').fill('٢٠٫٠');
     await button(page, 'Save').click();
     await expect(row(page, /Annual leave/)).toContainText('20 days left');
 
