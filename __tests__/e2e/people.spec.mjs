@@ -144,6 +144,15 @@ test("HR's search reaches past the first pages, and keeps to the chosen status",
     await expect(text(page, 'No matches')).toBeVisible();
 });
 
+test("HR's open list follows a status that changes elsewhere", async ({ phone, team }) => {
+    const page = await phone(team.hr);
+    await page.goto('/admin/employees');
+    await expect(page.getByRole('radio', { name: 'Active · 4' })).toBeVisible();
+    await expect(row(page, 'Emil Novak')).toBeVisible();
+    await team.hr.act('disableEmployee', { id: team.employee.id });
+    await expect(row(page, 'Emil Novak')).toContainText('Disabled');
+});
+
 test('being disabled signs the phone out, wipes its lists and explains itself', async ({ phone, team }) => {
     const page = await phone(team.employee);
     const storage = async () => JSON.stringify(await page.context().storageState({ indexedDB: true }));

@@ -4,17 +4,12 @@ import { decisionInput, reassignmentInput, standInInput } from '@staffroom/funct
 import { MINUTE } from '@staffroom/functions/domain/days';
 import { watchedQueues } from '@staffroom/functions/domain/sources/approvals';
 import { t } from 'i18next';
-import { useEffect, useRef } from 'react';
-import { queryClient } from '../context/queryClient';
 import { act } from '../services/action.service';
-import { mirrored, useAction, useAnswer, useAnswerPages, useLive } from './data';
+import { mirrored, useAction, useAnswer, useAnswerPages, useLive, useOutdatedBy } from './data';
 import { useActionForm } from './form';
 import { useAccount, useToday } from './session';
 
 const ANSWERS = ['listApprovals', 'showApproval', 'findApprovers'].map((action) => ['answer', action]);
-
-// Approving several changes a queue once for each.
-const SETTLING_TIME = 300;
 
 /** What waits for the signed-in person, as `counts` by kind and their `total`, kept up to date. */
 export const useWaiting = () => {
@@ -32,17 +27,7 @@ export const useWaiting = () => {
 };
 
 // Only the server reads approvals, so a change to a queue is the sign to call the `action` again.
-const useFollowQueues = (action) => {
-    const { data } = useLive(watchedQueues);
-    const seen = useRef(data);
-    useEffect(() => {
-        const hasChanged = seen.current && seen.current !== data;
-        seen.current = data;
-        const refresh = () => queryClient.invalidateQueries({ queryKey: ['answer', action] });
-        const timer = hasChanged ? setTimeout(refresh, SETTLING_TIME) : undefined;
-        return () => clearTimeout(timer);
-    }, [data, action]);
-};
+const useFollowQueues = (action) => useOutdatedBy(useLive(watchedQueues).data, ['answer', action]);
 
 /** `view` is `pending`, `history` or, for HR, `everyone`. */
 export const useInbox = (view, kind) => {

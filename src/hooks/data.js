@@ -1,6 +1,6 @@
 // The ways in which screens read, and the one in which they write.
 import { keepPreviousData, useInfiniteQuery, useMutation, useQuery } from '@tanstack/react-query';
-import { useEffect, useState } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { queryClient } from '../context/queryClient';
 import { useSessionStore } from '../context/sessionStore';
 import { act } from '../services/action.service';
@@ -99,6 +99,21 @@ export const useMorePages = (query, areWanted) =>
             query.fetchNextPage({ cancelRefetch: false });
         }
     });
+
+// Changes come in bursts, as when several requests are approved.
+const SETTLING_TIME = 300;
+
+/** Fetches the queries under `queryKey` again when `sign`, some live data that moves with them, changes. */
+export const useOutdatedBy = (sign, queryKey) => {
+    const seen = useRef(sign);
+    const refresh = useEffectEvent(() => queryClient.invalidateQueries({ queryKey }));
+    useEffect(() => {
+        const hasChanged = seen.current && seen.current !== sign;
+        seen.current = sign;
+        const timer = hasChanged ? setTimeout(() => refresh(), SETTLING_TIME) : undefined;
+        return () => clearTimeout(timer);
+    }, [sign]);
+};
 
 /**
  * A change. `success` is its toast. `outdates` lists the query keys to fetch again, such as `['pages']`

@@ -8,9 +8,9 @@ import { act } from '../services/action.service';
 import { isSame } from '../utils/isSame';
 import { newId } from '../utils/newId';
 import { useCreation } from './creation';
-import { useAction, useMorePages, usePages } from './data';
+import { useAction, useMorePages, useOutdatedBy, usePages } from './data';
 import { useActionForm } from './form';
-import { useToday } from './session';
+import { useCatalog, useToday } from './session';
 
 const SCREENFUL = 12;
 const OUTDATES = [['pages'], ['answer']];
@@ -27,6 +27,13 @@ export const useEmployeeSearch = ({ search, statuses }) => {
     useMorePages(query, needsMore);
     const isStillLooking = matches?.length === 0 && (needsMore || query.isPlaceholderData);
     return { ...query, data: isStillLooking ? undefined : matches };
+};
+
+/** How many have each status. The counts are live, so the paged list beside them is kept in step. */
+export const useStatusCounts = () => {
+    const counts = useCatalog('headcount').data?.byStatus;
+    useOutdatedBy(counts, ['pages']);
+    return counts;
 };
 
 const formValuesOf = (employee) =>

@@ -3,8 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, ChipBar, ListPage, SearchBox, noMatches } from '../../../components/kit';
 import EmployeeRow from '../../../components/people/EmployeeRow';
-import { useEmployeeSearch } from '../../../hooks/employees';
-import { useCatalog } from '../../../hooks/session';
+import { useEmployeeSearch, useStatusCounts } from '../../../hooks/employees';
 import { formatNumber, joinFacts } from '../../../utils/format';
 
 const STATUSES = ['active', 'invited', 'disabled'];
@@ -14,7 +13,7 @@ const EmployeesScreen = ({ navigation, route }) => {
     const [search, setSearch] = useState('');
     const status = STATUSES.find((each) => each === route.params?.status);
     const employees = useEmployeeSearch({ search, statuses: status && [status] });
-    const counts = useCatalog('headcount').data?.byStatus;
+    const counts = useStatusCounts();
     const filters = STATUSES.map((value) => ({
         value,
         label: joinFacts(t(`people.list.filters.${value}`), counts && formatNumber(counts[value])),
