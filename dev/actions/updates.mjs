@@ -12,15 +12,13 @@ const announcement = () => ({ title: unique('Fire drill'), body: 'Meet in the ya
 
 const announce = async ({ hr }) => ({ id: await create(hr, 'publishAnnouncement', announcement()) });
 
-const banner = async (id) => ({
-    id,
-    caption: unique('Summer party'),
-    active: false,
-    image: await newPhoto(),
-});
+const newBanner = async ({ hr }, id = FIRST) => {
+    await actFreely(hr, 'removeBanner', { id });
+    return { id, caption: unique('Summer party'), active: false, image: await newPhoto() };
+};
 
-const putUp = async ({ hr }, id = FIRST) => {
-    await actFreely(hr, 'addBanner', await banner(id));
+const putUp = async (company, id = FIRST) => {
+    await actFreely(company.hr, 'addBanner', await newBanner(company, id));
     return { id };
 };
 
@@ -33,10 +31,7 @@ export const changeAnnouncement = byHr(async (company) => ({
 
 export const withdrawAnnouncement = byHr(announce);
 
-export const addBanner = byHr(async ({ hr }) => {
-    await actFreely(hr, 'removeBanner', { id: FIRST });
-    return banner(FIRST);
-});
+export const addBanner = byHr(newBanner);
 
 export const changeBanner = byHr(async (company) => ({
     ...(await putUp(company)),

@@ -26,6 +26,7 @@ export const newEmployee = (fields) => ({
     invitedAt: null,
     acceptedAt: null,
     leftOn: null,
+    successorId: null,
     payslipAccessUntil: null,
     ...fields,
 });

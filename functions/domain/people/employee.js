@@ -41,9 +41,10 @@ export const isActiveAdmin = (employee) => employee?.status === 'active' && empl
 export const standingOf = (employee) =>
     employee.status === 'disabled' && employee.leftOn ? 'left' : employee.status;
 
-export const asLeaver = (employee, { leftOn, keepsPayslips }, now) => ({
+export const asLeaver = (employee, { leftOn, successorId = null, keepsPayslips }, now) => ({
     ...employee,
     status: 'disabled',
     leftOn,
+    successorId,
     payslipAccessUntil: keepsPayslips && hasAccepted(employee) ? now + PAYSLIP_ACCESS_DAYS * DAY : null,
 });

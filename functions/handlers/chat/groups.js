@@ -17,6 +17,7 @@ import {
 import { HOUR } from '../../domain/days.js';
 import { forbid, refuse } from '../../domain/refusal.js';
 import { STAFF } from '../../domain/roles.js';
+import { isRetry } from '../../lib/retries.js';
 import { readEach, readOne } from '../../lib/store.js';
 import { appendLine, conversationRef, demandMembership } from './thread.js';
 
@@ -48,8 +49,9 @@ const readNewcomers = async ({ tx, org, input }, group) => {
 
 export const createChatGroup = groupAction(newGroupInput, async (context, stored) => {
     const { me, input } = context;
-    if (stored) {
-        demandMembership(stored, me);
+    const wanted = { title: input.title, memberIds: [...new Set([me.id, ...input.memberIds])].sort() };
+    const made = stored && { ...demandMembership(stored, me), memberIds: stored.memberIds.toSorted() };
+    if (isRetry(made, wanted)) {
         return;
     }
     const fields = { id: input.id, kind: 'group', title: input.title, ownerId: me.id };

@@ -7,6 +7,7 @@ import { HR } from '../../domain/roles.js';
 import { audit } from '../../lib/audit.js';
 import { ledgerRef, writeLedger } from '../../lib/leaveLedger.js';
 import { notify } from '../../lib/notify.js';
+import { isRetry } from '../../lib/retries.js';
 import { todayOf } from '../../lib/zone.js';
 import { daysInWords } from './words.js';
 
@@ -24,11 +25,7 @@ export const adjustLeaveBalance = {
         const { employeeId, ...adjustment } = context.input;
         const { year, days, reason } = adjustment;
         const stored = docs.ledger?.adjustments.find(({ id }) => id === adjustment.id);
-        if (stored) {
-            // After a lost reply the form is still open, and may have been edited.
-            if (stored.days !== days || stored.reason !== reason) {
-                refuse('leave.alreadyAdjusted');
-            }
+        if (isRetry(stored, adjustment, 'leave.alreadyAdjusted')) {
             return;
         }
         if (!mayAdjust(me.id, employeeId, docs.headcount)) {

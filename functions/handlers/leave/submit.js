@@ -7,6 +7,7 @@ import { found, refuse } from '../../domain/refusal.js';
 import { HR, STAFF } from '../../domain/roles.js';
 import { scheduleOf } from '../../domain/workdays.js';
 import { openApproval, readRouting } from '../../lib/approvals/index.js';
+import { isRetry } from '../../lib/retries.js';
 import { todayOf } from '../../lib/zone.js';
 import { bookRefs, booksIn, inboxSummaryOf, requestRef, writeRequest } from './books.js';
 import { daysInWords } from './words.js';
@@ -17,13 +18,7 @@ const refsFor = (org, employeeId, input) => ({
     ...bookRefs(org, employeeId, input),
 });
 
-// After a lost reply the form is still open, and what it sends next may have been edited.
-const isRetry = ({ docs: { request }, input }) => {
-    if (request && Object.keys(input).some((field) => input[field] !== request[field])) {
-        refuse('leave.alreadySent');
-    }
-    return Boolean(request);
-};
+const isStored = ({ docs, input }) => isRetry(docs.request, input, 'leave.alreadySent');
 
 const checkedRequest = (context, employee) => {
     const { org, organization, docs, input } = context;
@@ -65,7 +60,7 @@ export const applyForLeave = {
     reads: ({ org, caller, input }) => refsFor(org, caller.employeeId, input),
     run: async (context) => {
         const { docs, me } = context;
-        if (isRetry(context)) {
+        if (isStored(context)) {
             return { days: docs.request.days, approvalId: docs.request.approvalId };
         }
         const request = checkedRequest(context, me);
@@ -88,7 +83,7 @@ export const recordLeave = {
         if (input.employeeId === me.id) {
             refuse('leave.ownRecord');
         }
-        if (isRetry(context)) {
+        if (isStored(context)) {
             return;
         }
         const request = checkedRequest(context, found(docs.employee, 'employeeId'));

@@ -2,6 +2,7 @@
 import { employeeChangeInput, employeeInput } from '../../domain/people/employee.js';
 import { found } from '../../domain/refusal.js';
 import { newEmployee } from '../../lib/employees.js';
+import { isRetry } from '../../lib/retries.js';
 import { changeEmployees } from './changeEmployees.js';
 import { demandFit } from './checks.js';
 import { employeeAction } from './employeeAction.js';
@@ -17,8 +18,9 @@ export const addEmployee = employeeAction({
     input: employeeInput,
     catalogs: ['departments', 'holidays'],
     run: (context) => {
-        const before = context.docs.employee;
-        return save(context, { before, after: before ?? newEmployee(context.input) });
+        const { docs, input } = context;
+        const before = docs.employee;
+        return save(context, { before, after: isRetry(before, input) ? before : newEmployee(input) });
     },
 });
 

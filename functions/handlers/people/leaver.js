@@ -5,6 +5,7 @@ import { asLeaver, leaverInput, standingOf } from '../../domain/people/employee.
 import { found, refuse } from '../../domain/refusal.js';
 import { currentReports } from '../../domain/sources/people.js';
 import { notify } from '../../lib/notify.js';
+import { isRetry } from '../../lib/retries.js';
 import { readList } from '../../lib/store.js';
 import { todayOf } from '../../lib/zone.js';
 import { releaseLeaveAfter } from '../leave/refunds.js';
@@ -32,6 +33,13 @@ const handOver = ({ leaver, reports, successorChain: [successor, ...above] }) =>
     ];
 };
 
+const termsOfLeaving = (employee) =>
+    standingOf(employee) === 'left' && {
+        leftOn: employee.leftOn,
+        successorId: employee.successorId ?? null,
+        keepsPayslips: employee.payslipAccessUntil !== null,
+    };
+
 export const markLeaver = employeeAction({
     input: leaverInput,
     catalogs: ['departments'],
@@ -39,9 +47,10 @@ export const markLeaver = employeeAction({
         const { tx, org, docs, input, now } = context;
         const { successorId } = input;
         const leaver = found(docs.employee);
+        const after = asLeaver(leaver, input, now);
         // On a retry too, which finishes what an interrupted call began.
         context.afterCommit(() => releaseLeaveAfter(context, leaver.id, input.leftOn));
-        if (standingOf(leaver) === 'left') {
+        if (isRetry(termsOfLeaving(leaver), termsOfLeaving(after))) {
             return;
         }
         demandLastDay(context, leaver);
@@ -57,7 +66,7 @@ export const markLeaver = employeeAction({
         }
 
         await changeEmployees(context, docs.headcount, [
-            { before: leaver, after: asLeaver(leaver, input, now), kind: 'people.left', successorId },
+            { before: leaver, after, kind: 'people.left', successorId },
             ...handOver({ leaver, reports, successorChain }),
         ]);
         itemsOf(docs.departments)

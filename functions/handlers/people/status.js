@@ -38,6 +38,7 @@ export const enableEmployee = employeeAction({
             departmentId,
             invitedAt: null,
             leftOn: null,
+            successorId: null,
             payslipAccessUntil: null,
         };
         await changeEmployees(context, context.docs.headcount, [{ before, after, kind: 'people.enabled' }]);

@@ -7,6 +7,7 @@ import { found, refuse } from '../../domain/refusal.js';
 import { HR } from '../../domain/roles.js';
 import { announcementInput, audienceOf } from '../../domain/updates/announcements.js';
 import { audit } from '../../lib/audit.js';
+import { isRetry } from '../../lib/retries.js';
 import { resumeFanOut, startFanOut } from './fanOut.js';
 
 const byHr = {
@@ -37,7 +38,7 @@ export const publishAnnouncement = {
     ...byHr,
     input: announcementInput,
     run: ({ input, docs, ...context }) => {
-        if (docs.announcement) {
+        if (isRetry(docs.announcement, input)) {
             resumeFanOut(context, docs.fanOut);
             return;
         }

@@ -16,6 +16,7 @@ import { db } from '../../lib/admin.js';
 import { audit } from '../../lib/audit.js';
 import { putCatalogItem } from '../../lib/catalog.js';
 import { preparePhoto, putPhoto, removePhoto } from '../../lib/photos.js';
+import { isRetry } from '../../lib/retries.js';
 import { readOne } from '../../lib/store.js';
 
 const photoIdFor = (bannerId) => `banner-${bannerId}`;
@@ -43,7 +44,7 @@ export const addBanner = {
         await db.runTransaction(async (tx) => {
             const context = { ...request, tx };
             const catalog = await readOne(tx, request.org.catalog('banners'));
-            if (itemOf(catalog, id)) {
+            if (isRetry(itemOf(catalog, id), details)) {
                 return;
             }
             const order = bannersOf(catalog).length;
