@@ -175,6 +175,18 @@ test('a moved holiday leaves its old date, for leave booked before the move and 
     }
 });
 
+test('a change to a calendar leaves alone those who have moved to another', async () => {
+    const date = '2027-10-06';
+    const mover = await company.addReport();
+    await addHoliday(date);
+    await submit(mover, '2027-10-04', '2027-10-08');
+    await company.changePerson(mover, { holidayCalendarId: 'north' });
+
+    const renaming = { holidays: [{ date, name: 'Harvest' }], replaces: date };
+    expect(await addHoliday(date, renaming)).toEqual({ affected: null });
+    expect((await company.balance(mover)).pending).toBe(4);
+});
+
 test('the people of a deleted calendar follow the default, which cannot go first', async () => {
     await asHr('saveHolidayCalendar', { id: 'west', name: 'Wales' });
     const emil = await company.addReport({ holidayCalendarId: 'west' });

@@ -2,14 +2,15 @@
 import { itemOf } from './catalog.js';
 import { weekdayOf } from './days.js';
 
-/** `holidays` is the catalog of holiday calendars. A person's own week and calendar win over the defaults. */
-export const scheduleOf = ({ organization, employee, holidays }) => {
-    const calendar = itemOf(holidays, employee.holidayCalendarId) ?? itemOf(holidays, holidays?.defaultId);
-    return {
-        workWeek: employee.workWeek ?? organization.workWeek,
-        holidays: calendar?.days ?? {},
-    };
-};
+/** `holidays` is the catalog of holiday calendars. */
+export const calendarOf = (holidays, employee) =>
+    itemOf(holidays, employee.holidayCalendarId) ?? itemOf(holidays, holidays?.defaultId);
+
+/** A person's own week and calendar win over the defaults. */
+export const scheduleOf = ({ organization, employee, holidays }) => ({
+    workWeek: employee.workWeek ?? organization.workWeek,
+    holidays: calendarOf(holidays, employee)?.days ?? {},
+});
 
 /** Gives `working`, `restDay` or `holiday`. */
 export const kindOfDay = (schedule, day) => {

@@ -1,5 +1,6 @@
 // Holiday calendars.
 import * as v from 'valibot';
+import { itemOf, itemsOf } from '../catalog.js';
 import { yearOf } from '../days.js';
 import { day, flag, id, list, optional, text } from '../input.js';
 import { year } from './amounts.js';
@@ -42,3 +43,14 @@ export const holidaysIn = (days, wantedYear) =>
         .filter((date) => yearOf(date) === wantedYear)
         .sort()
         .map((date) => ({ date, name: days[date] }));
+
+/** Which of the `dates` each calendar has had `added` and `removed` between two states of the catalog. */
+export const holidayChangesOn = (dates, before, after) =>
+    itemsOf(after).map(({ id: calendarId, days }) => {
+        const earlier = itemOf(before, calendarId)?.days ?? {};
+        return {
+            calendarId,
+            added: dates.filter((date) => date in days && !(date in earlier)),
+            removed: dates.filter((date) => date in earlier && !(date in days)),
+        };
+    });

@@ -55,6 +55,7 @@ const changeDays = async (context, { holidays = [], removedDate }) => {
             ...docs.holidays,
             items: { ...docs.holidays.items, [calendar.id]: { ...calendar, days } },
         },
+        calendarId: calendar.id,
         added: Object.keys(added),
         removed: removedDate ? [removedDate] : [],
     };

@@ -30,11 +30,12 @@ export const startExport = {
         closing: request.input.month && closingRef(request.org, request.input.month),
     }),
     run: (context) => {
-        const { tx, input, docs, now } = context;
+        const { tx, organization, input, docs, now } = context;
         if (docs.started?.id === input.id) {
             return;
         }
-        const { leaveTypes, closing } = docs;
+        const { leaveTypes } = docs;
+        const closing = organization.closedMonths.includes(input.month) ? docs.closing : null;
         // Leave types make columns, which must be the same in every part.
         tx.set(latestExportRef(context), { ...input, leaveTypes, closing, startedAt: now });
         audit(context, {
