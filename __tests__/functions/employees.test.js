@@ -150,6 +150,18 @@ describe('a leaver', () => {
         });
     });
 
+    test('hands over a report who is disabled for now, but not one who has left', async () => {
+        const head = await team.addPerson();
+        const [away, former] = await Promise.all([1, 2].map(() => team.addPerson({ managerId: head.id })));
+        await hr.act('disableEmployee', { id: away.id });
+        await leave(former);
+
+        await leave(head, { successorId: team.manager.id });
+        await hr.act('enableEmployee', { id: away.id });
+        expect(await stored(away)).toMatchObject({ status: 'active', managerId: team.manager.id });
+        expect(await stored(former)).toMatchObject({ managerId: head.id });
+    });
+
     test('hands reports and departments to a successor from two levels down, without a loop', async () => {
         const head = await team.addPerson({ managerId: hr.id });
         const lead = await invite(hr, { managerId: head.id });

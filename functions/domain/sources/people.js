@@ -33,6 +33,8 @@ export const activeAdmins = ({ orgId, limit }) =>
         limit,
     );
 
+export const everyReport = ({ orgId, managerId }) => employees(orgId, [['managerId', '==', managerId]]);
+
 export const currentReports = ({ orgId, managerId, limit }) =>
     employees(orgId, [['managerId', '==', managerId], NOT_DISABLED], limit);
 

@@ -3,7 +3,7 @@
 import { itemsOf } from '../../domain/catalog.js';
 import { asLeaver, leaverInput, standingOf } from '../../domain/people/employee.js';
 import { found, refuse } from '../../domain/refusal.js';
-import { currentReports } from '../../domain/sources/people.js';
+import { everyReport } from '../../domain/sources/people.js';
 import { notify } from '../../lib/notify.js';
 import { isRetry } from '../../lib/retries.js';
 import { readList } from '../../lib/store.js';
@@ -27,8 +27,10 @@ const demandLastDay = (context, leaver) => {
 /** A successor from below the leaver steps up into the leaver's place, or they would end up under themselves. */
 const handOver = ({ leaver, reports, successorChain: [successor, ...above] }) => {
     const moved = (before, managerId) => ({ before, after: { ...before, managerId } });
+    // Someone who is only disabled may come back, and then needs a manager.
+    const staying = reports.filter((report) => report.id !== successor.id && standingOf(report) !== 'left');
     return [
-        ...reports.filter(({ id }) => id !== successor.id).map((report) => moved(report, successor.id)),
+        ...staying.map((report) => moved(report, successor.id)),
         ...(above.some(({ id }) => id === leaver.id) ? [moved(successor, leaver.managerId)] : []),
     ];
 };
@@ -55,11 +57,12 @@ export const markLeaver = employeeAction({
         }
         demandLastDay(context, leaver);
         const [reports, successorChain] = await Promise.all([
-            readList(tx, currentReports({ orgId: org.id, managerId: leaver.id })),
+            readList(tx, everyReport({ orgId: org.id, managerId: leaver.id })),
             readChainFrom(context, successorId),
         ]);
-        if (!successorId && reports.length > 0) {
-            refuse('people.successorNeeded', 'successorId', { count: reports.length });
+        const count = reports.filter(({ status }) => status !== 'disabled').length;
+        if (!successorId && count > 0) {
+            refuse('people.successorNeeded', 'successorId', { count });
         }
         if (successorId && (successorId === leaver.id || successorChain[0]?.status !== 'active')) {
             refuse('people.successorNotActive', 'successorId');
@@ -67,7 +70,7 @@ export const markLeaver = employeeAction({
 
         await changeEmployees(context, docs.headcount, [
             { before: leaver, after, kind: 'people.left', successorId },
-            ...handOver({ leaver, reports, successorChain }),
+            ...(successorId ? handOver({ leaver, reports, successorChain }) : []),
         ]);
         itemsOf(docs.departments)
             .filter(({ headEmployeeId }) => headEmployeeId === leaver.id)
