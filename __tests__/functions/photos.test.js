@@ -1,6 +1,7 @@
 import { randomBytes } from 'node:crypto';
 import sharp from 'sharp';
 import { createCompany } from '../../dev/company/index.mjs';
+import { weekOf } from '../../dev/company/timesheets.mjs';
 import { BANNER_SIZE, MOST_BANNERS, bannersOf } from '../../functions/domain/updates/banners';
 import { photoIdOf } from '../../functions/domain/photos';
 import { notifications } from '../../functions/domain/sources/notifications';
@@ -125,6 +126,17 @@ describe('profiles', () => {
         expect(await readList(db, notifications({ orgId: org.id, employeeId: person.id }))).toMatchObject([
             { kind: 'profile.photoRemoved', targetRoute: 'Profile' },
         ]);
+    });
+
+    test('a waiting request shows the photo that its sender has now', async () => {
+        const person = await addPerson();
+        const { approvalId } = await person.act('submitTimesheet', weekOf('2024-03-04', { Atlas: ['8'] }));
+        const shown = async () => (await readOne(db, org.doc('approvals', approvalId))).photoUrl;
+
+        await person.act('setOwnPhoto', { image: await smallPhoto() });
+        expect(await shown()).toBe((await entryOf(person)).photoUrl);
+        await hr.act('removeEmployeePhoto', { id: person.id });
+        expect(await shown()).toBeNull();
     });
 
     test('the phone number changes, and nothing else does', async () => {

@@ -25,10 +25,12 @@ export const preparePhoto = async (image, size) => {
     return (await jpeg.toBuffer().catch(refuseFile)).toString('base64');
 };
 
+export const urlForPhoto = (id, data) => photoUrlOf(id, hash('sha256', data).slice(0, 8));
+
 /** Adds a prepared photo to the context's transaction, and gives its URL. */
 export const putPhoto = ({ tx, org }, id, data) => {
     tx.set(org.doc('photos', id), { data });
-    return photoUrlOf(id, hash('sha256', data).slice(0, 8));
+    return urlForPhoto(id, data);
 };
 
 export const removePhoto = ({ tx, org }, id) => tx.delete(org.doc('photos', id));

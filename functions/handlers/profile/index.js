@@ -5,10 +5,11 @@ import { ownPhoneInput, ownPhotoInput } from '../../domain/people/profile.js';
 import { found } from '../../domain/refusal.js';
 import { HR, STAFF } from '../../domain/roles.js';
 import { db } from '../../lib/admin.js';
+import { prepareRerouting } from '../../lib/approvals/index.js';
 import { audit } from '../../lib/audit.js';
 import { writeEmployees } from '../../lib/employees.js';
 import { notify } from '../../lib/notify.js';
-import { preparePhoto, putPhoto, removePhoto } from '../../lib/photos.js';
+import { preparePhoto, putPhoto, removePhoto, urlForPhoto } from '../../lib/photos.js';
 import { readNamed } from '../../lib/store.js';
 
 const PORTRAIT_SIZE = { width: 256, height: 256 };
@@ -20,18 +21,20 @@ const reads = ({ org }) => ({ headcount: org.catalog('headcount') });
 
 const photoIdFor = (employee) => `portrait-${employee.id}`;
 
-const changeProfile = (context, person, fields, entry) => {
+/** It reads and then writes. */
+const changeProfile = async (context, person, fields, entry) => {
     if (Object.entries(fields).some(([field, value]) => person[field] !== value)) {
-        writeEmployees(context, context.docs.headcount, [
-            { before: person, after: { ...person, ...fields } },
-        ]);
+        const changes = [{ before: person, after: { ...person, ...fields } }];
+        const reroute = await prepareRerouting(context, changes);
+        writeEmployees(context, context.docs.headcount, changes);
+        reroute();
         audit(context, { subject: person, ...entry });
     }
 };
 
-const removePortrait = (context, person) => {
+const removePortrait = async (context, person) => {
+    await changeProfile(context, person, { photoUrl: null }, { kind: 'profile.photoRemoved' });
     removePhoto(context, photoIdFor(person));
-    changeProfile(context, person, { photoUrl: null }, { kind: 'profile.photoRemoved' });
 };
 
 export const setOwnPhone = {
@@ -61,8 +64,9 @@ export const setOwnPhoto = {
                 ...reads({ org }),
             });
             const context = { tx, org, organization, me, docs, now };
-            const photoUrl = putPhoto(context, photoIdFor(me), data);
-            changeProfile(context, me, { photoUrl }, { kind: 'profile.photoChanged' });
+            const photoUrl = urlForPhoto(photoIdFor(me), data);
+            await changeProfile(context, me, { photoUrl }, { kind: 'profile.photoChanged' });
+            putPhoto(context, photoIdFor(me), data);
         });
     },
 };
@@ -79,10 +83,10 @@ export const removeEmployeePhoto = {
     access: HR,
     input: idInput,
     reads: ({ org, input }) => ({ ...reads({ org }), person: org.employee(input.id) }),
-    run: (context) => {
+    run: async (context) => {
         const person = found(context.docs.person);
         if (person.photoUrl) {
-            removePortrait(context, person);
+            await removePortrait(context, person);
             notify(context, person.id, {
                 kind: 'profile.photoRemoved',
                 title: 'HR removed your profile photo',
