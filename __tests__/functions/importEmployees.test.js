@@ -140,6 +140,14 @@ test('a mistyped address is put right by its number until it is accepted', async
     expect(await mailsTo(right)).toHaveLength(1);
 });
 
+test('a row that is matched by its number, in any case, is compared with that person’s balance', async () => {
+    await team.hr.act('saveLeaveType', { id: 'annual', name: 'Annual', annualDays: 20 });
+    const headers = ['Name', 'Email', 'Staff number', 'Annual'];
+    await run([headers, ['Ada Obi', newEmail(), 'E9', 25]]);
+    await run([headers, ['Ada Obi', newEmail(), 'e9', 20]]);
+    expect(await entitlementsOf('Ada Obi')).toEqual([['Annual', 20]]);
+});
+
 test('the preview of a CSV file puts accented names before HR', async () => {
     const rows = [
         ['Name', 'Email'],

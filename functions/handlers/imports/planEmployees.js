@@ -2,6 +2,7 @@
 import { randomUUID } from 'node:crypto';
 import { yearOf } from '../../domain/days.js';
 import { IMPORTED_FIELDS, planEmployees } from '../../domain/imports/employeePlan.js';
+import { finderBy } from '../../domain/imports/identity.js';
 import { HR_ADMIN } from '../../domain/roles.js';
 import { db } from '../../lib/admin.js';
 import { awaitsMail } from '../../lib/invitations.js';
@@ -16,12 +17,10 @@ const INVITATIONS_PER_BATCH = 50;
 const NAMES_TO_CHECK = 3;
 
 const readLedgers = async (org, employees, rows) => {
-    const named = new Set(
-        rows.flatMap((row) => (row.leave.length > 0 ? [row.email, row.employeeNumber] : [])),
-    );
-    named.delete(null);
+    const withLeave = rows.filter(({ leave }) => leave.length > 0);
+    const [withEmail, withNumber] = ['email', 'employeeNumber'].map((field) => finderBy(withLeave, field));
     const people = employees.filter(
-        ({ email, employeeNumber }) => named.has(email) || named.has(employeeNumber),
+        ({ email, employeeNumber }) => withEmail(email).length + withNumber(employeeNumber).length > 0,
     );
     const refs = people.map(({ id }) => ledgerRef(org, id));
     const ledgers = await readInChunks(refs, (chunk) => readEach(db, chunk));
