@@ -1,22 +1,10 @@
 // Gives each browser test its own company and phones, and fails it on an uncaught error in the app.
 import { test as base, expect } from '@playwright/test';
 import { createTeam } from '../../dev/company/index.mjs';
-import { openPhone, signIn, text } from '../../dev/drive/phone.mjs';
+import { openPhone, signIn } from '../../dev/drive/phone.mjs';
 
 export * from '../../dev/drive/phone.mjs';
 export { expect };
-
-/** Taps a button whose `action` reaches the server, and loses the reply. */
-export const loseReply = async (page, action, control) => {
-    const lose = (route) =>
-        route.request().postData()?.includes(`"${action}"`)
-            ? route.fetch().then(() => route.abort())
-            : route.fallback();
-    await page.route('**/act', lose);
-    await control.click();
-    await expect(text(page, 'The server did not answer')).toBeVisible();
-    await page.unroute('**/act', lose);
-};
 
 export const test = base.extend({
     // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern

@@ -1,5 +1,5 @@
 import { pickPhoto, plainPhoto } from '../../dev/drive/photos.mjs';
-import { button, expect, field, loseReply, row, sheet, test, text } from './fixtures.mjs';
+import { button, expect, field, row, sheet, test, text } from './fixtures.mjs';
 
 test('HR publishes to a department, edits and withdraws, and its people follow', async ({ phone, team }) => {
     await team.hr.act('saveDepartment', { id: 'works', name: 'Works' });
@@ -18,7 +18,7 @@ test('HR publishes to a department, edits and withdraws, and its people follow',
 
     await row(hr, /^Updates/).click();
     await button(hr, 'New announcement').click();
-    await field(hr, 'Title').fill('Fire dril');
+    await field(hr, 'Title').fill('Fire drill');
     await field(hr, 'Message').fill('Meet in the yard at noon.');
     await button(hr, 'Audience: Everyone').click();
     await sheet(hr)
@@ -26,8 +26,6 @@ test('HR publishes to a department, edits and withdraws, and its people follow',
         .click();
     await button(sheet(hr), 'Done').click();
     await expect(text(hr, 'Reaches 1 person')).toBeVisible();
-    await loseReply(hr, 'publishAnnouncement', button(hr, 'Publish'));
-    await field(hr, 'Title').fill('Fire drill');
     await button(hr, 'Publish').click();
 
     await dot.click();
@@ -69,7 +67,6 @@ test('HR uploads, orders and switches off the photos of Home', async ({ phone, t
 
     for (const color of ['Teal', 'Navy', 'Plum']) {
         await pickPhoto(page, 'Add photo', await plainPhoto(color.toLowerCase()));
-        await loseReply(page, 'addBanner', button(sheet(page), 'Upload'));
         await field(page, 'Caption').fill(color);
         await button(sheet(page), 'Upload').click();
     }

@@ -12,7 +12,6 @@ import { queryClient } from '../context/queryClient';
 import { act } from '../services/action.service';
 import { writeOwn } from '../services/store.service';
 import { newId } from '../utils/newId';
-import { useCreation } from './creation';
 import { useAction, useLive, useLivePages } from './data';
 import { useActionForm } from './form';
 import { useAccount, useIsHr, useMe } from './session';
@@ -67,12 +66,9 @@ export const useMarkReadUpTo = (publishedAt) => {
     }, [doc, publishedAt, isBehind, isOnline]);
 };
 
-const changeAnnouncement = (input) => act('changeAnnouncement', input);
-
 /** For a new announcement, or to edit an `existing` one. */
-export const useAnnouncementForm = (existing, onDone) => {
-    const publish = useCreation((input) => act('publishAnnouncement', input), changeAnnouncement);
-    return useActionForm({
+export const useAnnouncementForm = (existing, onDone) =>
+    useActionForm({
         schema: announcementInput,
         defaults: {
             id: existing?.id ?? newId(),
@@ -81,11 +77,10 @@ export const useAnnouncementForm = (existing, onDone) => {
             audienceDepartmentIds: existing?.audienceDepartmentIds ?? [],
         },
         isLive: Boolean(existing),
-        send: existing ? changeAnnouncement : publish,
+        send: (input) => act(existing ? 'changeAnnouncement' : 'publishAnnouncement', input),
         success: t(existing ? 'updates.form.saved' : 'updates.form.published'),
         onDone,
     });
-};
 
 export const useWithdrawAnnouncement = () =>
     useAction((id) => act('withdrawAnnouncement', { id }), { success: t('updates.withdraw.done') });

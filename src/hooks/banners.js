@@ -3,26 +3,21 @@ import { bannerInput, bannersOf, newBannerInput } from '@staffroom/functions/dom
 import { t } from 'i18next';
 import { act } from '../services/action.service';
 import { uploadPhoto } from '../services/photo.service';
-import { useCreation } from './creation';
 import { useAction } from './data';
 import { useActionForm } from './form';
 import { useCatalog } from './session';
 
 export const useBanners = () => useCatalog('banners', { select: bannersOf });
 
-const changeBanner = ({ id, caption, active }) => act('changeBanner', { id, caption, active });
-
 /** For a stored banner, or a new one that brings its picked `image`. */
-export const useBannerForm = ({ id, imageUrl, image, caption, active = true }, onDone) => {
-    const add = useCreation((input) => uploadPhoto('addBanner', input), changeBanner);
-    return useActionForm({
+export const useBannerForm = ({ id, imageUrl, image, caption, active = true }, onDone) =>
+    useActionForm({
         schema: imageUrl ? bannerInput : newBannerInput,
         defaults: { id, image, caption: caption ?? '', active },
-        send: imageUrl ? changeBanner : add,
+        send: (input) => (imageUrl ? act('changeBanner', input) : uploadPhoto('addBanner', input)),
         success: t('updates.banners.saved'),
         onDone,
     });
-};
 
 export const useMoveBanner = () => useAction((place) => act('moveBanner', place));
 

@@ -3,24 +3,14 @@ import { groupMembersInput, groupTitleInput, newGroupInput } from '@staffroom/fu
 import { t } from 'i18next';
 import { act } from '../services/action.service';
 import { newId } from '../utils/newId';
-import { useCreation } from './creation';
 import { useAction } from './data';
 import { useActionForm } from './form';
-
-const amendGroup = async ({ id, title, memberIds }, earlier) => {
-    const dropped = earlier.flatMap((group) => group.memberIds).filter((each) => !memberIds.includes(each));
-    for (const memberId of new Set(dropped)) {
-        await act('removeChatMember', { id, memberId });
-    }
-    await act('addChatMembers', { id, memberIds });
-    await act('renameChatGroup', { id, title });
-};
 
 export const useNewGroupForm = (onDone) =>
     useActionForm({
         schema: newGroupInput,
         defaults: { id: newId(), title: '', memberIds: [] },
-        send: useCreation((input) => act('createChatGroup', input), amendGroup),
+        send: (input) => act('createChatGroup', input),
         onDone,
     });
 

@@ -7,7 +7,6 @@ import { t } from 'i18next';
 import { act } from '../services/action.service';
 import { isSame } from '../utils/isSame';
 import { newId } from '../utils/newId';
-import { useCreation } from './creation';
 import { useAction, useMorePages, useOutdatedBy, usePages } from './data';
 import { useActionForm } from './form';
 import { useCatalog, useToday } from './session';
@@ -44,18 +43,18 @@ const formValuesOf = (employee) =>
 const differences = (values, original) =>
     Object.fromEntries(Object.entries(values).filter(([field, value]) => !isSame(value, original[field])));
 
-const updateEmployee = (change) => act('updateEmployee', change);
-
 /** Adds someone when there is no `employee`. `onDone` gets their id. */
 export const useEmployeeForm = (employee, onDone) => {
-    const add = useCreation((values) => act('addEmployee', values), updateEmployee);
     const form = useActionForm({
         schema: employeeInput,
         defaults: formValuesOf(employee ?? { id: newId(), role: 'employee' }),
         send: (values) =>
             employee
-                ? updateEmployee({ ...differences(values, form.formState.defaultValues), id: values.id })
-                : add(values),
+                ? act('updateEmployee', {
+                      ...differences(values, form.formState.defaultValues),
+                      id: values.id,
+                  })
+                : act('addEmployee', values),
         success: t(employee ? 'people.form.saved' : 'people.form.added'),
         outdates: OUTDATES,
         onDone: () => onDone(form.getValues('id')),
