@@ -107,7 +107,7 @@ describe('a night shift', () => {
 describe('the attendance rate', () => {
     const march = (date) => `2027-03-${String(date).padStart(2, '0')}`;
 
-    const rateOn = (today, { attended = [], holidays = [], leave = {}, start = 1 }) => {
+    const rateOn = (today, { attended = [], holidays = [], leave = {}, start = 1, added = 1 }) => {
         const schedule = {
             workWeek: [1, 2, 3, 4, 5],
             holidays: Object.fromEntries(holidays.map((date) => [march(date), 'Holiday'])),
@@ -121,7 +121,7 @@ describe('the attendance rate', () => {
             month: '2027-03',
             attendanceMonth: { days: Object.fromEntries(attended.map(march).map(attend)) },
             calendar: Object.fromEntries(daysOfMonth('2027-03').map(describeDay)),
-            employee: { startDate: march(start) },
+            employee: { startDate: march(start), createdAt: Date.parse(march(added)) },
             today: march(today),
             now: Date.parse(`${march(today)}T18:00Z`),
         }).rate;
@@ -133,6 +133,11 @@ describe('the attendance rate', () => {
 
     test('leaves out holidays, whole days of leave and days before the start', () => {
         expect(rateOn(7, { attended: [5], start: 2, holidays: [2], leave: { 3: 1, 4: 0.5 } })).toBe(0.5);
+    });
+
+    test('leaves out the days before someone was added, unless they were filled in', () => {
+        expect(rateOn(7, { attended: [5], added: 4 })).toBe(0.5);
+        expect(rateOn(7, { attended: [1, 2, 5], added: 4 })).toBe(0.75);
     });
 
     test('is not raised by work on a rest day', () => {

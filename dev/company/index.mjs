@@ -85,7 +85,8 @@ const storeEmployee = (org, id, change) =>
             headcount: org.catalog('headcount'),
             before: org.employee(id),
         });
-        const after = newEmployee({ ...before, ...change, id });
+        const onRecordSinceStart = change.startDate && { createdAt: Date.parse(change.startDate) };
+        const after = newEmployee({ ...before, ...onRecordSinceStart, ...change, id });
         writeEmployees({ tx, org, organization, now: Date.now() }, headcount, [{ before, after }]);
         tx.set(accountRef(after.authUserId), { orgId: org.id, employeeId: id }, { merge: true });
         return after;

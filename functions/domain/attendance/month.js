@@ -1,5 +1,6 @@
 // A person's month. The stored document has `days`, a map from each day attended to its `{ shifts }`.
-import { dayAt, daysOfMonth } from '../days.js';
+import { daysOfMonth } from '../days.js';
+import { addedOnOf } from '../people/employment.js';
 import { flagsOf, timeRunning, timeWorked } from './shifts.js';
 
 /** `attendanceMonth` is null for a month with no events. */
@@ -13,8 +14,9 @@ export const workedOn = (attendanceMonth, day) => timeWorked(shiftsOn(attendance
  * `leave` is the approved portion. Today counts towards the rate once it is attended, and the rate is null
  * until a day counts.
  */
-export const summarizeMonth = ({ month, attendanceMonth, calendar, employee, today, now, utcOffset }) => {
-    const firstDay = employee.startDate ?? dayAt(employee.createdAt, utcOffset);
+export const summarizeMonth = ({ month, attendanceMonth, calendar, employee, today, now }) => {
+    const addedOn = addedOnOf(employee);
+    const firstDay = employee.startDate ?? addedOn;
     const days = daysOfMonth(month).map((day) => {
         const { kind, holiday, leave } = calendar[day];
         const shifts = shiftsOn(attendanceMonth, day);
@@ -31,7 +33,8 @@ export const summarizeMonth = ({ month, attendanceMonth, calendar, employee, tod
             flags: flagsOf({ day, shifts }, { today, now }),
             isEmployed,
             isExpected,
-            isAbsent: isExpected && day < today && shifts.length === 0,
+            // Nobody could clock in before they were on record.
+            isAbsent: isExpected && day >= addedOn && day < today && shifts.length === 0,
         };
     });
     const attended = days.filter(({ shifts }) => shifts.length > 0);

@@ -1,6 +1,7 @@
 // Balances. A person's ledger stores only what happened: days used and pending, opening balances and
 // adjustments. What they are entitled to is worked out from it, so a new year needs no scheduled job.
-import { dayAt, daysApart, yearOf } from '../days.js';
+import { daysApart, yearOf } from '../days.js';
+import { addedOnOf } from '../people/employment.js';
 import { sumDays } from './days.js';
 import { adjustmentsOf, totalsOf } from './ledger.js';
 import { termsOf, typesOf } from './types.js';
@@ -14,8 +15,7 @@ const proratedDays = (annualDays, year, { startDate, leftOn }) => {
 };
 
 // Of a year before the type or the person was on record, nobody knows how much was taken.
-const firstYearOnRecord = ({ type, employee }) =>
-    Math.max(type.firstYear, yearOf(dayAt(employee.createdAt, employee.createdUtcOffset)));
+const firstYearOnRecord = ({ type, employee }) => Math.max(type.firstYear, yearOf(addedOnOf(employee)));
 
 const carriedInto = ({ year, ...account }) => {
     const { carryOverCap } = termsOf(account.type, year - 1);

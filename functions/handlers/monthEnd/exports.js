@@ -9,7 +9,7 @@ import { HR } from '../../domain/roles.js';
 import { employeesByName } from '../../domain/sources/people.js';
 import { audit } from '../../lib/audit.js';
 import { readPage } from '../../lib/pages.js';
-import { todayOf, utcOffsetAt } from '../../lib/zone.js';
+import { todayOf } from '../../lib/zone.js';
 import { readEntries, searchFor } from './auditLog.js';
 import { closingRef } from './closing.js';
 import { withRecords } from './records.js';
@@ -53,8 +53,7 @@ const scopeOf = (context) => {
     const now = closing?.closedAt ?? started.startedAt;
     const today = todayOf({ organization, now });
     const year = started.year ?? yearOf(month ?? today);
-    const utcOffset = utcOffsetAt(organization.timezone, now);
-    return { month, year, today, now, utcOffset, organization, departments, holidays, leaveTypes };
+    return { month, year, today, now, organization, departments, holidays, leaveTypes };
 };
 
 const readRows = async (context) => {
