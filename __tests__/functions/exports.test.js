@@ -72,6 +72,16 @@ test('joiners and leavers count for their part of the month, and nobody outside 
     expect([gone, coming, withdrawn].flatMap((person) => rowsOf(rows, person))).toEqual([]);
 });
 
+test('approved leave covers the days that a longer work week adds to it, at no charge', async () => {
+    const { addPerson, applyFor, approve, byHr, manager } = team;
+    const person = await addPerson({ startDate: '2027-03-29', workWeek: [1, 3], managerId: manager.id });
+    await approve(await applyFor(person, '2027-03-29', '2027-03-31'));
+    await byHr('updateEmployee', { id: person.id, workWeek: [1, 2, 3] });
+    expect(rowsOf(await exported({ kind: 'payroll', month }), person)).toMatchObject([
+        { 'Working days': 3, 'Days absent': 0, 'Annual leave (days)': 2 },
+    ]);
+});
+
 test('a closed month exports the same figures until it is reopened', async () => {
     const { addPerson, byHr, hr, april } = await createMonthEndTeam();
     const summary = () => exportItems(hr, { kind: 'payroll', month }, april);
