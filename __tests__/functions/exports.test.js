@@ -145,6 +145,9 @@ describe('the employee export', () => {
         });
         const adjustment = { id: 'bonus', leaveTypeId: 'annual', year: 2027, days: 1.25, reason: 'Bonus' };
         await team.byHr('adjustLeaveBalance', { ...adjustment, employeeId: awkward.id });
+        const overdrawn = await team.addPerson({ startDate: '2020-01-06' });
+        await team.byHr('adjustLeaveBalance', { ...adjustment, employeeId: overdrawn.id, days: -15 });
+        await team.byHr('markLeaver', { id: overdrawn.id, leftOn: '2027-03-31' });
         await addCrowd(team.org, 260, () => ({ fullName: 'Sam Lee', managerId: awkward.id }));
     });
 

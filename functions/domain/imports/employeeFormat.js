@@ -104,13 +104,14 @@ export const employeeFormat = ({ leaveTypes }) => {
 
     const build = (cells) => {
         const fields = Object.fromEntries(cells.map(({ role, value }) => [role, value]));
-        const leave = cells.filter(({ role }) => isLeave(role));
+        const former = FORMER.test(fields.status) && { formerStatus: fields.status };
+        // Leaving can cut an entitlement below zero, and an export that says so must import again.
+        const leave = cells.filter(({ role, value }) => isLeave(role) && !(former && value < 0));
         const checked = checkInput(rowSchema, {
             fullName: [fields.firstName, fields.lastName].join(' '),
             ...fields,
             leave: leave.map((cell) => ({ name: typeNameOf(cell), days: cell.value })),
         });
-        const former = FORMER.test(fields.status) && { formerStatus: fields.status };
         return { value: { ...checked.value, ...former }, problems: checked.problems, listed: leave };
     };
 
