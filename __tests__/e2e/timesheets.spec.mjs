@@ -30,6 +30,9 @@ test('Acceptance 8: 25 h on one day is rejected, and a submitted week is read-on
     await expect(monday).toHaveValue('25');
     await expect(button(page, 'Submit week')).toBeDisabled();
 
+    // 7.5 on an Arabic number pad.
+    await monday.fill('٧٫٥');
+    await expect(monday).toHaveValue('7.5');
     await monday.fill('7:30');
     await addRow(page, 'Birch');
     await field(page, 'Birch, Monday').fill('17');

@@ -3,6 +3,7 @@ import { LONGEST_HOURS_TEXT } from '@staffroom/functions/domain/timesheets/grid'
 import { memo } from 'react';
 import { Platform, StyleSheet, TextInput, View } from 'react-native';
 import { corners, sizes, usePalette } from '../../theme';
+import { inLatinDigits } from '../../utils/digits';
 import { writesDecimalComma } from '../../utils/format';
 
 // No decimal pad has a colon. iOS has another keypad that does; on Android the row offers one.
@@ -39,7 +40,7 @@ const HoursCell = ({ label, text, column, isWrong, isFocused, isRestDay, isReadO
                 autoCorrect={false}
                 selectTextOnFocus={!isReadOnly}
                 maxFontSizeMultiplier={MOST_COLUMN_SCALE}
-                onChangeText={(typed) => events.type(column, typed)}
+                onChangeText={(typed) => events.type(column, inLatinDigits(typed))}
                 onFocus={() => events.focus(column)}
                 onBlur={() => events.blur(column)}
                 onSubmitEditing={() => events.moveOn(column)}
