@@ -16,12 +16,15 @@ const TOPIC_ICONS = {
     updates: 'bullhorn-outline',
 };
 
+// Without it, a sentence that begins with an Arabic or Hebrew name would be laid out from the right.
+const LEFT_TO_RIGHT_MARK = '\u200e';
+
 const NotificationRow = ({ notification: { kind, title, createdAt, readAt }, onPress }) => {
     const { t } = useTranslation();
     return (
         <ListRow
             icon={TOPIC_ICONS[kind.split('.')[0]] ?? 'bell-outline'}
-            title={<Text style={!readAt && styles.unread}>{title}</Text>}
+            title={<Text style={!readAt && styles.unread}>{LEFT_TO_RIGHT_MARK + title}</Text>}
             subtitle={formatTime(createdAt)}
             lines={4}
             trailing={readAt ? null : <Dot label={t('common.unread')} />}
