@@ -9,12 +9,12 @@ import {
 import { useState } from 'react';
 import { combined } from './combined';
 import { useLive } from './data';
-import { useEmployee, useToday, useUtcOffset } from './session';
+import { useEmployee, useToday } from './session';
 import { useNow } from './time';
 import { useWorkCalendar } from './workCalendar';
 
 /** The moment that running times and flags are worked out for. It moves on each minute. */
-export const usePresent = () => ({ today: useToday(), now: useNow(), utcOffset: useUtcOffset() });
+export const usePresent = () => ({ today: useToday(), now: useNow() });
 
 /** Its data is what `summarizeMonth` gives, with the `employee`. */
 export const useAttendanceMonth = ({ employeeId, month }) => {
