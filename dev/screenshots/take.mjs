@@ -1,10 +1,10 @@
 // Saves every route into a folder: for each role, seeded and empty, 390 and 320 wide, light and dark.
 import '../stack/attach.mjs';
-import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { chromium } from '@playwright/test';
 import { createCompany, createTeam } from '../company/index.mjs';
 import { launchOptions, openPhone } from '../drive/phone.mjs';
+import { logins } from '../seed/logins.mjs';
 import { settle, tourAs, tourSignedOut } from './tour.mjs';
 
 const VIEWPORTS = [
@@ -13,7 +13,7 @@ const VIEWPORTS = [
 ];
 
 const [folder] = process.argv.slice(2);
-const [employee, manager, hr] = JSON.parse(readFileSync('dev/logins.json'));
+const [employee, manager, hr] = logins;
 const team = await createTeam();
 
 const LOGINS = {
