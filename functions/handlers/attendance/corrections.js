@@ -20,7 +20,7 @@ import {
     decisionBy,
     demandFit,
     draftCorrection,
-    isRetry,
+    isStored,
     monthsAround,
     notifyOfCorrection,
     recordChanges,
@@ -71,7 +71,7 @@ export const requestCorrection = {
     }),
     run: async (context) => {
         const { tx, org, me, input, docs } = context;
-        if (isRetry(context)) {
+        if (isStored(context)) {
             return { approvalId: docs.stored.approvalId, clock: me.clock ?? null };
         }
         demandOpenMonths(context.organization, { from: input.day });
@@ -139,7 +139,7 @@ export const correctAttendance = {
         if (employee.id === me.id) {
             refuse('attendance.ownRecord');
         }
-        if (isRetry(context)) {
+        if (isStored(context)) {
             return;
         }
         const correction = { ...draftCorrection(context, employee), ...decisionBy(context, 'approved') };

@@ -44,7 +44,7 @@ const clocksOf =
         return isOfFormerZone ? [momentOn(stamp.utcOffset, day, time)] : momentsIn(timezone, day, time);
     };
 
-export const isRetry = ({ organization, input, docs: { stored } }) => {
+export const isStored = ({ organization, input, docs: { stored } }) => {
     if (stored) {
         demandSameAsStored(input, stored, clocksOf(organization, stored.before));
     }
