@@ -1,6 +1,6 @@
 // A person's booked days. Their `leaveYears/{year}` document maps each date to its bookings,
 // `{ requestId, leaveTypeId, status, portion, half }`. A rest day or holiday inside a request has portion 0.
-import { isWorkingDay, kindOfDay } from '../workdays.js';
+import { kindOfDay } from '../workdays.js';
 
 /** Days have at most two decimals, so rounding to hundredths keeps a sum exact. */
 export const sumDays = (amounts) => amounts.reduce((sum, days) => sum + Math.round(days * 100), 0) / 100;
@@ -26,8 +26,8 @@ const coveredPortionOn = (leaveYear, day) =>
     );
 
 /** The kind of day, its holiday's name or null, and how much of it is approved leave. */
-export const describeDay = (schedule, leaveYear, day) => ({
-    kind: kindOfDay(schedule, day),
-    holiday: schedule.holidays[day] ?? null,
-    leave: (isWorkingDay(schedule, day) ? coveredPortionOn : approvedPortionOn)(leaveYear, day),
-});
+export const describeDay = (schedule, leaveYear, day) => {
+    const kind = kindOfDay(schedule, day);
+    const portionOn = kind === 'working' ? coveredPortionOn : approvedPortionOn;
+    return { kind, holiday: schedule.holidays[day] ?? null, leave: portionOn(leaveYear, day) };
+};
